@@ -1,0 +1,5 @@
+import { signInEndpoints } from './sign-in.ts';
+
+export * from './sign-in.ts';
+
+export const accountEndpoints = { ...signInEndpoints };

@@ -1,0 +1,5 @@
+export * from './cluster.ts';
+export * from './launch-server.ts';
+export * from './member.ts';
+export * from './scratch-database.ts';
+export * from './server-process.ts';
