@@ -1,0 +1,23 @@
+import type { Tokens } from '@hanjeong/contract';
+import { MINUTE } from '@hanjeong/rules';
+import { verify } from '@node-rs/argon2';
+import type { Context } from '../platform/context.ts';
+import { clearRateLimit, limitRate } from '../platform/rate-limit.ts';
+import { Refusal } from '../platform/refusal.ts';
+import { startSession } from './sessions.ts';
+
+export async function logIn(
+  ctx: Context,
+  { email, password }: { email: string; password: string },
+): Promise<Tokens> {
+  await limitRate(ctx, `login:${email}`, 10, 15 * MINUTE);
+  const user = await ctx.db
+    .selectFrom('users')
+    .select(['id', 'passwordHash'])
+    .where('email', '=', email)
+    .executeTakeFirst();
+  if (!user?.passwordHash || !(await verify(user.passwordHash, password.normalize('NFC'))))
+    throw new Refusal('wrong_credentials');
+  await clearRateLimit(ctx, `login:${email}`);
+  return startSession(ctx, user.id);
+}

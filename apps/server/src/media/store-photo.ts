@@ -1,0 +1,56 @@
+import type { Photo } from '@hanjeong/contract';
+import { MAX_PHOTO_EDGE } from '@hanjeong/rules';
+import { fileTypeFromBuffer } from 'file-type';
+import sharp from 'sharp';
+import { v7 as newId } from 'uuid';
+import type { Context } from '../platform/context.ts';
+import { Refusal } from '../platform/refusal.ts';
+import { fileName, photoUrl } from './addresses.ts';
+import type { Visibility } from './tables.ts';
+
+const MAX_MEGAPIXELS = 50;
+const ACCEPTED_TYPES = ['image/jpeg', 'image/png', 'image/apng', 'image/webp'];
+
+export const WEBP = { quality: 82, effort: 2 };
+
+const damaged = (): never => {
+  throw new Refusal('photo_damaged');
+};
+
+/** Refuses by type and pixel count before any decoder reads the picture. */
+async function checkPhoto(bytes: Buffer) {
+  const type = await fileTypeFromBuffer(bytes).catch(damaged);
+  if (!type || !ACCEPTED_TYPES.includes(type.mime)) {
+    // SVG is text, so it has no signature to be known by.
+    const format = bytes.subarray(0, 1024).includes('<svg') ? 'SVG' : (type?.ext.toUpperCase() ?? null);
+    throw new Refusal('photo_format', { format });
+  }
+  const { width, height } = await sharp(bytes, { limitInputPixels: false }).metadata().catch(damaged);
+  if (width * height > MAX_MEGAPIXELS * 1e6)
+    throw new Refusal('photo_too_many_pixels', { megapixels: MAX_MEGAPIXELS });
+}
+
+/** Stores a photo upright, within 1,600 px, in sRGB and without metadata. */
+export async function storePhoto(
+  ctx: Context,
+  bytes: Buffer,
+  ownerId: string | null,
+  visibility: Visibility = 'unattached',
+): Promise<Photo> {
+  await checkPhoto(bytes);
+  const { data, info } = await sharp(bytes, { autoOrient: true, failOn: 'error' })
+    .resize(MAX_PHOTO_EDGE, MAX_PHOTO_EDGE, { fit: 'inside', withoutEnlargement: true })
+    .flatten({ background: '#fff' })
+    .webp(WEBP)
+    .toBuffer({ resolveWithObject: true })
+    .catch(damaged);
+  const colour = `#${(await sharp(data).resize(1, 1, { fit: 'fill' }).raw().toBuffer()).toString('hex', 0, 3)}`;
+  const id = newId();
+  const { width, height } = info;
+  await ctx.files.put(fileName(id), data);
+  await ctx.db
+    .insertInto('photos')
+    .values({ id, ownerId, visibility, width, height, colour, createdAt: ctx.clock.now() })
+    .execute();
+  return { url: photoUrl(id), width, height, colour };
+}

@@ -1,0 +1,74 @@
+import { CamelCasePlugin, Kysely, PostgresDialect, type PostgresPool } from 'kysely';
+import pg from 'pg';
+import type { Tables } from './tables.ts';
+
+export interface Connection {
+  client: pg.ClientBase;
+  release(error?: Error | boolean): void;
+}
+
+/** PostgreSQL or the embedded store. Both are reached through node-postgres, so values read alike. */
+export interface Engine {
+  connect(): Promise<Connection>;
+  end(): Promise<void>;
+}
+
+const { builtins } = pg.types;
+const TEXT_ARRAY = 1009;
+const BIGINT_ARRAY = 1016;
+const DATE_ARRAY = 1182;
+
+const defaultParser = pg.types.getTypeParser as (oid: number) => (text: string) => unknown;
+const parseTextArray = defaultParser(TEXT_ARRAY) as (text: string) => string[];
+
+/** Won amounts and counts fit a double exactly. A date stays text, so that no time zone touches it. */
+const PARSERS: Record<number, (text: string) => unknown> = {
+  [builtins.INT8]: Number,
+  [builtins.NUMERIC]: Number,
+  [builtins.DATE]: String,
+  [BIGINT_ARRAY]: (text) => parseTextArray(text).map(Number),
+  [DATE_ARRAY]: parseTextArray,
+};
+
+export const types = {
+  getTypeParser: (oid: number) => PARSERS[oid] ?? defaultParser(oid),
+} as pg.CustomTypesConfig;
+
+// Local offsets of old dates have seconds, which node-postgres would drop.
+pg.defaults.parseInputDatesAsUTC = true;
+
+const MAX_PREPARED_STATEMENTS = 1000;
+const MAX_PREPARED_PARAMETERS = 100;
+const PLAN_EACH_TIME = '/* replan */';
+const statementNames = new Map<string, string>();
+
+/** Statements are prepared once per connection, except those whose SQL holds the replan comment. */
+function statementName(text: string, parameterCount: number): string | undefined {
+  const known = statementNames.get(text);
+  if (known || parameterCount === 0 || parameterCount > MAX_PREPARED_PARAMETERS) return known;
+  if (statementNames.size >= MAX_PREPARED_STATEMENTS || text.includes(PLAN_EACH_TIME)) return undefined;
+  const name = `s${statementNames.size}`;
+  statementNames.set(text, name);
+  return name;
+}
+
+export function createDatabase(engine: Engine): Kysely<Tables> {
+  const pool = {
+    end: () => engine.end(),
+    async connect() {
+      const connection = await engine.connect();
+      return {
+        query: (text: string, values: unknown[]) =>
+          connection.client.query({ text, values, name: statementName(text, values.length) }),
+        release: (error?: Error | boolean) => connection.release(error),
+      };
+    },
+  };
+  return new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool: pool as unknown as PostgresPool }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+}
+
+export const violates = (error: unknown, constraint: string): boolean =>
+  error instanceof Error && 'constraint' in error && error.constraint === constraint;

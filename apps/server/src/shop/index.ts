@@ -1,0 +1,6 @@
+import type { ServerModule } from '../platform/module.ts';
+import { refreshListings } from './refresh-listings.ts';
+
+export const shopModule: ServerModule = {
+  sweeps: [{ name: 'refresh listings', everyMs: 500, run: refreshListings }],
+};
