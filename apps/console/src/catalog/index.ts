@@ -1,0 +1,3 @@
+import type { ConsolePage } from '../kit/page.ts';
+
+export const catalogPages: ConsolePage[] = [];

@@ -1,0 +1,9 @@
+import { Screen } from '../../components/kit';
+
+export default function HomeScreen() {
+  return (
+    <Screen tab title="한정">
+      {null}
+    </Screen>
+  );
+}

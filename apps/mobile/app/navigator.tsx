@@ -1,0 +1,75 @@
+import {
+  DefaultTheme,
+  getPathFromState,
+  getStateFromPath,
+  NavigationContainer,
+  type LinkingOptions,
+} from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { createURL } from 'expo-linking';
+import { Platform } from 'react-native';
+import { useColours } from '../components/kit';
+import { navigationRef, type Params, type Routes } from '../services/navigation';
+import { linksAreReady } from '../services/open-link';
+import { FEATURES } from './features';
+import { lazyScreen, type AnyEntry } from './lazy-screen';
+import { TAB_ORDER, Tabs } from './tabs';
+
+const entriesOf = (kind: 'screens' | 'tabs') =>
+  FEATURES.flatMap((feature) => Object.entries((feature[kind] ?? {}) as Record<string, AnyEntry>)).map(
+    ([name, entry]) => ({
+      name,
+      path: entry.path,
+      component: lazyScreen(entry, kind === 'tabs'),
+    }),
+  );
+
+const screens = entriesOf('screens');
+const tabs = entriesOf('tabs').sort(
+  (one, other) => TAB_ORDER.indexOf(one.name) - TAB_ORDER.indexOf(other.name),
+);
+const pathsOf = (entries: typeof screens) =>
+  Object.fromEntries(entries.map(({ name, path }) => [name, path]));
+
+/** Where the server mounts the web build. */
+const WEB_BASE = Platform.OS === 'web' && !__DEV__ ? '/app' : '';
+
+const linking: LinkingOptions<Params<Routes>> = {
+  prefixes: [createURL('/'), 'hanjeong://'],
+  // A link opens on top of the tabs, so Back always leads somewhere.
+  config: { initialRouteName: 'Tabs', screens: { Tabs: { screens: pathsOf(tabs) }, ...pathsOf(screens) } },
+  getStateFromPath: (path, config) => getStateFromPath(path.replace(/^\/?app(?=\/|\?|$)/, ''), config),
+  getPathFromState: (state, config) => WEB_BASE + getPathFromState(state, config),
+};
+
+const Stack = createStackNavigator();
+
+function TabsScreen() {
+  return (
+    <Tabs.Navigator>
+      {tabs.map(({ name, component }) => (
+        <Tabs.Screen key={name} name={name} component={component} />
+      ))}
+    </Tabs.Navigator>
+  );
+}
+
+export function Navigator() {
+  const { page } = useColours();
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      linking={linking}
+      onReady={() => linksAreReady(linking.config)}
+      theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }}
+      documentTitle={{ formatter: () => '한정 Hanjeong' }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}>
+        <Stack.Screen name="Tabs" component={TabsScreen} />
+        {screens.map(({ name, component }) => (
+          <Stack.Screen key={name} name={name} component={component} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,116 @@
+import { StyleSheet, View } from 'react-native';
+import { SPACE, TOUCH_TARGET, type Accent } from '../../constants/theme';
+import { useCommonText } from '../../locales/common';
+import { haptics } from '../../services/haptics';
+import { IconButton, Touchable } from './button';
+import { Icon } from './icon';
+import { Inline } from './layout';
+import { Text } from './text';
+import { useColours } from './theme';
+
+interface ToggleProps {
+  label: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+  disabled?: boolean;
+}
+
+const flip =
+  ({ value, onChange }: ToggleProps) =>
+  () => {
+    haptics.tap();
+    onChange(!value);
+  };
+
+export function Checkbox({
+  tone = 'green',
+  hideLabel,
+  ...props
+}: ToggleProps & { tone?: Accent; hideLabel?: boolean }) {
+  const { label, value, disabled } = props;
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={value}
+      aria-label={label}
+      disabled={disabled}
+      onPress={flip(props)}
+      style={styles.target}
+    >
+      <Icon name={value ? 'checkbox' : 'square-outline'} size={24} colour={value ? tone : 'outline'} />
+      {!hideLabel && <Text grow>{label}</Text>}
+    </Touchable>
+  );
+}
+
+/** `label` is spoken, not shown. The platform's own switch is smaller than a thumb on the web. */
+export function Toggle(props: ToggleProps) {
+  const { label, value, disabled } = props;
+  const colours = useColours();
+  return (
+    <Touchable
+      role="switch"
+      aria-checked={value}
+      aria-label={label}
+      disabled={disabled}
+      onPress={flip(props)}
+      style={styles.target}
+    >
+      <View
+        style={[
+          styles.track,
+          {
+            backgroundColor: value ? colours.green : colours.outline,
+            alignItems: value ? 'flex-end' : 'flex-start',
+          },
+        ]}
+      >
+        <View style={[styles.thumb, { backgroundColor: colours.onScrim }]} />
+      </View>
+    </Touchable>
+  );
+}
+
+interface StepperProps {
+  label: string;
+  value: number;
+  min: number;
+  max: number;
+  onChange: (value: number) => void;
+}
+
+export function Stepper({ label, value, min, max, onChange }: StepperProps) {
+  const t = useCommonText();
+  return (
+    <Inline gap="xs">
+      <IconButton
+        icon="remove-circle-outline"
+        label={t('fewer', { what: label })}
+        disabled={value <= min}
+        onPress={() => onChange(value - 1)}
+      />
+      <Text variant="button" figures align="center" style={styles.count}>
+        {value}
+      </Text>
+      <IconButton
+        icon="add-circle-outline"
+        label={t('more', { what: label })}
+        disabled={value >= max}
+        onPress={() => onChange(value + 1)}
+      />
+    </Inline>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: {
+    minHeight: TOUCH_TARGET,
+    minWidth: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.s,
+  },
+  track: { width: 46, height: 28, borderRadius: 14, padding: 3 },
+  thumb: { width: 22, height: 22, borderRadius: 11 },
+  count: { minWidth: 24 },
+});

@@ -1,0 +1,14 @@
+import type { Client } from '@hanjeong/client';
+import type { Page } from 'playwright-core';
+
+export type DemoUser = 'buyer' | 'seller' | 'staff';
+
+/** One picture of the demo. Each `*.shots.ts` file here exports a list of them as its default. */
+export interface Shot {
+  name: string;
+  /** Staff see the console; everyone else sees the app. */
+  as?: DemoUser;
+  path: string | ((api: Client) => Promise<string>);
+  /** Brings the screen into the state to picture. `say` picks a label in the page's language. */
+  prepare?: (page: Page, say: (ko: string, en: string) => string) => Promise<unknown>;
+}
