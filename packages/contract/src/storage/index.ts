@@ -1,3 +1,6 @@
-import type { Endpoints } from '../endpoint.ts';
+import { holidayEndpoints } from './holidays.ts';
+import { unitEndpoints } from './units.ts';
 
-export const storageEndpoints = {} as const satisfies Endpoints;
+export * from './units.ts';
+
+export const storageEndpoints = { ...unitEndpoints, ...holidayEndpoints };

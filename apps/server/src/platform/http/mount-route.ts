@@ -83,7 +83,7 @@ async function recordStaffAction(
       staffId,
       action,
       subjectId,
-      details: asJson(body ?? params),
+      details: asJson({ ...(params as object), ...(body as object) }),
       createdAt: ctx.clock.now(),
     })
     .execute();

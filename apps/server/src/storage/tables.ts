@@ -1,0 +1,36 @@
+import type { StorageRequestStatus, UnitStatus } from '@hanjeong/rules';
+import type { ColumnType, Generated } from 'kysely';
+import type { AddressFields } from '../accounts/index.ts';
+import type { Json } from '../platform/database/tables.ts';
+
+declare module '../platform/database/tables.ts' {
+  interface Tables {
+    storageRequests: {
+      id: string;
+      sellerId: string;
+      label: Generated<string>;
+      status: StorageRequestStatus;
+      carrier: string | null;
+      trackingNumber: string | null;
+      returnAddress: Json<AddressFields | null>;
+      createdAt: Date;
+    };
+    storageUnits: {
+      id: string;
+      requestId: string;
+      sellerId: string;
+      productId: string;
+      size: string;
+      status: UnitStatus;
+      /** True while a card call decides whether it is sold or returned. */
+      claimed: Generated<boolean>;
+      location: string | null;
+      storedAt: Date | null;
+      feeStoppedAt: Date | null;
+      noticeDueAt: Date | null;
+      returnAddress: ColumnType<AddressFields | null, never, string | null>;
+      returnCarrier: string | null;
+      returnTrackingNumber: string | null;
+    };
+  }
+}
