@@ -62,7 +62,7 @@ async function transmit(intent: string, refetches: Read[], fresh?: Omit<PendingR
     const pending = { ...chosen, sentAt: Date.now() };
     try {
       await setPending(intent, pending);
-      const request = [{ ...pending.request, key: pending.key }] as RequestArguments<Operation>;
+      const request = [{ ...pending.request, key: pending.key } as object] as RequestArguments<Operation>;
       settle(
         intent,
         pending,
