@@ -4,6 +4,8 @@ import { routes } from './routes.ts';
 import { dropEndedSessions } from './sessions.ts';
 
 export { addAddress, findAddress, type AddressFields } from './addresses.ts';
+export { confirmIdentity } from './confirm-identity.ts';
+export { holdAccount } from './hold-account.ts';
 export { createUser } from './create-user.ts';
 export { authenticate, startSession } from './sessions.ts';
 

@@ -1,4 +1,5 @@
 import { route } from '../platform/http/route.ts';
+import { addAddress, changeAddress, listAddresses, readAddress, removeAddress } from './addresses.ts';
 import { createUser, nicknameKey } from './create-user.ts';
 import { logIn } from './log-in.ts';
 import { readUser } from './read-user.ts';
@@ -19,4 +20,13 @@ export const routes = [
       .executeTakeFirst()),
   })),
   route('GET /me', ({ ctx, user }) => readUser(ctx, user.id)),
+  route('GET /addresses', async ({ ctx, user }) => ({
+    items: await listAddresses(ctx, user.id),
+    nextCursor: null,
+  })),
+  route('POST /addresses', async ({ ctx, user, body }) =>
+    readAddress(ctx, user.id, await addAddress(ctx, user.id, body)),
+  ),
+  route('PUT /addresses/:id', ({ ctx, user, params, body }) => changeAddress(ctx, user.id, params.id, body)),
+  route('DELETE /addresses/:id', ({ ctx, user, params }) => removeAddress(ctx, user.id, params.id)),
 ];

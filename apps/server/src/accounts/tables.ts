@@ -25,6 +25,7 @@ declare module '../platform/database/tables.ts' {
       rotatedAt: Date;
     };
     accessTokens: { digest: string; sessionId: string; expiresAt: Date };
+    oneTimeCodes: { subject: string; signature: string; tries: number; expiresAt: Date };
     addresses: {
       id: string;
       userId: string;

@@ -13,6 +13,9 @@ create table users (
   created_at timestamptz not null,
   deleted_at timestamptz
 );
+create index on users (nickname_key text_pattern_ops);
+create index on users (email text_pattern_ops);
+create index on users (id) where roles <> '{}';
 
 create table sessions (
   id uuid primary key,
@@ -31,6 +34,13 @@ create table access_tokens (
 );
 create index on access_tokens (session_id);
 create index on access_tokens (expires_at);
+
+create table one_time_codes (
+  subject text primary key,
+  signature text not null,
+  tries int not null,
+  expires_at timestamptz not null
+);
 
 create table addresses (
   id uuid primary key,

@@ -1,1 +1,4 @@
+export * from './codes.ts';
 export * from './credentials.ts';
+export * from './phones.ts';
+export * from './profile.ts';
