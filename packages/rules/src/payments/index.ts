@@ -1,1 +1,2 @@
-export {};
+export * from './cards.ts';
+export * from './test-cards.ts';
