@@ -4,9 +4,9 @@ import { useFonts } from 'expo-font';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { DialogHost, themedStyles, ThemeProvider } from '../components/kit';
+import { preloadSheets } from '../components/kit/sheet';
 import { ToastHost } from '../components/kit/toast-host';
 import { FONT_FILES } from '../config/fonts';
 import { MAX_APP_WIDTH } from '../constants/theme';
@@ -16,7 +16,10 @@ import { useHydrated } from '../stores/device-store';
 import { useSession } from '../stores/session';
 import { useSettings } from '../stores/settings';
 import { FEATURES } from './features';
+import { GestureRoot } from './gesture-root';
 import { Navigator } from './navigator';
+
+const PRELOAD_AFTER = 3_000;
 
 void preventAutoHideAsync();
 
@@ -26,8 +29,12 @@ function Shell() {
     hide();
     return connect();
   }, []);
+  useEffect(() => {
+    const timer = setTimeout(preloadSheets, PRELOAD_AFTER);
+    return () => clearTimeout(timer);
+  }, []);
   return (
-    <GestureHandlerRootView style={styles.window}>
+    <GestureRoot style={styles.window}>
       <View style={styles.column}>
         <SafeAreaProvider>
           <Navigator />
@@ -36,7 +43,7 @@ function Shell() {
           <ToastHost />
         </SafeAreaProvider>
       </View>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }
 

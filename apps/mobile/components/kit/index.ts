@@ -1,4 +1,4 @@
-// The form, paged list and sheet are imported by file, so that the web loads their libraries only where they are used.
+// The form, paged list and sheet are imported by file, so that screens without them load less.
 export * from './button';
 export * from './choices';
 export * from './dialog';

@@ -1,71 +1,18 @@
-import { useEffect, useRef, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-import ActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actions-sheet';
-import { GUTTER, MAX_APP_WIDTH, RADIUS, SPACE } from '../../constants/theme';
-import { useCommonText } from '../../locales/common';
-import { IconButton } from './button';
-import { Inline } from './layout';
-import { Text } from './text';
-import { themedStyles } from './theme';
+import { lazy, Suspense } from 'react';
+import type { SheetProps } from './sheet-panel';
 
-interface SheetProps {
-  title: string;
-  onClose: () => void;
-  footer?: ReactNode;
-  /** Leaves out the side padding, for rows. */
-  flush?: boolean;
-  children: ReactNode;
-}
+// The panel's gesture and animation libraries are a third of the web bundle.
+const loadPanel = () => import('./sheet-panel');
+const SheetPanel = lazy(loadPanel);
+
+/** Called once the first screen is up, so that the first sheet opens at once, and also offline. */
+export const preloadSheets = (): void => void loadPanel().catch(() => undefined);
 
 /** A bottom sheet that is open for as long as it is mounted: `{open && <Sheet … />}`. Its content scrolls. */
-export function Sheet({ title, onClose, footer, flush, children }: SheetProps) {
-  const t = useCommonText();
-  const styles = useStyles();
-  const { height } = useWindowDimensions();
-  const sheet = useRef<ActionSheetRef>(null);
-  useEffect(() => sheet.current?.show(), []);
+export function Sheet(props: SheetProps) {
   return (
-    <ActionSheet
-      ref={sheet}
-      onClose={onClose}
-      defaultOverlayOpacity={0.5}
-      containerStyle={styles.sheet}
-      backdropProps={{ 'aria-label': t('close'), role: 'button' }}
-    >
-      <Inline style={styles.header}>
-        <Text variant="section" role="heading" grow>
-          {title}
-        </Text>
-        <IconButton icon="close" label={t('close')} onPress={() => sheet.current?.hide()} />
-      </Inline>
-      <ScrollView
-        style={{ maxHeight: height * 0.62 }}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.content, !flush && styles.padded]}
-      >
-        {children}
-      </ScrollView>
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
-    </ActionSheet>
+    <Suspense>
+      <SheetPanel {...props} />
+    </Suspense>
   );
 }
-
-const useStyles = themedStyles((colours) => ({
-  sheet: {
-    backgroundColor: colours.card,
-    borderTopLeftRadius: RADIUS.pill,
-    borderTopRightRadius: RADIUS.pill,
-    maxWidth: MAX_APP_WIDTH,
-    alignSelf: 'center',
-  },
-  header: { paddingLeft: GUTTER, paddingRight: SPACE.xs, paddingVertical: SPACE.s },
-  content: { paddingBottom: GUTTER },
-  padded: { paddingHorizontal: GUTTER, gap: SPACE.m },
-  footer: {
-    padding: GUTTER,
-    paddingTop: SPACE.m,
-    gap: SPACE.s,
-    borderTopWidth: 1,
-    borderTopColor: colours.divider,
-  },
-}));
