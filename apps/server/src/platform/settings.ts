@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { OperatorError } from './operator-error.ts';
 
 const httpUrl = z.url({ protocol: /^https?$/ });
+const baseUrl = httpUrl.transform((url) => url.replace(/\/$/, ''));
 const list = z.string().transform((text) => text.split(',').map((item) => item.trim()));
 
 const Settings = z.object({
@@ -10,7 +11,7 @@ const Settings = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }).optional(),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(2).max(500).default(16),
   SECRET_KEY: z.string().min(32).optional(),
-  PUBLIC_URL: httpUrl.transform((url) => url.replace(/\/$/, '')).optional(),
+  PUBLIC_URL: baseUrl.optional(),
   TRUSTED_PROXIES: list.pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]))).optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   METRICS_TOKEN: z.string().min(16).optional(),
@@ -19,7 +20,7 @@ const Settings = z.object({
   MAIL_FROM: z.string().optional(),
   SMS_URL: httpUrl.optional(),
   SMS_TOKEN: z.string().optional(),
-  S3_URL: httpUrl.optional(),
+  S3_URL: baseUrl.optional(),
   S3_REGION: z.string().default('us-east-1'),
   S3_ACCESS_KEY: z.string().optional(),
   S3_SECRET_KEY: z.string().optional(),

@@ -57,6 +57,14 @@ export async function createHttp(
     reply.header('x-request-id', request.id).header('x-content-type-options', 'nosniff');
     done();
   });
+  if (ctx.log.isLevelEnabled('debug')) {
+    // The route's pattern is logged and not its URL, which may hold a token or a search.
+    app.addHook('onResponse', ({ log, method, routeOptions }, { statusCode, elapsedTime }, done) => {
+      log.debug({ method, route: routeOptions.url, status: statusCode, ms: Math.round(elapsedTime) }, 'answered');
+      done();
+    });
+  }
+  if (ctx.settings.METRICS_TOKEN) (await import('./metrics.ts')).serveMetrics(app, ctx.settings.METRICS_TOKEN);
   app.addHook('preValidation', ({ params, query, body }, _, done) => {
     done(
       isStorable([params, query, body])
