@@ -1,1 +1,3 @@
-export {};
+export * from './reminders.ts';
+export * from './terms.ts';
+export * from './timing.ts';
