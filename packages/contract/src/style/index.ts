@@ -1,3 +1,16 @@
-import type { Endpoints } from '../endpoint.ts';
+import { commentEndpoints } from './comments.ts';
+import { moderationEndpoints } from './moderation.ts';
+import { peopleEndpoints } from './people.ts';
+import { postEndpoints } from './posts.ts';
 
-export const styleEndpoints = {} as const satisfies Endpoints;
+export type { PostComment } from './comments.ts';
+export type { ModerationCase, ReportSubject } from './moderation.ts';
+export type { StyleAuthor, StylePerson, StyleProfile } from './people.ts';
+export type { PostPin, PostTag, PostTagDetail, StylePost } from './posts.ts';
+
+export const styleEndpoints = {
+  ...postEndpoints,
+  ...commentEndpoints,
+  ...peopleEndpoints,
+  ...moderationEndpoints,
+};
