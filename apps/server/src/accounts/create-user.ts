@@ -1,9 +1,9 @@
 import type { Language, StaffRole } from '@hanjeong/rules';
-import { hash } from '@node-rs/argon2';
 import { v7 as newId } from 'uuid';
 import type { Context } from '../platform/context.ts';
 import { violates } from '../platform/database/engine.ts';
 import { Refusal } from '../platform/refusal.ts';
+import { hashPassword } from './passwords.ts';
 
 interface NewUser {
   nickname: string;
@@ -20,7 +20,7 @@ export const nicknameKey = (nickname: string): string => nickname.toLowerCase().
 
 export async function createUser(ctx: Context, { password, ...user }: NewUser): Promise<string> {
   const id = newId();
-  const passwordHash = password && (await hash(password.normalize('NFC')));
+  const passwordHash = password && (await hashPassword(password));
   try {
     await ctx.db
       .insertInto('users')

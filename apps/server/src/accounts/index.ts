@@ -1,15 +1,23 @@
 import { HOUR } from '@hanjeong/rules';
 import type { ServerModule } from '../platform/module.ts';
+import { addCreateAdminCommand } from './create-admin.ts';
+import { dropExpiredCodes } from './one-time-codes.ts';
 import { routes } from './routes.ts';
-import { dropEndedSessions } from './sessions.ts';
+import { dropEndedSessions, dropSocketsOfEndedSessions } from './sessions.ts';
 
 export { addAddress, findAddress, type AddressFields } from './addresses.ts';
 export { confirmIdentity } from './confirm-identity.ts';
-export { holdAccount } from './hold-account.ts';
 export { createUser } from './create-user.ts';
+export { eraseAccountData } from './erase-account.ts';
+export { holdAccount, lockAccount } from './hold-account.ts';
 export { authenticate, startSession } from './sessions.ts';
 
 export const accountsModule: ServerModule = {
   routes,
-  sweeps: [{ name: 'drop ended sessions', everyMs: HOUR, run: dropEndedSessions }],
+  live: dropSocketsOfEndedSessions,
+  commands: addCreateAdminCommand,
+  sweeps: [
+    { name: 'drop ended sessions', everyMs: HOUR, run: dropEndedSessions },
+    { name: 'drop expired codes', everyMs: HOUR, run: dropExpiredCodes },
+  ],
 };

@@ -1,9 +1,9 @@
 import type { Tokens } from '@hanjeong/contract';
 import { MINUTE } from '@hanjeong/rules';
-import { verify } from '@node-rs/argon2';
 import type { Context } from '../platform/context.ts';
 import { clearRateLimit, limitRate } from '../platform/rate-limit.ts';
 import { Refusal } from '../platform/refusal.ts';
+import { passwordMatches } from './passwords.ts';
 import { startSession } from './sessions.ts';
 
 export async function logIn(
@@ -16,8 +16,7 @@ export async function logIn(
     .select(['id', 'passwordHash'])
     .where('email', '=', email)
     .executeTakeFirst();
-  if (!user?.passwordHash || !(await verify(user.passwordHash, password.normalize('NFC'))))
-    throw new Refusal('wrong_credentials');
+  if (!user || !(await passwordMatches(user.passwordHash, password))) throw new Refusal('wrong_credentials');
   await clearRateLimit(ctx, `login:${email}`);
   return startSession(ctx, user.id);
 }

@@ -3,7 +3,7 @@ import type { Context } from '../platform/context.ts';
 import { Refusal } from '../platform/refusal.ts';
 import { sameSecret, sign } from '../platform/secrets.ts';
 
-export type Purpose = 'sign-in' | 'sign-up' | 'reset' | 'confirm';
+type Purpose = 'sign-in' | 'sign-up' | 'reset' | 'confirm';
 
 /** What a code is for, and whose it is: a phone number, an email or a user id. */
 export interface CodeSubject {

@@ -4,8 +4,16 @@ import { after, DAY, MINUTE, SECOND } from '@hanjeong/rules';
 import { sql } from 'kysely';
 import { inTransaction, type Context } from '../platform/context.ts';
 import type { Caller } from '../platform/http/route.ts';
+import { signal, userRoom, type LiveServer } from '../platform/live/sockets.ts';
 import { Refusal } from '../platform/refusal.ts';
 import { digest, randomToken } from '../platform/secrets.ts';
+import { holdAccount } from './hold-account.ts';
+
+declare module '../platform/live/signals.ts' {
+  interface Topics {
+    sessionsEnded: { userId: string };
+  }
+}
 
 const ACCESS_LIFETIME = 15 * MINUTE;
 const IDLE_LIFETIME = 180 * DAY;
@@ -26,15 +34,37 @@ async function issueAccessToken(ctx: Context, sessionId: string): Promise<string
 export async function startSession(ctx: Context, userId: string): Promise<Tokens> {
   const id = randomUUID();
   const refreshToken = newRefreshToken(id);
-  await ctx.db
-    .insertInto('sessions')
-    .values({ id, userId, refreshDigest: digest(refreshToken), rotatedAt: ctx.clock.now() })
-    .execute();
-  return { userId, refreshToken, accessToken: await issueAccessToken(ctx, id) };
+  return inTransaction(ctx, async (ctx) => {
+    await holdAccount(ctx, userId);
+    await ctx.db
+      .insertInto('sessions')
+      .values({ id, userId, refreshDigest: digest(refreshToken), rotatedAt: ctx.clock.now() })
+      .execute();
+    return { userId, refreshToken, accessToken: await issueAccessToken(ctx, id) };
+  });
 }
 
 export async function endSession(ctx: Context, sessionId: string): Promise<void> {
-  await ctx.db.deleteFrom('sessions').where('id', '=', sessionId).execute();
+  const ended = await ctx.db
+    .deleteFrom('sessions')
+    .where('id', '=', sessionId)
+    .returning('userId')
+    .executeTakeFirst();
+  if (ended) signal(ctx, 'sessionsEnded', ended);
+}
+
+export async function endSessionsOf(ctx: Context, userId: string, keptSessionId?: string): Promise<void> {
+  const sessions = ctx.db.deleteFrom('sessions').where('userId', '=', userId);
+  await (keptSessionId ? sessions.where('id', '!=', keptSessionId) : sessions).execute();
+  signal(ctx, 'sessionsEnded', { userId });
+}
+
+/** The user's apps reconnect and show their tokens again, and those whose sign-in ended find that out at once. */
+export function dropSocketsOfEndedSessions(io: LiveServer, ctx: Context): void {
+  ctx.signals.on('sessionsEnded', ({ userId }) => {
+    for (const id of [...(io.sockets.adapter.rooms.get(userRoom(userId)) ?? [])])
+      io.sockets.sockets.get(id)?.conn.close();
+  });
 }
 
 export async function refreshSession(ctx: Context, presented: string): Promise<Tokens> {

@@ -1,6 +1,8 @@
 import type { ServerModule } from '../platform/module.ts';
 import { routes } from './routes.ts';
 
+export { finishCopies, leaseDueCopies, type DueCopy } from './due-copies.ts';
+export { eraseNotificationData } from './erase-notifications.ts';
 export { notificationKind, wordNotification } from './kinds.ts';
 export { notice, notify, type Notice } from './notify.ts';
 

@@ -16,7 +16,10 @@ export interface Notice {
   urgent: boolean;
 }
 
-/** An unread notification with the same `mergeKey` is brought up to date and counted, in place of a new one. */
+/**
+ * An unread notification with the same `mergeKey` is brought up to date and counted, in place of a new one.
+ * Data that names another member carries their id as `actorId`, so that it goes when their account does.
+ */
 export function notice<Data>(
   { kind, type, urgent }: NotificationKind<Data>,
   to: { userId: string; refId: string; data: Data; mergeKey?: string },
@@ -42,9 +45,11 @@ export async function notify(ctx: Context, notices: Notice[]): Promise<void> {
     select id, user_id, type, kind, ref_id, data, merge_key, case when urgent then ${now}::timestamptz end, ${now}
     from json_to_recordset(${asJson(notices)})
       as notice(id uuid, user_id uuid, type text, kind text, ref_id text, data jsonb, merge_key text, urgent boolean)
-    where urgent or not exists (select from muted_notifications muted where (muted.user_id, muted.type) = (notice.user_id, notice.type))
+    where (urgent or not exists (select from muted_notifications muted where (muted.user_id, muted.type) = (notice.user_id, notice.type)))
+      and (select deleted_at from users where users.id = notice.user_id) is null
     on conflict (user_id, merge_key) where merge_key is not null and not read do update
-      set count = notifications.count + 1, ref_id = excluded.ref_id, data = excluded.data, created_at = excluded.created_at
+      set count = notifications.count + 1, ref_id = excluded.ref_id, data = excluded.data, created_at = excluded.created_at,
+        send_due_at = excluded.send_due_at, send_attempts = 0
     returning id, user_id`.execute(ctx.db);
   for (const { id, userId } of rows) emitTo(ctx, userRoom(userId), 'inbox', { notificationId: id });
 }

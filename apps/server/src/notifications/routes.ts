@@ -1,25 +1,18 @@
-import { Id, MomentInput } from '@hanjeong/contract';
-import { sql } from 'kysely';
-import { z } from 'zod';
 import { route } from '../platform/http/route.ts';
-import { decodeCursor, toPage } from '../platform/paging.ts';
-import { wordNotification } from './kinds.ts';
+import { markAllRead, markRead } from './mark-read.ts';
+import { countUnread, readInbox, readNotification } from './read-inbox.ts';
+import { readNotificationSettings, switchNotifications } from './settings.ts';
 
 export const routes = [
-  route('GET /notifications', async ({ ctx, user, language, query: { limit, cursor, type } }) => {
-    const before = decodeCursor(cursor, z.tuple([MomentInput, Id]));
-    let inbox = ctx.db.selectFrom('notifications').selectAll().where('userId', '=', user.id);
-    if (type) inbox = inbox.where('type', '=', type);
-    if (before) inbox = inbox.where(sql<boolean>`(created_at, id) < (${before[0]}, ${before[1]})`);
-    const rows = await inbox
-      .orderBy('createdAt', 'desc')
-      .orderBy('id', 'desc')
-      .limit(limit + 1)
-      .execute();
-    return toPage(
-      rows.map((row) => ({ ...row, ...wordNotification(row, language) })),
-      limit,
-      ({ createdAt, id }) => [createdAt, id],
-    );
-  }),
+  route('GET /notifications', ({ ctx, user, language, query }) => readInbox(ctx, user.id, language, query)),
+  route('GET /notifications/unread', ({ ctx, user }) => countUnread(ctx, user.id)),
+  route('GET /notifications/:id', ({ ctx, user, language, params }) =>
+    readNotification(ctx, user.id, language, params.id),
+  ),
+  route('POST /notifications/:id/read', ({ ctx, user, params }) => markRead(ctx, user.id, params.id)),
+  route('POST /notifications/read', ({ ctx, user, query }) => markAllRead(ctx, user.id, query.type)),
+  route('GET /notification-settings', ({ ctx, user }) => readNotificationSettings(ctx, user.id)),
+  route('PUT /notification-settings/:type', ({ ctx, user, params, body }) =>
+    switchNotifications(ctx, user.id, params.type, body.on),
+  ),
 ];

@@ -16,6 +16,7 @@ declare module '../platform/database/tables.ts' {
       read: Generated<boolean>;
       /** Set while a copy by mail or SMS is still to be sent. */
       sendDueAt: Date | null;
+      sendAttempts: Generated<number>;
       createdAt: Date;
     };
     mutedNotifications: { userId: string; type: NotificationType };

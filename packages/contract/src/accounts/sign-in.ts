@@ -19,6 +19,7 @@ export const User = z.object({
   nickname: z.string(),
   email: z.string().nullable(),
   phone: z.string().nullable(),
+  hasPassword: z.boolean(),
   photoUrl: z.string().nullable(),
   bio: z.string(),
   language: z.enum(LANGUAGES),
