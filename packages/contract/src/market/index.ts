@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { Id } from '../common.ts';
 import type { Endpoints } from '../endpoint.ts';
+import { Trade } from '../trades/index.ts';
 import { orderEndpoints, OrderTerms } from './orders.ts';
 import { quoteEndpoints } from './quotes.ts';
 
@@ -24,7 +25,7 @@ export const marketEndpoints = {
       }),
       OrderTerms.extend({ action: z.literal('sell'), storageUnitId: Id.optional() }),
     ]),
-    response: z.looseObject({ id: Id }),
+    response: Trade,
     refusals: [
       'price_changed',
       'payment_declined',
