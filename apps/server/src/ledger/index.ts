@@ -1,3 +1,6 @@
 import type { ServerModule } from '../platform/module.ts';
 
+export { postEntries, postingStatement } from './post-entries.ts';
+export type { Account } from './tables.ts';
+
 export const ledgerModule: ServerModule = {};

@@ -8,6 +8,7 @@ import {
   PAYOUT_STATUSES,
 } from '@hanjeong/rules';
 import { z } from 'zod';
+import { IDENTITY_REFUSALS, IdentityProof } from '../accounts/identity.ts';
 import { ById, Id, Moment, page, PageQuery, ProductBrief, text, Won, type Wire } from '../common.ts';
 import type { Endpoints } from '../endpoint.ts';
 
@@ -89,10 +90,10 @@ export const payoutEndpoints = {
         .overwrite(cleanAccountNumber)
         .refine(isAccountNumber, 'must be 9 to 16 digits'),
       holderName: text(1, MAX_HOLDER_NAME_LENGTH),
-      password: z.string().max(200).optional(),
-      code: z.string().max(20).optional(),
+      proof: IdentityProof.optional(),
     }),
     response: PayoutAccount,
+    refusals: ['proof_required', ...IDENTITY_REFUSALS],
   },
   'GET /me/payouts': {
     summary: 'Your payouts, newest first',

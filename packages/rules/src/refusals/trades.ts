@@ -15,6 +15,11 @@ export const tradeRefusals = {
     '판매하려면 인증된 정산 계좌가 필요해요.',
     'Selling needs a verified payout account.',
   ),
+  proof_required: refusalKind(
+    403,
+    '정산 계좌를 바꾸려면 본인 확인이 필요해요.',
+    'Changing the payout account needs your password or a code.',
+  ),
   deadline_passed: refusalKind(
     409,
     '발송 기한이 지나 운송장을 입력할 수 없어요.',
