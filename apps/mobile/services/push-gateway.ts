@@ -4,7 +4,6 @@ import {
   AndroidImportance,
   clearLastNotificationResponse,
   getLastNotificationResponse,
-  getPermissionsAsync,
   requestPermissionsAsync,
   setNotificationChannelAsync,
   setNotificationHandler,
@@ -17,13 +16,7 @@ import { onAccountCleared } from '../stores/device-store';
 import { api } from './api';
 import { socket } from './live';
 import { deliverMessage, onMessage, type PushGateway, type PushPermission } from './push-messages';
-import { CHANNEL_ID, clearReminders, presentNow, reconcileReminders } from './push-schedule';
-
-async function permission(): Promise<PushPermission> {
-  const { granted, canAskAgain } = await getPermissionsAsync();
-  // Android 13 reports "denied" before it was ever asked, so the status alone does not tell.
-  return granted ? 'granted' : canAskAgain ? 'undetermined' : 'denied';
-}
+import { CHANNEL_ID, clearReminders, permission, presentNow, reconcileReminders } from './push-schedule';
 
 async function makeChannel() {
   if (Platform.OS !== 'android') return;

@@ -6,11 +6,13 @@ import {
   dismissAllNotificationsAsync,
   getAllScheduledNotificationsAsync,
   getPermissionsAsync,
+  PermissionStatus,
   SchedulableTriggerInputTypes,
   scheduleNotificationAsync,
 } from 'expo-notifications';
 import { currentUserId } from '../stores/session';
 import { api } from './api';
+import type { PushPermission } from './push-messages';
 
 export const CHANNEL_ID = 'releases';
 
@@ -18,6 +20,13 @@ export const CHANNEL_ID = 'releases';
 const IGNORED_SKEW = 10 * SECOND;
 /** iOS refuses a trigger that is not in the future. */
 const SHORTEST_WAIT = 2 * SECOND;
+
+export async function permission(): Promise<PushPermission> {
+  const { status, granted, canAskAgain } = await getPermissionsAsync();
+  if (status === PermissionStatus.GRANTED) return 'granted';
+  // Android 13 says "denied" before it was ever asked, and also when it is granted but switched off.
+  return canAskAgain && !granted ? 'undetermined' : 'denied';
+}
 
 /** The platforms give a trigger back in different shapes, so what was scheduled is compared by this. */
 const stampOf = ({ at, title, body }: Reminder, skew: number) =>
@@ -35,7 +44,7 @@ function present({ id, title, body, link }: Reminder, later?: { date: number; st
 
 async function matchServer() {
   const userId = currentUserId();
-  if (!userId || !(await getPermissionsAsync()).granted) return;
+  if (!userId || (await permission()) !== 'granted') return;
   const { now, items } = await api.call('GET /me/release-reminders');
   if (currentUserId() !== userId) return;
   // Triggers follow the phone's clock, which may be wrong.

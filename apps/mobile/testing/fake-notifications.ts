@@ -55,11 +55,12 @@ export const phone = Object.assign(newPhone(), {
 });
 
 export const AndroidImportance = { HIGH: 6 };
+export const PermissionStatus = { GRANTED: 'granted' };
 export const SchedulableTriggerInputTypes = { DATE: 'date' };
 
 export const getPermissionsAsync = () =>
   Promise.resolve({
-    status: phone.permission,
+    status: Platform.OS === 'android' && phone.permission === 'undetermined' ? 'denied' : phone.permission,
     granted: phone.permission === 'granted',
     canAskAgain: phone.permission !== 'denied',
     expires: 'never',

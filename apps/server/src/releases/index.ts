@@ -1,3 +1,24 @@
+import { HOUR, SECOND } from '@hanjeong/rules';
+import { z } from 'zod';
+import { onEvent } from '../platform/live/sockets.ts';
 import type { ServerModule } from '../platform/module.ts';
+import { deliverNotices, forgetSentReminders } from './deliver-notices.ts';
+import { publishDueDrafts } from './publish-drafts.ts';
+import { routes } from './routes.ts';
+import { RELEASES_ROOM } from './save-releases.ts';
 
-export const releasesModule: ServerModule = {};
+export { eraseReleasesData } from './erase-releases-data.ts';
+export { saveReleases, type ReleaseTerms } from './save-releases.ts';
+
+export const releasesModule: ServerModule = {
+  routes,
+  sweeps: [
+    { name: 'release drafts', everyMs: SECOND / 2, run: publishDueDrafts },
+    { name: 'release notices', everyMs: SECOND / 2, run: deliverNotices },
+    { name: 'sent release reminders', everyMs: HOUR, run: forgetSentReminders },
+  ],
+  live: (io, ctx) =>
+    io.on('connection', (socket) =>
+      onEvent(ctx, socket, 'watchReleases', z.object({}), () => socket.join(RELEASES_ROOM)),
+    ),
+};

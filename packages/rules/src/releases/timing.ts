@@ -1,5 +1,5 @@
 import { addDays, after, kstDay, MINUTE, startOfKstDay, weekdayOf, type KstDay } from '../time.ts';
-import type { ReleaseStatus } from './terms.ts';
+import type { DrawType, ReleaseStatus } from './terms.ts';
 
 export const CLOSING_SOON = 30 * MINUTE;
 
@@ -50,3 +50,7 @@ export function timesProblem({ day, startsAt, closesAt, resultsAt }: ReleaseTime
   if (closesAt && new Date(closesAt) <= new Date(startsAt)) return 'closes_early';
   return resultsAt && new Date(resultsAt) < new Date(closesAt ?? startsAt) ? 'results_early' : null;
 }
+
+/** Entered, won and lost make sense once a raffle has opened. */
+export const canMarkRaffle = (release: TimedRelease & { drawType: DrawType }, now: Date): boolean =>
+  release.drawType === 'raffle' && !['unannounced', 'upcoming', 'cancelled'].includes(phaseOf(release, now));

@@ -1,0 +1,52 @@
+import { Day, Id, MomentInput } from '@hanjeong/contract';
+import { addDays, kstDay, weekStartOf, type KstDay, type ReleaseStatus } from '@hanjeong/rules';
+import { sql } from 'kysely';
+import { z } from 'zod';
+import type { Context } from '../platform/context.ts';
+import { decodeCursor, toPage } from '../platform/paging.ts';
+import { invalidInput } from '../platform/refusal.ts';
+import { selectReleases, showReleases, type ReleaseQuery } from './show-releases.ts';
+
+interface Range {
+  from: KstDay;
+  productId?: string;
+  limit: number;
+  cursor?: string;
+}
+
+/** By day and start. A release with no time yet comes last in its day. */
+async function pageOf(ctx: Context, chosen: ReleaseQuery, { from, productId, limit, cursor }: Range) {
+  const last = decodeCursor(cursor, z.tuple([Day, MomentInput.nullable(), Id]));
+  let releases = chosen.where('day', '>=', last?.[0] ?? from);
+  if (productId) releases = releases.where('releaseEvents.productId', '=', productId);
+  if (last) {
+    releases = releases.where(
+      sql<boolean>`(day, coalesce(starts_at, 'infinity'), id)
+        > (${last[0]}::date, coalesce(${last[1]}::timestamptz, 'infinity'), ${last[2]}::uuid)`,
+    );
+  }
+  const rows = await releases
+    .orderBy('day')
+    .orderBy('startsAt')
+    .orderBy('id')
+    .limit(limit + 1)
+    .execute();
+  return toPage(await showReleases(ctx, rows), limit, ({ day, startsAt, id }) => [day, startsAt, id]);
+}
+
+export function listReleases(
+  ctx: Context,
+  userId: string | null,
+  query: Omit<Range, 'from'> & { from?: KstDay; to?: KstDay },
+) {
+  const from = query.from ?? weekStartOf(query.to ?? kstDay(ctx.clock.now()));
+  const to = query.to ?? addDays(from, 6);
+  if (to < from) throw invalidInput('to', 'must not be before from');
+  const shown = selectReleases(ctx, userId).where('status', '<>', 'draft').where('day', '<=', to);
+  return pageOf(ctx, shown, { ...query, from });
+}
+
+export function listForStaff(ctx: Context, { status, ...range }: Range & { status?: ReleaseStatus }) {
+  const all = selectReleases(ctx, null);
+  return pageOf(ctx, status ? all.where('status', '=', status) : all, range);
+}

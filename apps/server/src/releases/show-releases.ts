@@ -1,0 +1,78 @@
+import type { ReleaseEvent } from '@hanjeong/contract';
+import { SECOND, type RaffleOutcome } from '@hanjeong/rules';
+import { sql } from 'kysely';
+import { productBrief } from '../catalog/index.ts';
+import { perServer, type Context } from '../platform/context.ts';
+import { found } from '../platform/refusal.ts';
+
+/** How long a product's new name or photo may take to reach the calendar. */
+const FACTS_LIFETIME = 10 * SECOND;
+
+/** Selects what changes from one request to the next. Narrow it, and pass the rows to `showReleases`. */
+export const selectReleases = (ctx: Context, userId: string | null) =>
+  ctx.db
+    .selectFrom('releaseEvents')
+    .leftJoin('productListings', 'productListings.productId', 'releaseEvents.productId')
+    .select(['id', 'revision', 'alertCount', 'lowestAsk', 'highestBid'])
+    .select([
+      sql<boolean>`exists (select from release_alerts
+        where release_event_id = release_events.id and user_id = ${userId})`.as('alert'),
+      sql<RaffleOutcome | null>`(select outcome from raffle_entries
+        where release_event_id = release_events.id and user_id = ${userId})`.as('outcome'),
+    ]);
+
+export type ReleaseQuery = ReturnType<typeof selectReleases>;
+type Figures = Awaited<ReturnType<ReleaseQuery['executeTakeFirstOrThrow']>>;
+
+const iso = (moment: Date | null) => moment?.toISOString() ?? null;
+
+async function readFacts(ctx: Context, ids: string[]) {
+  const rows = await ctx.db
+    .selectFrom('releaseEvents')
+    .innerJoin('products', 'products.id', 'releaseEvents.productId')
+    .selectAll('releaseEvents')
+    .select(['releasePrice', productBrief('releaseEvents.productId').as('product')])
+    .select(sql<boolean>`false`.as('collaboration'))
+    .where(sql<boolean>`release_events.id = any(${ids})`)
+    .execute();
+  return rows.map(({ movedAt, previousDay, previousStartsAt, ...row }) => ({
+    ...row,
+    startsAt: iso(row.startsAt),
+    closesAt: iso(row.closesAt),
+    resultsAt: iso(row.resultsAt),
+    publishedAt: iso(row.publishedAt),
+    moved:
+      movedAt && previousDay
+        ? { at: movedAt.toISOString(), day: previousDay, startsAt: iso(previousStartsAt) }
+        : null,
+  }));
+}
+
+type Facts = Awaited<ReturnType<typeof readFacts>>[number];
+
+const factsCache = perServer(() => ({ since: 0, byId: new Map<string, Facts>() }));
+
+function knownFacts(ctx: Context): Map<string, Facts> {
+  // What a transaction reads may yet be rolled back.
+  if (ctx.db.isTransaction) return new Map();
+  const cache = factsCache(ctx);
+  if (performance.now() - cache.since > FACTS_LIFETIME)
+    Object.assign(cache, { since: performance.now(), byId: new Map() });
+  return cache.byId;
+}
+
+/** Everyone reads the same week, so a release's times and product are kept until its revision changes. */
+export async function showReleases(ctx: Context, rows: Figures[]) {
+  const facts = knownFacts(ctx);
+  const stale = rows.filter(({ id, revision }) => facts.get(id)?.revision !== revision).map(({ id }) => id);
+  if (stale.length > 0) for (const fresh of await readFacts(ctx, stale)) facts.set(fresh.id, fresh);
+  return rows.flatMap((row) => {
+    const known = facts.get(row.id);
+    return known ? [{ ...known, ...row } satisfies ReleaseEvent] : [];
+  });
+}
+
+export async function showRelease(ctx: Context, id: string, userId: string | null) {
+  const [release] = await showReleases(ctx, await selectReleases(ctx, userId).where('id', '=', id).execute());
+  return found(release);
+}
