@@ -7,9 +7,22 @@ declare module '../platform/database/tables.ts' {
       productId: string;
       category: Category;
       brandId: string;
+      brandIds: string[];
+      releasePrice: number | null;
+      releaseDate: string | null;
       lowestAsk: number | null;
       fastAsk: number | null;
       highestBid: number | null;
+      /** Only its order has meaning. 0 without a recent trade or wish. */
+      popularity: number;
+    };
+    demand: {
+      id: string;
+      kind: 'search' | 'request';
+      key: string;
+      text: string;
+      count: number;
+      lastAt: Date;
     };
     staleListings: { productId: string };
   }
