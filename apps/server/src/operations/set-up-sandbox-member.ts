@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { addAddress, createUser } from '../accounts/index.ts';
+import { addSandboxCard } from '../payments/index.ts';
+import { savePayoutAccount } from '../payouts/index.ts';
 import type { Context } from '../platform/context.ts';
 
 /** Gives a user all that trading needs. */
@@ -10,6 +12,12 @@ export async function equipSandboxMember(ctx: Context, userId: string): Promise<
     postcode: '04524',
     line1: '서울 중구 예시로 1',
     line2: '101호',
+  });
+  await addSandboxCard(ctx, userId);
+  await savePayoutAccount(ctx, userId, {
+    bankCode: '004',
+    accountNumber: '00000000001234',
+    holderName: '테스트 회원',
   });
 }
 
