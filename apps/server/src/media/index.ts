@@ -7,7 +7,7 @@ import { removeDiscardedPhotos } from './attach-photos.ts';
 import { readPhoto } from './read-photo.ts';
 import { storePhoto } from './store-photo.ts';
 
-export { signedPhotoUrl } from './addresses.ts';
+export { fileName as photoFileName, signedPhotoUrl } from './addresses.ts';
 export { attachPhotos, discardUnusedUploads, setPhotoVisibility } from './attach-photos.ts';
 export { storePhoto } from './store-photo.ts';
 

@@ -4,6 +4,7 @@ create table style_members (
   terms_accepted_at timestamptz,
   suspended boolean not null default false
 );
+create index on style_members (user_id) where suspended;
 create index on users (nickname_key collate "C");
 
 create table posts (
@@ -136,6 +137,7 @@ create table reports (
   created_at timestamptz not null,
   primary key (case_id, reporter_id)
 );
+create index on reports (reporter_id);
 
 create table blocked_words (id uuid primary key, word text not null unique);
 insert into blocked_words select gen_random_uuid(), unnest(array['씨발', '병신', '개새끼', 'fuck']);
