@@ -114,7 +114,7 @@ export const blurred = (...parts: string[]): string => `<g filter="url(#soft)">$
 export const volume = (outline: string, folds = '', ridges = ''): string =>
   within(
     outline,
-    blurred(line(outline, '#000', 9, 0.2), line(folds, '#000', 5, 0.26), line(ridges, '#fff', 9, 0.2)),
+    blurred(line(outline, '#000', 9, 0.2), line(folds, '#000', 5, 0.26), line(ridges, '#fff', 13, 0.1)),
   );
 
 /** The shadow of something that stands on the ground. */

@@ -1,3 +1,3 @@
-import type { Endpoints } from '../endpoint.ts';
+import { drawingEndpoints } from './drawings.ts';
 
-export const homeEndpoints = {} as const satisfies Endpoints;
+export const homeEndpoints = { ...drawingEndpoints };
