@@ -33,7 +33,7 @@ export interface Routes {
   Wishlist: undefined;
   /** Without a size, the screen asks for one. */
   Buy: { productId: string; size?: string; mode?: 'now' | 'bid'; fast?: 'yes'; price?: string };
-  Sell: { productId: string; size?: string; mode?: 'now' | 'ask'; price?: string };
+  Sell: { productId: string; size?: string; mode?: 'now' | 'ask'; price?: string; source?: 'storage' };
   Trade: { tradeId: string };
   Trades: { side: 'buy' | 'sell'; status?: string };
   Orders: { side: 'bids' | 'asks' };
