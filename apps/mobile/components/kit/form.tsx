@@ -40,8 +40,8 @@ export function FormField<Values extends FieldValues>({
   );
 }
 
-/** Asks before leaving a screen with unsaved input. Call the returned function to leave after saving. */
-export function useDiscardGuard(isDirty: boolean): () => void {
+/** Asks before leaving a screen with unsaved input. Call the returned function to leave after saving: back, or another way with its `by`. */
+export function useDiscardGuard(isDirty: boolean): (() => void) & { by: (leave: () => void) => void } {
   const t = useCommonText();
   const navigation = useAppNavigation();
   const saved = useRef(false);
@@ -56,8 +56,9 @@ export function useDiscardGuard(isDirty: boolean): () => void {
         });
     void asked.then((leave) => leave && navigation.dispatch(data.action));
   });
-  return () => {
+  const by = (leave: () => void) => {
     saved.current = true;
-    navigation.goBack();
+    leave();
   };
+  return Object.assign(() => by(() => navigation.goBack()), { by });
 }
