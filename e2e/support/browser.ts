@@ -26,6 +26,8 @@ export interface Visit {
   theme?: 'light' | 'dark';
   width?: number;
   timeZone?: string;
+  /** The app has never been opened on this device, so it starts with its sign-in. */
+  firstLaunch?: boolean;
 }
 
 async function openPage(
@@ -62,18 +64,18 @@ async function openPage(
 /** The app at 390×844, on a device of its own. */
 export function openApp(browser: Browser, serverUrl: string, visit: Visit = {}): Promise<Page> {
   const tokens = visit.as?.deviceTokens;
-  const session = tokens && {
-    'device/session': JSON.stringify({
-      state: { ownerId: tokens.userId, refreshToken: tokens.refreshToken },
-      version: 0,
-    }),
-  };
+  const stored = (state: object) => JSON.stringify({ state, version: 0 });
   return openPage(
     browser,
     `${serverUrl}/app${visit.path ?? '/'}`,
     visit,
     { width: visit.width ?? 390, height: 844 },
-    session ?? {},
+    {
+      'device/welcome': stored({ seen: !visit.firstLaunch }),
+      ...(tokens && {
+        'device/session': stored({ ownerId: tokens.userId, refreshToken: tokens.refreshToken }),
+      }),
+    },
   );
 }
 

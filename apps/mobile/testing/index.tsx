@@ -8,6 +8,7 @@ import { openLink } from '../services/open-link';
 import { useConnection } from '../stores/connection';
 import { forgetAccount, saveTokens, useAccessToken } from '../stores/session';
 import { useSettings } from '../stores/settings';
+import { useWelcome } from '../stores/welcome';
 import { dropConnections, network, relay, startRelay } from './network';
 
 /** Runs the real server for this test file. Call it at the top level; the result gives the server inside tests. */
@@ -51,8 +52,10 @@ export async function openApp({
   as,
   path,
   language = 'en',
-}: { as?: Member; path?: string; language?: Language } = {}): Promise<void> {
+  firstLaunch = false,
+}: { as?: Member; path?: string; language?: Language; firstLaunch?: boolean } = {}): Promise<void> {
   useSettings.setState({ language });
+  useWelcome.setState({ seen: !firstLaunch });
   // Cached answers would otherwise leave timers that keep Jest alive.
   queryClient.setDefaultOptions({
     queries: { ...queryClient.getDefaultOptions().queries, gcTime: Infinity },
