@@ -14,4 +14,14 @@ create index on wishes (user_id, id);
 create index on wishes (product_id);
 create index on wishes (created_at);
 create index wishes_waiting on wishes (product_id) where target_price is not null and target_reached_at is null;
+
+-- The week's biggest rises and falls, rewritten by a sweep.
+create table price_moves (
+  product_id uuid primary key,
+  change_percent double precision not null,
+  sales int not null
+);
+
+-- A model's colourways are neighbours in this order.
+create index on products (brand_id, category, (coalesce(name_en, name_ko) collate "C"), id);
 `;

@@ -1,1 +1,3 @@
-export {};
+export * from './colourways.ts';
+
+export const MAX_WISHES = 1_000;
