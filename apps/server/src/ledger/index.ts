@@ -1,5 +1,6 @@
 import type { ServerModule } from '../platform/module.ts';
 
+export { auditLedger } from './audit-ledger.ts';
 export { postEntries, postingStatement } from './post-entries.ts';
 export type { Account } from './tables.ts';
 

@@ -88,3 +88,7 @@ export async function reversePayout(ctx: Context, sale: Sale): Promise<void> {
     },
   });
 }
+
+export const hasPayout = async (ctx: Context, tradeId: string): Promise<boolean> =>
+  (await ctx.db.selectFrom('payouts').select('id').where('tradeId', '=', tradeId).executeTakeFirst()) !==
+  undefined;

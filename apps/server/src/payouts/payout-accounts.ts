@@ -8,7 +8,7 @@ import { found, Refusal } from '../platform/refusal.ts';
 import { accountChanged, accountVerified } from './notices.ts';
 import { sealNumber } from './sealed-number.ts';
 
-export const SHOWN = ['id', 'userId', 'bankCode', 'accountNumberMasked', 'holderName', 'verified'] as const;
+const SHOWN = ['id', 'userId', 'bankCode', 'accountNumberMasked', 'holderName', 'verified'] as const;
 
 export const findPayoutAccount = (ctx: Context, userId: string) =>
   ctx.db.selectFrom('payoutAccounts').select(SHOWN).where('userId', '=', userId).executeTakeFirst();

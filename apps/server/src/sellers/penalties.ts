@@ -1,12 +1,11 @@
 import { addPoints, BAN_DAYS, BAN_POINTS, kstDay, standingAt, type Standing } from '@hanjeong/rules';
 import { notice, notificationKind, notify } from '../notifications/index.ts';
 import { inTransaction, type Context } from '../platform/context.ts';
-import { Refusal } from '../platform/refusal.ts';
 
 const banned = notificationKind<{ until: string }>({
   kind: 'selling_banned',
   type: 'trade',
-  link: () => '/trades?role=seller',
+  link: () => '/trades?side=sell',
   word: {
     ko: ({ until }) => [
       `판매가 ${BAN_DAYS}일간 제한돼요`,
@@ -22,7 +21,7 @@ const banned = notificationKind<{ until: string }>({
 const banEnded = notificationKind<null>({
   kind: 'selling_ban_ended',
   type: 'trade',
-  link: () => '/trades?role=seller',
+  link: () => '/trades?side=sell',
   word: {
     ko: () => ['다시 판매할 수 있어요', '판매 제한이 풀렸어요.'],
     en: () => ['You can sell again', 'The pause on your selling has ended.'],
@@ -54,10 +53,7 @@ export const penalize = (ctx: Context, userId: string): Promise<void> =>
   changeStanding(ctx, userId, (standing) => addPoints(standing, 1, ctx.clock.now()));
 
 export const waivePoint = (ctx: Context, userId: string): Promise<void> =>
-  changeStanding(ctx, userId, (standing) => {
-    if (standingAt(standing, ctx.clock.now()).penaltyPoints === 0) throw new Refusal('no_points');
-    return addPoints(standing, -1, ctx.clock.now());
-  });
+  changeStanding(ctx, userId, (standing) => addPoints(standing, -1, ctx.clock.now()));
 
 export async function endServedBans(ctx: Context): Promise<void> {
   const now = ctx.clock.now();

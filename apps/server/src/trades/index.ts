@@ -1,7 +1,20 @@
+import { SECOND } from '@hanjeong/rules';
 import type { ServerModule } from '../platform/module.ts';
+import { routes } from './routes.ts';
+import { watchDeadlines } from './watch-deadlines.ts';
 
+export { auditTrades } from './audit-trades.ts';
+export { cancelPurchase } from './cancel-purchase.ts';
 export { tradesDeletionBlockers } from './deletion.ts';
+export { enterTracking } from './enter-tracking.ts';
+export { countTrades } from './list-trades.ts';
 export { openTrade, type Match } from './open-trade.ts';
 export { readTrade, type PresentedTrade } from './read-trade.ts';
+export { receiveParcel } from './receive-parcel.ts';
+export { recordInspection } from './record-inspection.ts';
+export { markDelivered, shipToBuyer, shipToSeller } from './ship-parcel.ts';
 
-export const tradesModule: ServerModule = {};
+export const tradesModule: ServerModule = {
+  routes,
+  sweeps: [{ name: 'watch shipping deadlines', everyMs: 5 * SECOND, run: watchDeadlines }],
+};

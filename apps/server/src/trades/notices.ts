@@ -220,7 +220,7 @@ export async function announce(
     { userId: trade.buyerId, name: to.buyer },
     { userId: trade.sellerId, name: to.seller },
   ];
-  for (const { userId } of sides) emitTo(ctx, userRoom(userId), 'trade', { tradeId: id, status });
+  for (const { userId } of sides) emitTo(ctx, userRoom(userId), 'trade', { tradeId: id });
   await notify(
     ctx,
     sides.flatMap(({ userId, name }) => (name ? [notice(NOTICES[name], { userId, refId: id, data })] : [])),

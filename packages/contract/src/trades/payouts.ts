@@ -66,6 +66,7 @@ export type PayoutBatch = Wire<typeof PayoutBatch>;
 const Transfer = z.object({
   id: Id,
   sellerNickname: z.string(),
+  tradeNumber: z.string(),
   bankCode: BankCode,
   accountNumberMasked: z.string(),
   holderName: z.string(),
@@ -113,7 +114,7 @@ export const payoutEndpoints = {
     keyed: true,
     body: z.object({ amount: Won.min(1), cardId: Id.optional() }),
     response: z.object({ owed: Won }),
-    refusals: ['owed_changed'],
+    refusals: ['owed_changed', 'card_needed', 'payment_declined'],
   },
   'GET /staff/sellers/:id': {
     summary: 'A member’s standing as a seller',

@@ -14,7 +14,7 @@ import { Inspection } from './inspection.ts';
 declare module '../live.ts' {
   interface ServerEvents {
     /** One of the signed-in user's trades was opened or changed. */
-    trade: (change: { tradeId: string; status: Trade['status'] }) => void;
+    trade: (change: { tradeId: string }) => void;
   }
 }
 

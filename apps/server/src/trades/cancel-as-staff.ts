@@ -1,0 +1,46 @@
+import { earnPayout, hasPayout, reversePayout } from '../payouts/index.ts';
+import { inTransaction, type Context } from '../platform/context.ts';
+import { Refusal } from '../platform/refusal.ts';
+import { penalize } from '../sellers/index.ts';
+import { restoreUnit } from '../storage/index.ts';
+import { assertMove, lockTradeAsStaff } from './move-trade.ts';
+import { announce } from './notices.ts';
+import { sendBack, undoSale } from './undo-sale.ts';
+
+interface Decision {
+  reason: string;
+  penalize: boolean;
+  /** We lost or damaged the item, so the seller is paid and nothing goes back. */
+  ourFault: boolean;
+}
+
+export function cancelAsStaff(
+  ctx: Context,
+  staffId: string,
+  tradeId: string,
+  decision: Decision,
+): Promise<void> {
+  const { reason, ourFault } = decision;
+  return inTransaction(ctx, async (ctx) => {
+    const trade = await lockTradeAsStaff(ctx, tradeId, staffId);
+    assertMove(trade, 'staffCancel');
+    if (ourFault && trade.status === 'awaiting_shipment') throw new Refusal('not_shipped');
+    const wasPaidOut = await hasPayout(ctx, tradeId);
+    // Locks go unit, then sale, then seller, as they do when a trade opens.
+    if (!ourFault && trade.storageUnitId && !trade.shippedAt) await restoreUnit(ctx, trade.storageUnitId);
+    let cancelled = await undoSale(ctx, trade, 'staffCancel', {
+      cancelCause: 'staff',
+      cancelReason: reason,
+      penalized: decision.penalize,
+      paidFrom: ourFault ? 'losses' : 'escrow',
+    });
+    if (decision.penalize) await penalize(ctx, trade.sellerId);
+    if (ourFault) {
+      if (!wasPaidOut) await earnPayout(ctx, trade);
+    } else {
+      if (wasPaidOut) await reversePayout(ctx, trade);
+      if (trade.receivedAt ?? trade.shippedAt) cancelled = await sendBack(ctx, cancelled);
+    }
+    await announce(ctx, cancelled, { buyer: 'refunded', seller: 'staffCancelled' });
+  });
+}
