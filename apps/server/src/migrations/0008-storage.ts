@@ -39,4 +39,14 @@ create index on storage_units (product_id, size);
 create index on storage_units (notice_due_at) where notice_due_at is not null;
 create index storage_units_going_back on storage_units (id)
   where status in ('returning', 'rejected') and return_tracking_number is null;
+
+create table pending_returns (
+  payment_id uuid primary key,
+  unit_id uuid not null unique references storage_units,
+  seller_id uuid not null,
+  request_key text not null,
+  storage_fee int not null,
+  address jsonb not null,
+  requested_at timestamptz not null
+);
 `;

@@ -1,4 +1,4 @@
-import type { StorageRequestStatus, UnitStatus } from '@hanjeong/rules';
+import type { CarrierCode, StorageRequestStatus, UnitStatus } from '@hanjeong/rules';
 import type { ColumnType, Generated } from 'kysely';
 import type { AddressFields } from '../accounts/index.ts';
 import type { Json } from '../platform/database/tables.ts';
@@ -10,10 +10,20 @@ declare module '../platform/database/tables.ts' {
       sellerId: string;
       label: Generated<string>;
       status: StorageRequestStatus;
-      carrier: string | null;
+      carrier: CarrierCode | null;
       trackingNumber: string | null;
       returnAddress: Json<AddressFields | null>;
       createdAt: Date;
+    };
+    /** A return whose charge has no answer yet. */
+    pendingReturns: {
+      paymentId: string;
+      unitId: string;
+      sellerId: string;
+      requestKey: string;
+      storageFee: number;
+      address: Json<AddressFields>;
+      requestedAt: Date;
     };
     storageUnits: {
       id: string;
@@ -29,7 +39,7 @@ declare module '../platform/database/tables.ts' {
       feeStoppedAt: Date | null;
       noticeDueAt: Date | null;
       returnAddress: ColumnType<AddressFields | null, never, string | null>;
-      returnCarrier: string | null;
+      returnCarrier: CarrierCode | null;
       returnTrackingNumber: string | null;
     };
   }

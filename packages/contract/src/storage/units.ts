@@ -18,6 +18,8 @@ import {
   type Wire,
 } from '../common.ts';
 import type { Endpoints } from '../endpoint.ts';
+import { Inspection } from '../trades/inspection.ts';
+import { TrackingInput } from '../trades/trade.ts';
 
 export const UnitStatus = z.enum(UNIT_STATUSES);
 
@@ -37,7 +39,7 @@ export const StorageUnit = z.object({
   ask: z.object({ id: Id, price: Won }).nullable(),
   lowestAsk: Won.nullable(),
   highestBid: Won.nullable(),
-  returnCarrier: z.string().nullable(),
+  returnCarrier: TrackingInput.shape.carrier.nullable(),
   returnTrackingNumber: z.string().nullable(),
 });
 export type StorageUnit = Wire<typeof StorageUnit>;
@@ -46,7 +48,7 @@ export const StorageRequest = z.object({
   id: Id,
   label: z.string(),
   status: z.enum(STORAGE_REQUEST_STATUSES),
-  carrier: z.string().nullable(),
+  carrier: TrackingInput.shape.carrier.nullable(),
   trackingNumber: z.string().nullable(),
   items: z.array(z.object({ product: ProductBrief, size: z.string(), quantity: z.int() })),
   lapsesAt: Moment,
@@ -69,6 +71,7 @@ export const unitEndpoints = {
         ),
     }),
     response: StorageRequest,
+    refusals: ['address_needed', 'size_not_offered', 'trading_closed', 'selling_banned'],
   },
   'GET /storage-requests/:id': {
     summary: "One of the user's storage requests",
@@ -91,5 +94,27 @@ export const unitEndpoints = {
       size: Size.optional(),
     }),
     response: page(StorageUnit).extend({ counts: z.partialRecord(UnitStatus, z.int()), accruedFee: Won }),
+  },
+  'PUT /storage-requests/:id/tracking': {
+    summary: 'Enter the tracking of the parcel to the warehouse, or correct it until it is received',
+    access: 'member',
+    params: ById,
+    body: TrackingInput,
+    response: StorageRequest,
+  },
+  'GET /storage-units/:id': {
+    summary: 'One of the user’s units, with its intake inspection',
+    access: 'member',
+    params: ById,
+    response: StorageUnit.extend({ inspection: Inspection.nullable() }),
+  },
+  'POST /storage-units/:id/return': {
+    summary: 'Have a stored unit sent back. `amount` is the fee and shipping that the user saw',
+    access: 'member',
+    keyed: true,
+    params: ById,
+    body: z.object({ amount: Won.min(0), cardId: Id.optional(), addressId: Id.optional() }),
+    response: z.object({ id: Id, charged: Won }),
+    refusals: ['unit_unavailable', 'return_fee_changed', 'address_needed', 'card_needed', 'payment_declined'],
   },
 } as const satisfies Endpoints;
