@@ -1,4 +1,5 @@
 import { accountsModule } from './accounts/index.ts';
+import { backupModule } from './backup/index.ts';
 import { catalogModule } from './catalog/index.ts';
 import { deletionModule } from './deletion/index.ts';
 import { drawingsModule } from './drawings/index.ts';
@@ -49,4 +50,5 @@ export const modules: ServerModule[] = [
   myPageModule,
   operationsModule,
   deletionModule,
+  backupModule,
 ];
