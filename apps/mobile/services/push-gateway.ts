@@ -11,7 +11,7 @@ import {
   type NotificationResponse,
 } from 'expo-notifications';
 import { Platform } from 'react-native';
-import { useAlertText } from '../locales/release-alerts';
+import { useReleasePartText } from '../locales/release-parts';
 import { onAccountCleared } from '../stores/device-store';
 import { api } from './api';
 import { socket } from './live';
@@ -21,7 +21,7 @@ import { CHANNEL_ID, clearReminders, permission, presentNow, reconcileReminders 
 async function makeChannel() {
   if (Platform.OS !== 'android') return;
   await setNotificationChannelAsync(CHANNEL_ID, {
-    name: useAlertText.now('channel'),
+    name: useReleasePartText.now('channel'),
     importance: AndroidImportance.HIGH,
   });
 }

@@ -4,6 +4,7 @@ import { after, DAY } from '@hanjeong/rules';
 import { NIL } from 'uuid';
 import { notice, notify } from '../notifications/index.ts';
 import { inTransaction, type Context } from '../platform/context.ts';
+import { lockRelease } from './lock-release.ts';
 import { about, NOTIFICATION_KINDS } from './notification-kinds.ts';
 import { sendReminder } from './send-reminder.ts';
 import { showRelease } from './show-releases.ts';
@@ -49,18 +50,18 @@ async function tell(ctx: Context, release: ReleaseEvent, kind: NoticeKind, userI
 /** Tells the next batch of one due notice's audience. Returns whether there was anything to do. */
 async function deliverBatch(ctx: Context): Promise<boolean> {
   const now = ctx.clock.now();
-  // Locking the release too means that an alert turned on at this moment is either seen here or sent by itself.
-  const due = await ctx.db
+  const firstDue = ctx.db
     .selectFrom('releaseNotices')
-    .innerJoin('releaseEvents', 'releaseEvents.id', 'releaseNotices.releaseEventId')
-    .selectAll('releaseNotices')
+    .selectAll()
     .where('dueAt', '<=', now)
     .orderBy('dueAt')
-    .limit(1)
-    .forNoKeyUpdate()
-    .skipLocked()
-    .executeTakeFirst();
-  if (!due) return false;
+    .limit(1);
+  const candidate = await firstDue.executeTakeFirst();
+  if (!candidate) return false;
+  // It waits rather than skips: the release that everyone is turning alerts on for is the one that must not be late.
+  await lockRelease(ctx, candidate.releaseEventId);
+  const due = await firstDue.where('releaseEventId', '=', candidate.releaseEventId).executeTakeFirst();
+  if (!due) return true;
   const { releaseEventId, kind } = due;
   const release = await showRelease(ctx, releaseEventId, null);
   const userIds =

@@ -1,0 +1,36 @@
+import { texts } from './texts';
+
+/** For the parts that other screens embed. It loads at start, unlike the Releases tab's own strings. */
+export const useReleasePartText = texts('release-parts', {
+  channel: ['발매 알림', 'Release alerts'],
+  toggle: ['{{product}}, {{retailer}} 알림', 'Notify me: {{product}}, {{retailer}}'],
+  blockedTitle: ['휴대폰 알림이 꺼져 있어요', 'Phone notifications are off'],
+  blockedText: [
+    '알림은 앱의 알림 목록으로 와요. 앱을 닫아도 받으려면 설정에서 알림을 허용해 주세요.',
+    'Alerts still reach the list in the app. To get them while the app is closed, allow notifications in Settings.',
+  ],
+  notNow: ['나중에', 'Not now'],
+  unannounced: ['시간 미정', 'Time to be announced'],
+  startsIn: ['{{clock}} 후 시작', 'Starts in {{clock}}'],
+  startsInDays: ['{{count}}일 후 시작', 'Starts in {{count}} days'],
+  startsInDays_one: ['{{count}}일 후 시작', 'Starts tomorrow'],
+  open: ['진행 중', 'Open now'],
+  closing: ['마감 임박 {{clock}}', 'Closing soon {{clock}}'],
+  closed: ['마감', 'Closed'],
+  results: ['당첨 발표', 'Results out'],
+  cancelled: ['발매 취소', 'Cancelled'],
+  noTime: ['미정', 'TBA'],
+  yourTime: ['현지 시각 {{when}}', 'Your time {{when}}'],
+  new: ['새 소식', 'New'],
+  moved: ['일정 변경', 'Moved'],
+  entered: ['응모 완료', 'Entered'],
+  won: ['당첨', 'Won'],
+  lost: ['미당첨', 'Lost'],
+  alerts: ['알림 {{number}}명', '{{number}} alerts set'],
+  alerts_one: ['알림 {{number}}명', '1 alert set'],
+  upcoming: ['발매 예정', 'Upcoming releases'],
+  releases: ['발매 일정', 'Releases'],
+  otherReleases: ['이 상품의 다른 발매', 'Other releases of this product'],
+  follow: ['새 발매 알림', 'Follow releases'],
+  following: ['알림 받는 중', 'Following'],
+});
