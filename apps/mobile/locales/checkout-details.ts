@@ -1,0 +1,68 @@
+import { texts } from './texts';
+
+export const useDetailsText = texts('checkout-details', {
+  default: ['기본', 'Default'],
+  remove: ['삭제', 'Remove'],
+  removeNamed: ['{{what}} 삭제', 'Remove {{what}}'],
+  editNamed: ['{{what}} 수정', 'Edit {{what}}'],
+  makeDefault: ['기본으로 설정', 'Make default'],
+  makeNamedDefault: ['{{what}} 기본으로 설정', 'Make {{what}} the default'],
+
+  addresses: ['주소록', 'Addresses'],
+  pickAddress: ['주소 선택', 'Choose an address'],
+  addAddress: ['주소 추가', 'Add address'],
+  editAddress: ['주소 수정', 'Edit address'],
+  noAddresses: ['저장된 주소가 없어요', 'No addresses yet'],
+  noAddressesHint: [
+    '구매한 상품과 반송 상품을 받을 주소를 등록해 주세요.',
+    'Add where purchases and returns should go.',
+  ],
+  addressGone: ['삭제된 주소예요', 'This address was removed'],
+  removeAddress: ['이 주소를 삭제할까요?', 'Remove this address?'],
+  keepsAddress: [
+    '이미 등록한 입찰과 진행 중인 거래의 주소는 바뀌지 않아요.',
+    'Bids and trades already made keep the address that they have.',
+  ],
+  recipient: ['받는 분', 'Recipient'],
+  badRecipient: ['받는 분 이름을 입력해 주세요.', 'Enter the recipient’s name.'],
+  phone: ['연락처', 'Phone'],
+  badPhone: ['전화번호를 확인해 주세요.', 'Enter a Korean phone number.'],
+  postcode: ['우편번호', 'Postcode'],
+  badPostcode: ['우편번호 5자리를 입력해 주세요.', 'Enter the 5-digit postcode.'],
+  line1: ['도로명 주소', 'Street address'],
+  badLine1: ['주소를 입력해 주세요.', 'Enter the street address.'],
+  line2: ['상세 주소 (선택)', 'Building and unit (optional)'],
+  useAsDefault: ['기본으로 사용', 'Use as the default'],
+
+  cards: ['결제 수단', 'Payment methods'],
+  pickCard: ['카드 선택', 'Choose a card'],
+  addCard: ['카드 추가', 'Add card'],
+  noCards: ['등록된 카드가 없어요', 'No cards yet'],
+  noCardsHint: ['구매와 입찰에 쓸 카드를 등록해 주세요.', 'Add a card to buy and bid with.'],
+  usedByBids: ['입찰 {{count}}건에 사용 중', 'Used by {{count}} active bids'],
+  usedByBids_one: ['입찰 {{count}}건에 사용 중', 'Used by 1 active bid'],
+  removeCard: ['{{what}} 카드를 삭제할까요?', 'Remove {{what}}?'],
+  bidsKeepCard: [
+    '진행 중인 입찰 {{count}}건이 이 카드를 쓰고 있어요. 삭제해도 입찰은 유지되고, 체결되면 이 카드로 결제돼요. 원하지 않으면 입찰을 먼저 취소해 주세요.',
+    '{{count}} active bids use this card. They stay open and charge it if they match. Cancel them first if you do not want that.',
+  ],
+  bidsKeepCard_one: [
+    '진행 중인 입찰이 이 카드를 쓰고 있어요. 삭제해도 입찰은 유지되고, 체결되면 이 카드로 결제돼요. 원하지 않으면 입찰을 먼저 취소해 주세요.',
+    'An active bid uses this card. It stays open and charges the card if it matches. Cancel it first if you do not want that.',
+  ],
+  cardNumber: ['카드 번호', 'Card number'],
+  badCardNumber: ['카드 번호를 확인해 주세요.', 'Check the card number.'],
+  expiry: ['유효기간', 'Expiry'],
+  badExpiry: ['MM/YY로 입력해 주세요.', 'Enter it as MM/YY.'],
+  cvc: ['CVC', 'CVC'],
+  badCvc: ['3~4자리를 입력해 주세요.', 'Enter 3 or 4 digits.'],
+  cardKept: [
+    '카드 번호는 저장하지 않아요. 카드사 이름과 끝 네 자리만 보관해요.',
+    'We never store the card number, only its brand and last four digits.',
+  ],
+  testCards: ['테스트 카드', 'Test cards'],
+  testCardsHint: [
+    '테스트 서버예요. 실제 카드 대신 아래에서 하나를 골라 주세요.',
+    'This is a test server. Pick one of these in place of a real card.',
+  ],
+});
