@@ -1,6 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import type { ReleaseEvent } from '@hanjeong/contract';
 import { after, DAY } from '@hanjeong/rules';
+import { sql } from 'kysely';
 import { NIL } from 'uuid';
 import { notice, notify } from '../notifications/index.ts';
 import { inTransaction, type Context } from '../platform/context.ts';
@@ -13,27 +13,24 @@ import type { NoticeKind } from './tables.ts';
 const BATCH = 2_000;
 const SENT_REMINDERS_KEPT = 7 * DAY;
 
-async function nextInAudience(ctx: Context, release: ReleaseEvent, kind: NoticeKind, reached: string) {
-  const audience =
+type Release = Awaited<ReturnType<typeof showRelease>>;
+
+/** A new release goes to those who follow its brand or a collaborator, and all else to those with an alert. */
+async function nextInAudience(ctx: Context, release: Release, kind: NoticeKind, reached: string) {
+  const { rows } = await (
     kind === 'published'
-      ? ctx.db
-          .selectFrom('brandFollows')
-          .select('userId')
-          .where('brandId', '=', release.product.brand.id)
-          .where('userId', '>', reached)
-          .orderBy('userId')
-          .limit(BATCH)
-      : ctx.db
-          .selectFrom('releaseAlerts')
-          .select('userId')
-          .where('releaseEventId', '=', release.id)
-          .where('userId', '>', reached)
-          .orderBy('userId')
-          .limit(BATCH);
-  return (await audience.execute()).map(({ userId }) => userId);
+      ? sql<{ userId: string }>`
+        select distinct user_id from unnest(${release.brandIds}::uuid[]) brand, lateral (
+          select user_id from brand_follows where brand_id = brand and user_id > ${reached} order by user_id limit ${BATCH}
+        ) followers order by user_id limit ${BATCH}`
+      : sql<{ userId: string }>`
+        select user_id from release_alerts
+        where release_event_id = ${release.id} and user_id > ${reached} order by user_id limit ${BATCH}`
+  ).execute(ctx.db);
+  return rows.map(({ userId }) => userId);
 }
 
-async function tell(ctx: Context, release: ReleaseEvent, kind: NoticeKind, userIds: string[]) {
+async function tell(ctx: Context, release: Release, kind: NoticeKind, userIds: string[]) {
   if (kind === 'starting' || kind === 'closing' || kind === 'results')
     return void (await sendReminder(ctx, release, kind, userIds));
   const to = {

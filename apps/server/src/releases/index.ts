@@ -8,7 +8,9 @@ import { routes } from './routes.ts';
 import { RELEASES_ROOM } from './save-releases.ts';
 
 export { eraseReleasesData } from './erase-releases-data.ts';
+export { markRaffle } from './mark-raffle.ts';
 export { saveReleases, type ReleaseTerms } from './save-releases.ts';
+export { turnAlertOn } from './set-alert.ts';
 
 export const releasesModule: ServerModule = {
   routes,

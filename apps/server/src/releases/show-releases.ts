@@ -31,8 +31,8 @@ async function readFacts(ctx: Context, ids: string[]) {
     .selectFrom('releaseEvents')
     .innerJoin('products', 'products.id', 'releaseEvents.productId')
     .selectAll('releaseEvents')
-    .select(['releasePrice', productBrief('releaseEvents.productId').as('product')])
-    .select(sql<boolean>`false`.as('collaboration'))
+    .select(['releasePrice', 'brandIds', productBrief('releaseEvents.productId').as('product')])
+    .select(sql<boolean>`cardinality(collaborator_ids) > 0`.as('collaboration'))
     .where(sql<boolean>`release_events.id = any(${ids})`)
     .execute();
   return rows.map(({ movedAt, previousDay, previousStartsAt, ...row }) => ({
