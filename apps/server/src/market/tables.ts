@@ -4,12 +4,12 @@ import type { AddressFields } from '../accounts/index.ts';
 import type { Json, Tables } from '../platform/database/tables.ts';
 
 export type OrderRow = Selectable<Tables['orders']>;
-export type Checkout = Selectable<Tables['checkouts']>;
+export type Checkout<Kind = Intent['kind']> = Selectable<Tables['checkouts']> & { intent: { kind: Kind } };
 
 /** What a checkout does once its card call is approved. */
 export type Intent =
   | { kind: 'buy'; address: AddressFields }
-  | { kind: 'sell'; address: AddressFields; storageUnitId?: string }
+  | { kind: 'sell'; address: AddressFields; price: number; unit?: { id: string; askId?: string } }
   | { kind: 'bid'; address: AddressFields; price: number; expiresInDays: number }
   | { kind: 'raise'; price: number; expiresInDays?: number }
   | { kind: 'renew'; holdId: string };

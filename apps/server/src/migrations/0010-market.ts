@@ -65,4 +65,15 @@ create table checkouts (
 
 -- A tick is voided under its trade's locks, too late to take the book's, so the book catches up afterwards.
 create table voided_sales (product_id uuid not null, size text not null);
+
+create function note_voided_sale() returns trigger language plpgsql as $$
+begin
+  insert into voided_sales values (new.product_id, new.size);
+  return null;
+end $$;
+
+create trigger note_voided_sale after update of voided on price_ticks
+  for each row when (new.voided <> old.voided) execute function note_voided_sale();
+
+create index archived_products on products (id) where archived_at is not null;
 `;

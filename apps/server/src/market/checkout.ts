@@ -1,0 +1,122 @@
+import { isFinalAnswer } from '@hanjeong/rules';
+import { sql } from 'kysely';
+import { attemptPayment, type Attempt, type FinalOutcome } from '../payments/index.ts';
+import type { Context } from '../platform/context.ts';
+import { asJson } from '../platform/database/tables.ts';
+import {
+  answerRequest,
+  beginRequest,
+  forgetRequest,
+  replayRequest,
+  type KeyedRequest,
+} from '../platform/idempotency.ts';
+import { Refusal } from '../platform/refusal.ts';
+import { inBookQueue, lockBooks } from './books.ts';
+import type { Checkout, Intent } from './tables.ts';
+
+/** A committed checkout, and the card call that it waits for. */
+export interface Started<Kind> {
+  checkout: Checkout<Kind>;
+  attempt: Attempt;
+}
+
+export type Step<Kind, Answer> = { answer: Answer | Refusal } | { next: Started<Kind> };
+
+/** Acts on a card call's outcome, under the book's lock. It returns a refusal, as a thrown one would undo its work. */
+export type Finish<Kind, Answer> = (
+  ctx: Context,
+  checkout: Checkout<Kind>,
+  outcome: FinalOutcome,
+) => Promise<Step<Kind, Answer>>;
+
+/** Runs keyed work under a book's lock. The key is taken first, so that a repeat never waits for the book. */
+export const underKeyAndBook = <T>(
+  ctx: Context,
+  request: KeyedRequest,
+  bookId: number,
+  work: (ctx: Context) => Promise<T>,
+): Promise<T> =>
+  inBookQueue(ctx, bookId, async (ctx) => {
+    await beginRequest(ctx, request);
+    await lockBooks(ctx, [bookId]);
+    return work(ctx);
+  });
+
+export async function recordCheckout<Kind extends Intent['kind']>(
+  ctx: Context,
+  attempt: Attempt,
+  fields: Omit<Checkout<Kind>, 'paymentId'>,
+): Promise<Started<Kind>> {
+  const checkout = { ...fields, paymentId: attempt.id } as Checkout<Kind>;
+  await ctx.db
+    .insertInto('checkouts')
+    .values({ ...checkout, intent: asJson(checkout.intent) })
+    .execute();
+  return { checkout, attempt };
+}
+
+/** The refusal of checks that write nothing, if they give one. */
+export const refusalFrom = (checks: () => Promise<unknown>): Promise<Refusal | null> =>
+  checks().then(
+    () => null,
+    (error: unknown) => {
+      if (error instanceof Refusal) return error as Refusal;
+      throw error;
+    },
+  );
+
+/** Gives null if someone else has settled it. */
+function settleOnce<Kind, Answer>(
+  ctx: Context,
+  checkout: Checkout<Kind>,
+  outcome: FinalOutcome,
+  finish: Finish<Kind, Answer>,
+): Promise<Step<Kind, Answer> | null> {
+  const { paymentId, bookId, userId, requestKey: key } = checkout;
+  return inBookQueue(ctx, bookId, async (ctx) => {
+    const { rows } = await sql`
+      with settled as (delete from checkouts where payment_id = ${paymentId} returning book_id)
+      select id from books where id = (select book_id from settled) for no key update`.execute(ctx.db);
+    if (rows.length === 0) return null;
+    const step = await finish(ctx, checkout, outcome);
+    if (key !== null && 'answer' in step) {
+      const { answer } = step;
+      const mayRetry = answer instanceof Refusal && !isFinalAnswer(answer.status, answer.code as string);
+      await (mayRetry ? forgetRequest(ctx, { userId, key }) : answerRequest(ctx, { userId, key }, answer));
+    }
+    return step;
+  });
+}
+
+/** Settles a checkout and any that follows from it. Gives null while a sweep has the last word. */
+export async function settleCheckout<Kind, Answer>(
+  ctx: Context,
+  checkout: Checkout<Kind>,
+  outcome: FinalOutcome,
+  finish: Finish<Kind, Answer>,
+): Promise<{ answer: Answer | Refusal } | null> {
+  const step = await settleOnce(ctx, checkout, outcome, finish);
+  return step && 'next' in step ? callCard(ctx, step.next, finish) : step;
+}
+
+export async function callCard<Kind, Answer>(
+  ctx: Context,
+  { checkout, attempt }: Started<Kind>,
+  finish: Finish<Kind, Answer>,
+): Promise<{ answer: Answer | Refusal } | null> {
+  const outcome = await attemptPayment(ctx, attempt);
+  return outcome.state === 'pending' ? null : settleCheckout(ctx, checkout, outcome, finish);
+}
+
+/** Takes a request from its committed checkout to its answer. */
+export async function completeCheckout<Kind, Answer>(
+  ctx: Context,
+  request: KeyedRequest,
+  started: Started<Kind>,
+  finish: Finish<Kind, Answer>,
+): Promise<Answer> {
+  const settled = await callCard(ctx, started, finish);
+  if (!settled) return replayRequest(ctx, request);
+  if (settled.answer instanceof Refusal) throw settled.answer;
+  return settled.answer;
+}

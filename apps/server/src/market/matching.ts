@@ -1,0 +1,74 @@
+import { fastDeliveryDates, type OrderSide } from '@hanjeong/rules';
+import { sql, type RawBuilder } from 'kysely';
+import type { AddressFields } from '../accounts/index.ts';
+import { readHolidays } from '../holidays/index.ts';
+import type { Context } from '../platform/context.ts';
+import { Refusal } from '../platform/refusal.ts';
+import { sellUnit } from '../storage/index.ts';
+import { bestOrder, IS_STORED, rankOf } from './open-orders.ts';
+import { isTraded } from './read-terms.ts';
+import type { OrderRow } from './tables.ts';
+
+export interface Taker {
+  userId: string;
+  bookId: number;
+  /** The side that is taken from. */
+  side: OrderSide;
+  /** The worst price that will do. */
+  price: number;
+  fast?: boolean;
+}
+
+export interface Claim {
+  id: string;
+  price: number;
+  paymentId: string | null;
+}
+
+/**
+ * Claims the first order in line that is not the taker's own, or refuses with its price. Call it under the book's lock.
+ * `alongside` is further CTEs, which may read `claim`.
+ */
+export async function claimBest(
+  ctx: Context,
+  { userId, bookId, side, price, fast }: Taker,
+  alongside: RawBuilder<unknown> = sql``,
+): Promise<Claim> {
+  const eligible = sql<boolean>`orders.user_id <> ${userId} and ${isTraded(bookId)} and ${fast ? IS_STORED : sql`true`}`;
+  const { rows } = await sql<Claim & { claimed: boolean }>`
+    with best as materialized (${bestOrder(side, bookId, ctx.clock.now(), eligible)}),
+    claim as (
+      update orders set claimed = true where id = (select id from best where rank <= ${rankOf(side, price)})
+      returning id, price)
+    ${alongside}
+    select id, price, payment_id, exists (select from claim) as claimed from best`.execute(ctx.db);
+  const [best] = rows;
+  if (!best?.claimed) throw new Refusal('price_changed', { price: best?.price ?? null });
+  return best;
+}
+
+/** An order that has expired or lost its standing meanwhile stays out of quotes, and a sweep ends it. */
+export async function releaseClaim(ctx: Context, orderId: string): Promise<void> {
+  await ctx.db.updateTable('orders').set({ claimed: false }).where('id', '=', orderId).execute();
+}
+
+type Matched = Pick<OrderRow, 'userId' | 'productId' | 'size' | 'price' | 'storageUnitId' | 'paymentId'> & {
+  address: AddressFields;
+};
+
+/** Marks a claimed order as matched, and hands over its address. */
+export async function matchOrder(ctx: Context, orderId: string, tradeId: string): Promise<Matched> {
+  const { rows } = await sql<Matched>`
+    with claimed as materialized (select address from orders where id = ${orderId})
+    update orders set status = 'matched', claimed = false, trade_id = ${tradeId}, address = null from claimed
+    where id = ${orderId} and orders.claimed
+    returning user_id, product_id, size, price, storage_unit_id, payment_id, claimed.address`.execute(ctx.db);
+  if (!rows[0]) throw new Error(`Order ${orderId} lost its claim during checkout`);
+  return rows[0];
+}
+
+/** Takes a sold unit off the shelf, and gives what its trade needs to know. */
+export async function sellFromStorage(ctx: Context, unitId: string) {
+  const { storageFee } = await sellUnit(ctx, unitId);
+  return { unitId, storageFee, ...fastDeliveryDates(ctx.clock.now(), await readHolidays(ctx)) };
+}

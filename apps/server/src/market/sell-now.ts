@@ -1,0 +1,114 @@
+import { buyerTotal } from '@hanjeong/rules';
+import { sql } from 'kysely';
+import { v7 as newId } from 'uuid';
+import { holdAccount } from '../accounts/index.ts';
+import { recordCapture, voidHolds } from '../payments/index.ts';
+import { assertPayoutAccount } from '../payouts/index.ts';
+import type { Context } from '../platform/context.ts';
+import type { KeyedRequest } from '../platform/idempotency.ts';
+import { found, Refusal } from '../platform/refusal.ts';
+import { assertMaySell } from '../sellers/index.ts';
+import { claimUnit, releaseUnit } from '../storage/index.ts';
+import { openTrade, type PresentedTrade } from '../trades/index.ts';
+import { requote } from './books.ts';
+import { completeCheckout, recordCheckout, underKeyAndBook, type Finish, type Started } from './checkout.ts';
+import { endOrders } from './end-orders.ts';
+import { claimBest, matchOrder, releaseClaim, sellFromStorage } from './matching.ts';
+import { readTerms, type Terms } from './read-terms.ts';
+import type { Checkout } from './tables.ts';
+
+type Sale = Omit<Checkout<'sell'>, 'paymentId' | 'orderId'>;
+
+/** Claims the best bid and records the capture of its hold. It has written nothing if it refuses. */
+async function startSale(ctx: Context, sale: Sale): Promise<Started<'sell'>> {
+  const { userId, bookId, intent } = sale;
+  await assertMaySell(ctx, userId);
+  const bid = await claimBest(ctx, { userId, bookId, side: 'bid', price: intent.price });
+  const attempt = await recordCapture(ctx, found(bid.paymentId), buyerTotal(bid.price));
+  await requote(ctx, [bookId]);
+  return recordCheckout(ctx, attempt, { ...sale, orderId: bid.id });
+}
+
+/** A listed unit is held by claiming its ask, so that the listing survives a sale that falls through. */
+async function holdUnit(ctx: Context, sellerId: string, bookId: number, terms: Terms, unitId: string) {
+  const { rows } = await sql<{ id: string }>`
+    update orders set claimed = true
+    where storage_unit_id = ${unitId} and status = 'active' and not claimed
+      and user_id = ${sellerId} and book_id = ${bookId}
+    returning id`.execute(ctx.db);
+  if (!rows[0]) await claimUnit(ctx, { unitId, sellerId, productId: terms.productId, size: terms.size });
+  return { id: unitId, askId: rows[0]?.id };
+}
+
+async function giveUp(ctx: Context, { bookId, intent: { unit } }: Sale, answer: Refusal) {
+  if (unit) await (unit.askId ? releaseClaim(ctx, unit.askId) : releaseUnit(ctx, unit.id));
+  await requote(ctx, [bookId]);
+  return { answer };
+}
+
+async function openSale(ctx: Context, { orderId, bookId, userId, paymentId, intent }: Checkout<'sell'>) {
+  const id = newId();
+  const bid = await matchOrder(ctx, orderId, id);
+  if (bid.paymentId && bid.paymentId !== paymentId) await voidHolds(ctx, [bid.paymentId]);
+  if (intent.unit?.askId) await matchOrder(ctx, intent.unit.askId, id);
+  const trade = await openTrade(
+    ctx,
+    {
+      id,
+      productId: bid.productId,
+      size: bid.size,
+      price: bid.price,
+      buyerId: bid.userId,
+      sellerId: userId,
+      askId: intent.unit?.askId,
+      bidId: orderId,
+      paymentId,
+      address: bid.address,
+      returnAddress: intent.address,
+      storage: intent.unit && (await sellFromStorage(ctx, intent.unit.id)),
+    },
+    'seller',
+  );
+  await requote(ctx, [bookId]);
+  return trade;
+}
+
+export const finishSale: Finish<'sell', PresentedTrade> = async (ctx, checkout, outcome) => {
+  if (outcome.state === 'approved') return { answer: await openSale(ctx, checkout) };
+  const { orderId, bookId } = checkout;
+  await releaseClaim(ctx, orderId);
+  if (outcome.reason === 'no_answer') {
+    // Silence is not the bidder's fault. Their hold is being given back, so the bid needs a new one.
+    await ctx.db.updateTable('orders').set({ renewAt: ctx.clock.now() }).where('id', '=', orderId).execute();
+    return giveUp(ctx, checkout, new Refusal('payment_declined', { reason: outcome.reason }));
+  }
+  await endOrders(ctx, [bookId], sql`orders.id = ${orderId}`, 'card_declined');
+  try {
+    return { next: await startSale(ctx, checkout) };
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    return giveUp(ctx, checkout, error as Refusal);
+  }
+};
+
+export async function sellNow(
+  ctx: Context,
+  request: KeyedRequest,
+  terms: Terms & { storageUnitId?: string },
+) {
+  const { userId, key } = request;
+  const { price, storageUnitId } = terms;
+  const { bookId, address } = await readTerms(ctx, userId, terms);
+  await assertPayoutAccount(ctx, userId);
+  const started = await underKeyAndBook(ctx, request, bookId, async (ctx) => {
+    await holdAccount(ctx, userId);
+    const unit = storageUnitId ? await holdUnit(ctx, userId, bookId, terms, storageUnitId) : undefined;
+    return startSale(ctx, {
+      userId,
+      bookId,
+      requestKey: key,
+      intent: { kind: 'sell', address, price, unit },
+    });
+  });
+  return completeCheckout(ctx, request, started, finishSale);
+}
