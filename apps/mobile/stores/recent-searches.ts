@@ -16,3 +16,5 @@ export function rememberSearch(query: string): void {
     ),
   }));
 }
+
+export const forgetSearches = (): void => void useRecentSearches.setState({ queries: [] });

@@ -25,3 +25,5 @@ export function rememberViewed({
     products: [brief, ...products.filter((product) => product.id !== id)].slice(0, KEPT),
   }));
 }
+
+export const forgetViewed = (): void => void useRecentlyViewed.setState({ products: [] });

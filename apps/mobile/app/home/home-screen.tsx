@@ -1,9 +1,96 @@
-import { Screen } from '../../components/kit';
+import { CATEGORIES, CATEGORY_NAMES, SECOND } from '@hanjeong/rules';
+import { useIsFocused } from '@react-navigation/native';
+import { View } from 'react-native';
+import {
+  Badge,
+  Band,
+  Chip,
+  IconButton,
+  Inline,
+  Loaded,
+  Rail,
+  Screen,
+  Text,
+  themedStyles,
+} from '../../components/kit';
+import { GridSkeleton } from '../../components/shop/product-card';
+import { SPACE } from '../../constants/theme';
+import { useHomeText } from '../../locales/home';
+import { queryClient, useRead, useSite } from '../../services/api';
+import { useAppNavigation } from '../../services/navigation';
+import { useLanguage } from '../../stores/settings';
+import { HomeLists } from './home-lists';
+
+const PRICES_REFRESH_MS = 30 * SECOND;
+
+function Wordmark() {
+  const t = useHomeText();
+  const isDemo = useSite()?.mode === 'demo';
+  return (
+    <Inline>
+      <Text variant="tabTitle" colour="green" role="heading">
+        {t('wordmark')}
+      </Text>
+      {isDemo && <Badge label={t('demo')} spoken={t('demoSpoken')} tone="warning" />}
+    </Inline>
+  );
+}
+
+function CategoryChips() {
+  const t = useHomeText();
+  const language = useLanguage();
+  const navigation = useAppNavigation();
+  return (
+    <View style={useStyles().chips}>
+      <Rail>
+        <Chip label={t('brands')} icon="pricetags-outline" onPress={() => navigation.navigate('Brands')} />
+        {CATEGORIES.map((category) => (
+          <Chip
+            key={category}
+            label={CATEGORY_NAMES[category][language]}
+            onPress={() => navigation.navigate('Category', { category })}
+          />
+        ))}
+      </Rail>
+    </View>
+  );
+}
 
 export default function HomeScreen() {
+  const t = useHomeText();
+  const navigation = useAppNavigation();
+  const home = useRead('GET /home', {}, { refetchInterval: useIsFocused() ? PRICES_REFRESH_MS : undefined });
   return (
-    <Screen tab title="한정">
-      {null}
+    <Screen
+      tab
+      layout="bleed"
+      title={<Wordmark />}
+      onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
+      actions={
+        <>
+          <IconButton
+            icon="search-outline"
+            label={t('search')}
+            onPress={() => navigation.navigate('Tabs', { screen: 'Shop', params: { typing: 'yes' } })}
+          />
+        </>
+      }
+    >
+      <CategoryChips />
+      <Loaded
+        query={home}
+        skeleton={
+          <Band>
+            <GridSkeleton />
+          </Band>
+        }
+      >
+        {(lists) => <HomeLists {...lists} />}
+      </Loaded>
     </Screen>
   );
 }
+
+const useStyles = themedStyles((colours) => ({
+  chips: { backgroundColor: colours.card, paddingVertical: SPACE.xs, marginBottom: SPACE.s },
+}));
