@@ -13,6 +13,8 @@ import {
   Text,
   themedStyles,
 } from '../../components/kit';
+import { Bell } from '../../components/notifications/bell';
+import { ReleaseBanners } from '../../components/releases/release-banners';
 import { GridSkeleton } from '../../components/shop/product-card';
 import { SPACE } from '../../constants/theme';
 import { useHomeText } from '../../locales/home';
@@ -73,10 +75,12 @@ export default function HomeScreen() {
             label={t('search')}
             onPress={() => navigation.navigate('Tabs', { screen: 'Shop', params: { typing: 'yes' } })}
           />
+          <Bell />
         </>
       }
     >
       <CategoryChips />
+      <ReleaseBanners />
       <Loaded
         query={home}
         skeleton={

@@ -1,5 +1,6 @@
 import type { ListedBrand } from '@hanjeong/contract';
 import { Column, Inline, Loaded, Screen, Text, useColours } from '../../components/kit';
+import { FollowBrandButton } from '../../components/releases/follow-brand-button';
 import { useFormat } from '../../locales/format';
 import { useShopText } from '../../locales/shop';
 import { useRead } from '../../services/api';
@@ -21,6 +22,7 @@ function BrandIntro({ brand }: { brand: ListedBrand }) {
           <Text colour="secondary">{[otherNameOf(brand, name), count].filter(Boolean).join(' · ')}</Text>
         </Column>
       </Inline>
+      <FollowBrandButton brandId={brand.id} />
     </Column>
   );
 }
