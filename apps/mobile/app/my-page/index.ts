@@ -13,7 +13,9 @@ declare module '../../services/navigation' {
 const membersOnly = true;
 
 export const myPage: Feature = {
+  tabs: { MyPage: { path: 'my', load: () => import('./my-page-screen') } },
   screens: {
+    DeleteAccount: { path: 'my/delete-account', load: () => import('./delete-account-screen'), membersOnly },
     Addresses: { path: 'my/addresses', load: () => import('./addresses-screen'), membersOnly },
     AddressForm: { path: 'my/address', load: () => import('./address-form-screen'), membersOnly },
     Cards: { path: 'my/cards', load: () => import('./cards-screen'), membersOnly },

@@ -8,16 +8,14 @@ import {
   visibleLength,
   wordRefusal,
 } from '@hanjeong/rules';
-import debounce from 'lodash.debounce';
-import { useEffect, useState } from 'react';
 import { useWatch, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { useSignInText } from '../../locales/sign-in';
 import { useRead } from '../../services/api';
 import { useLanguage } from '../../stores/settings';
 import { Icon, type FieldProps } from '../kit';
 import { FormField } from '../kit/form';
+import { useDebounced } from '../shop/use-debounced';
 
-const TYPING_PAUSE = 300;
 const AS_TYPED = { autoCapitalize: 'none', autoCorrect: false } as const;
 
 interface Bound<Values extends FieldValues> extends Partial<FieldProps> {
@@ -78,12 +76,7 @@ export function NicknameField<Values extends FieldValues>({
   const t = useSignInText();
   const language = useLanguage();
   const typed = cleanText(useWatch({ control: props.control, name: props.name }));
-  const [nickname, setNickname] = useState(typed);
-  useEffect(() => {
-    const settle = debounce(setNickname, TYPING_PAUSE);
-    settle(typed);
-    return () => settle.cancel();
-  }, [typed]);
+  const nickname = useDebounced(typed);
   const isWorthAsking =
     nickname === typed && isNickname(nickname) && nickname.toLowerCase() !== own?.toLowerCase();
   const { data } = useRead(

@@ -10,6 +10,7 @@ export { confirmIdentity } from './confirm-identity.ts';
 export { createUser } from './create-user.ts';
 export { eraseAccountData } from './erase-account.ts';
 export { holdAccount, lockAccount } from './hold-account.ts';
+export { readUser } from './read-user.ts';
 export { authenticate, startSession } from './sessions.ts';
 
 export const accountsModule: ServerModule = {

@@ -1,3 +1,15 @@
+import { confirmIdentity } from '../accounts/index.ts';
+import { route } from '../platform/http/route.ts';
 import type { ServerModule } from '../platform/module.ts';
+import { deleteAccount } from './delete-account.ts';
+import { findBlockers } from './find-blockers.ts';
 
-export const deletionModule: ServerModule = {};
+export const deletionModule: ServerModule = {
+  routes: [
+    route('GET /me/deletion', async ({ ctx, user }) => ({ blockers: await findBlockers(ctx, user.id) })),
+    route('DELETE /me', async ({ ctx, user, body }) => {
+      await confirmIdentity(ctx, user.id, body);
+      await deleteAccount(ctx, user.id);
+    }),
+  ],
+};

@@ -1,8 +1,9 @@
-import { LANGUAGES, MAX_BIO_LENGTH } from '@hanjeong/rules';
+import { DELETION_BLOCKERS, LANGUAGES, MAX_BIO_LENGTH } from '@hanjeong/rules';
 import { z } from 'zod';
 import { text } from '../common.ts';
 import type { Endpoints } from '../endpoint.ts';
 import { PhotoUrl } from '../media.ts';
+import { IDENTITY_REFUSALS, IdentityProof } from './identity.ts';
 import { Nickname, User } from './sign-in.ts';
 
 export const ProfileChanges = z
@@ -24,5 +25,21 @@ export const profileEndpoints = {
     body: ProfileChanges,
     response: User,
     refusals: ['nickname_taken', 'photo_unavailable'],
+  },
+  'GET /me/overview': {
+    summary: 'How many open bids and asks, wishes and stored units the user has',
+    access: 'member',
+    response: z.object({ bids: z.int(), asks: z.int(), wishes: z.int(), storedUnits: z.int() }),
+  },
+  'GET /me/deletion': {
+    summary: 'What stands in the way of deleting the account',
+    access: 'member',
+    response: z.object({ blockers: z.array(z.object({ code: z.enum(DELETION_BLOCKERS), count: z.int() })) }),
+  },
+  'DELETE /me': {
+    summary: 'Delete the account: cancel its bids and asks, erase its profile and hide its posts',
+    access: 'member',
+    body: IdentityProof,
+    refusals: [...IDENTITY_REFUSALS, 'deletion_blocked'],
   },
 } as const satisfies Endpoints;

@@ -1,3 +1,4 @@
+import type { DeletionBlocker } from '../accounts/profile.ts';
 import { refusalKind } from './kind.ts';
 
 export const accountRefusals = {
@@ -40,7 +41,7 @@ export const accountRefusals = {
     ({ max }) => `주소는 ${max}개까지 저장할 수 있어요.`,
     ({ max }) => `You can save at most ${max} addresses.`,
   ),
-  deletion_blocked: refusalKind<{ blockers: { code: string; count: number }[] }>(
+  deletion_blocked: refusalKind<{ blockers: DeletionBlocker[] }>(
     409,
     '아직 끝나지 않은 일이 있어 탈퇴할 수 없어요.',
     'The account cannot be deleted while something is still open.',
