@@ -1,0 +1,100 @@
+import type { PayoutBatch } from '@hanjeong/contract';
+import { Anchor, Button, Group, Modal, Stack, Text } from '@mantine/core';
+import { useState } from 'react';
+import { Link } from 'react-router';
+import { api, saveFile, showFailure, usePages, useWrite } from '../kit/api.ts';
+import { dateTime, say, won } from '../kit/language.ts';
+import { PagedTable } from '../kit/paged-table.tsx';
+
+const download = ({ id, number }: PayoutBatch) =>
+  void api
+    .download('GET /staff/payout-batches/:id/file', { params: { id } })
+    .then((bytes) => saveFile(bytes, `payouts-${number}.csv`), showFailure);
+
+function ConfirmPaid({ batch, onClose }: { batch: PayoutBatch; onClose: () => void }) {
+  const markPaid = useWrite('POST /staff/payout-batches/:id/paid', {
+    refetches: ['GET /staff/payout-batches'],
+    onSuccess: onClose,
+  });
+  return (
+    <Modal
+      opened
+      onClose={onClose}
+      title={say(`${batch.number}차 이체`, `Batch ${batch.number}`)}
+      closeButtonProps={{ 'aria-label': say('닫기', 'Close') }}
+    >
+      <Stack>
+        <Text size="sm">
+          {say(
+            `남은 ${batch.unsettled}건을 지급 완료로 기록합니다. 은행이 거절한 건은 먼저 실패로 표시하세요. 되돌릴 수 없습니다.`,
+            `Transfers to record as paid: ${batch.unsettled}. First mark any that the bank refused as failed. This cannot be undone.`,
+          )}
+        </Text>
+        <Button loading={markPaid.isPending} onClick={() => markPaid.mutate({ params: { id: batch.id } })}>
+          {say('지급 완료로 기록', 'Record as paid')}
+        </Button>
+      </Stack>
+    </Modal>
+  );
+}
+
+export function PayoutsPage() {
+  const pages = usePages('GET /staff/payout-batches', {}, { staleTime: 0 });
+  const [settling, setSettling] = useState<PayoutBatch>();
+  const exportDue = useWrite('POST /staff/payout-batches', {
+    refetches: ['GET /staff/payout-batches'],
+    onSuccess: download,
+  });
+  const ready = pages.first?.ready;
+  return (
+    <>
+      <Group>
+        <Button disabled={!ready?.count} loading={exportDue.isPending} onClick={() => exportDue.mutate({})}>
+          {say('이체 파일 만들기', 'Export due payouts')}
+        </Button>
+        {ready && (
+          <Text>
+            {say(
+              `정산 대기 ${ready.count}건 · ${won(ready.total)}`,
+              `${ready.count} due · ${won(ready.total)}`,
+            )}
+          </Text>
+        )}
+      </Group>
+      <PagedTable
+        pages={pages}
+        empty={say('아직 내보낸 이체 파일이 없습니다.', 'No batch has been exported yet.')}
+        columns={[
+          [
+            say('차수', 'Batch'),
+            ({ id, number }) => (
+              <Anchor component={Link} to={`/payouts/${id}`} size="sm" fw={600}>
+                {say(`${number}차`, `Batch ${number}`)}
+              </Anchor>
+            ),
+          ],
+          [say('만든 시각', 'Exported'), ({ createdAt }) => dateTime(createdAt)],
+          [say('건수', 'Transfers'), ({ count }) => count],
+          [say('금액', 'Total'), ({ total }) => won(total)],
+          [say('미확인', 'Unsettled'), ({ unsettled }) => unsettled],
+          [
+            say('작업', 'Actions'),
+            (batch) => (
+              <Group gap="xs">
+                <Button size="xs" variant="default" onClick={() => download(batch)}>
+                  {say('파일 받기', 'Download')}
+                </Button>
+                {batch.unsettled > 0 && (
+                  <Button size="xs" onClick={() => setSettling(batch)}>
+                    {say('지급 완료…', 'Mark paid…')}
+                  </Button>
+                )}
+              </Group>
+            ),
+          ],
+        ]}
+      />
+      {settling && <ConfirmPaid batch={settling} onClose={() => setSettling(undefined)} />}
+    </>
+  );
+}
