@@ -1,6 +1,5 @@
 import { useRef, useState } from 'react';
 import { Modal, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PALETTES, RADIUS, SPACE } from '../constants/theme';
 import { useCommonText } from '../locales/common';
@@ -38,8 +37,7 @@ export function PhotoViewer({ urls, startAt = 0, onClose }: PhotoViewerProps) {
       aria-label={labelOf(current)}
       onRequestClose={onClose}
     >
-      {/* On Android a modal lies outside the app's own gesture root. */}
-      <GestureHandlerRootView style={styles.ground}>
+      <View style={styles.ground}>
         <ScrollView
           ref={pager}
           horizontal
@@ -54,6 +52,7 @@ export function PhotoViewer({ urls, startAt = 0, onClose }: PhotoViewerProps) {
             <View key={index} aria-hidden={index !== current} style={{ width, height }}>
               {Math.abs(index - current) <= 1 && (
                 <ZoomablePhoto
+                  key={`${width}x${height}`}
                   url={url}
                   label={labelOf(index)}
                   width={width}
@@ -93,7 +92,7 @@ export function PhotoViewer({ urls, startAt = 0, onClose }: PhotoViewerProps) {
             />
           </Inline>
         )}
-      </GestureHandlerRootView>
+      </View>
     </Modal>
   );
 }

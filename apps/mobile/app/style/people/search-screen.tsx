@@ -1,0 +1,102 @@
+import debounce from 'lodash.debounce';
+import { useState } from 'react';
+import {
+  Band,
+  Chip,
+  Column,
+  Inline,
+  Loaded,
+  Screen,
+  SearchField,
+  SectionHeading,
+  Skeleton,
+  Text,
+} from '../../../components/kit';
+import { PagedList } from '../../../components/kit/paged-list';
+import { useFormat } from '../../../locales/format';
+import { useStyleText } from '../../../locales/style';
+import { usePages, useRead } from '../../../services/api';
+import { useAppNavigation } from '../../../services/navigation';
+import { PersonRow } from './person-row';
+
+const TYPING_PAUSE_MS = 250;
+const MAX_QUERY_LENGTH = 40;
+
+function Hashtags({ q }: { q: string }) {
+  const t = useStyleText();
+  const format = useFormat();
+  const navigation = useAppNavigation();
+  const query = useRead('GET /style/hashtags', { query: { q } }, { keepPrevious: true });
+  return (
+    <Band title={t(q ? 'hashtags' : 'topHashtags')}>
+      <Loaded query={query} skeleton={<Skeleton height={34} />}>
+        {({ items }) => (
+          <Inline wrap style={{ rowGap: 0 }}>
+            {items.length === 0 && <Text colour="secondary">{t('noHashtags')}</Text>}
+            {items.map(({ hashtag, postCount }) => (
+              <Chip
+                key={hashtag}
+                label={`#${hashtag}  ${format.number(postCount)}`}
+                aria-label={`#${hashtag}, ${t('postCount', { count: postCount })}`}
+                onPress={() => navigation.push('Hashtag', { hashtag })}
+              />
+            ))}
+          </Inline>
+        )}
+      </Loaded>
+    </Band>
+  );
+}
+
+export default function SearchScreen() {
+  const t = useStyleText();
+  const [typed, setTyped] = useState('');
+  const [q, setQ] = useState('');
+  const [searchSoon] = useState(() => debounce(setQ, TYPING_PAUSE_MS));
+  const seeksPeople = q !== '' && !q.startsWith('#');
+  const people = usePages(
+    'GET /style/people',
+    { query: { q } },
+    { enabled: seeksPeople, keepPrevious: true },
+  );
+  const type = (text: string) => {
+    setTyped(text);
+    searchSoon(text.trim());
+  };
+  return (
+    <Screen
+      layout={seeksPeople ? 'fixed' : 'bleed'}
+      title={
+        <SearchField
+          label={t('search')}
+          value={typed}
+          onChangeText={type}
+          maxLength={MAX_QUERY_LENGTH}
+          autoFocus
+        />
+      }
+    >
+      {seeksPeople ? (
+        <PagedList
+          pages={people}
+          header={
+            <>
+              <Hashtags q={q} />
+              <Column pad="all">
+                <SectionHeading title={t('people')} />
+              </Column>
+            </>
+          }
+          renderItem={(person) => <PersonRow person={person} />}
+          empty={
+            <Column pad="sides">
+              <Text colour="secondary">{t('noPeople')}</Text>
+            </Column>
+          }
+        />
+      ) : (
+        <Hashtags q={q} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,72 @@
+import { texts } from './texts';
+
+export const useComposeText = texts('style-compose', {
+  photos: ['사진', 'Photos'],
+  photosHint: [
+    '첫 사진이 대표 사진이에요. 사진을 눌러 순서를 바꾸거나 뺄 수 있어요.',
+    'The first is the cover. Tap a photo to move or remove it.',
+  ],
+  addPhotos: ['사진 추가', 'Add photos'],
+  photoNumber: ['사진 {{number}}', 'Photo {{number}}'],
+  moveEarlier: ['앞으로 옮기기', 'Move earlier'],
+  moveLater: ['뒤로 옮기기', 'Move later'],
+  removePhoto: ['사진 빼기', 'Remove photo'],
+  uploading: ['사진 {{number}} 올리는 중', 'Uploading photo {{number}}'],
+  uploaded: ['사진 {{number}}, 올림', 'Photo {{number}}, uploaded'],
+  unreadable: [
+    '사진 {{count}}장을 읽지 못했어요. JPEG나 PNG로 골라 주세요.',
+    '{{count}} photos could not be read. Choose JPEG or PNG files.',
+  ],
+  unreadable_one: [
+    '사진 {{count}}장을 읽지 못했어요. JPEG나 PNG로 골라 주세요.',
+    'A photo could not be read. Choose a JPEG or PNG file.',
+  ],
+  pickerFailed: [
+    '사진을 불러오지 못했어요. 다시 골라 주세요.',
+    'The photos could not be opened. Choose again.',
+  ],
+  photoLost: [
+    '기기에서 사라진 사진을 초안에서 뺐어요. 확인하고 다시 올려 주세요.',
+    'A photo was no longer on this device and left the draft. Check it and post again.',
+  ],
+  needPhoto: ['사진을 한 장 이상 골라 주세요.', 'Add at least one photo.'],
+  deniedTitle: ['사진 접근이 꺼져 있어요', 'Photo access is off'],
+  deniedText: [
+    '스타일을 올리려면 설정에서 사진 접근을 허용해 주세요. 다른 기능은 그대로 쓸 수 있어요.',
+    'To post an outfit, allow photo access in Settings. Everything else works without it.',
+  ],
+  caption: ['내용', 'Caption'],
+  captionPrompt: [
+    '오늘의 착장을 소개해 주세요. #해시태그도 쓸 수 있어요.',
+    'Say something about the outfit. #hashtags work too.',
+  ],
+  tags: ['상품 태그', 'Product tags'],
+  tagsHint: ['태그에는 지금의 즉시 구매가가 함께 보여요.', 'A tag shows the product’s current lowest ask.'],
+  findProduct: ['상품 검색', 'Find a product'],
+  myPurchases: ['내 구매 상품', 'My purchases'],
+  noPurchases: ['배송받은 구매 상품이 없어요.', 'You have no delivered purchases yet.'],
+  removeTag: ['{{product}} 태그 빼기', 'Remove the tag {{product}}'],
+  tagOptions: ['태그 설정', 'Tag options'],
+  tagOptionsHint: ['눌러서 위치·구매 인증 설정', 'Tap to pin or verify'],
+  pinned: ['사진 {{number}}에 표시', 'On photo {{number}}'],
+  pinHint: ['사진에서 상품이 있는 곳을 눌러 주세요.', 'Tap where the product is in the photo.'],
+  pinHere: ['태그 위치', 'Tag position'],
+  unpin: ['위치 지우기', 'Remove the pin'],
+  markPurchase: ['구매 인증과 내 사이즈({{size}}) 표시', 'Show as a verified purchase, size {{size}}'],
+  acceptRules: ['커뮤니티 이용 규칙에 동의해요', 'I accept the community rules'],
+  readRules: ['규칙 보기', 'Read them'],
+  needRules: ['첫 게시물을 올리려면 규칙에 동의해 주세요.', 'Accept the rules before your first post.'],
+  publish: ['올리기', 'Post'],
+  published: ['스타일을 올렸어요', 'Posted'],
+  failedTitle: ['올리지 못했어요', 'Not posted yet'],
+  draftKept: [
+    '초안은 이 기기에 있어요. 남은 사진만 이어서 올려요.',
+    'Your draft is safe on this device. Only what is missing will be sent.',
+  ],
+  unanswered: [
+    '게시됐는지 확인하지 못했어요. 다시 시도해도 두 번 올라가지 않아요.',
+    'The post may have gone through. Trying again never posts it twice.',
+  ],
+  discardDraft: ['초안 버리기', 'Discard draft'],
+  discardTitle: ['초안을 버릴까요?', 'Discard this draft?'],
+});
