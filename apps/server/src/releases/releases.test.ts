@@ -271,8 +271,8 @@ describe('alerts', () => {
     const release = await publish({ startsAt: fromNow(HOUR) });
     await sql`
       with crowd as (
-        insert into users (id, nickname, created_at)
-        select gen_random_uuid(), 'crowd' || n, now() from generate_series(1, 4100) n returning id
+        insert into users (id, nickname, nickname_key, created_at)
+        select gen_random_uuid(), 'crowd' || n, 'crowd' || n, now() from generate_series(1, 4100) n returning id
       ) insert into release_alerts select ${release.id}, id, now() from crowd`.execute(server.ctx.db);
     server.clock.advance(30 * MINUTE);
     await Promise.all([deliver(), deliver()]);
