@@ -7,6 +7,7 @@ import { removeWish } from './remove-wishes.ts';
 import { saveWish } from './save-wish.ts';
 
 export { eraseWishesData } from './remove-wishes.ts';
+export { saveWish } from './save-wish.ts';
 
 export const wishesModule: ServerModule = {
   sweeps: [{ name: 'announce reached targets', everyMs: 5 * SECOND, run: announceReachedTargets }],

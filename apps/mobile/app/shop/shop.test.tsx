@@ -1,0 +1,137 @@
+import { randomUUID } from 'node:crypto';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { api } from '../../services/api';
+import { navigationRef } from '../../services/navigation';
+import { openLink } from '../../services/open-link';
+import { openApp, press, serverForTests, typeInto } from '../../testing';
+
+const server = serverForTests();
+const SEARCH = 'Brand, product or model number';
+let courtId: string;
+
+beforeAll(async () => {
+  courtId = await server().product();
+  await server().product({ nameKo: '노스필드 코트 로우 블랙', nameEn: 'Northfield Court Low Black' });
+  await server().product({
+    brand: { nameKo: '모닥', nameEn: 'Modak' },
+    nameKo: '모닥 돔 텐트',
+    nameEn: 'Modak Dome Tent',
+    category: 'camping',
+    sizes: ['ONE SIZE'],
+  });
+  const seller = await server().member();
+  for (const [size, price] of [
+    ['250', 120_000],
+    ['270', 180_000],
+  ] as const)
+    await seller.api.call('POST /asks', {
+      key: randomUUID(),
+      body: { productId: courtId, size, price, expiresInDays: 30 },
+    });
+  await server().sweep();
+});
+
+afterEach(() => jest.restoreAllMocks());
+
+async function search(query: string) {
+  await typeInto(SEARCH, query);
+  fireEvent(screen.getByLabelText(SEARCH), 'submitEditing');
+}
+
+test('Home shows real savings, and leads to a category and a brand', async () => {
+  await openApp();
+  expect(await screen.findByText('13% under retail')).toBeOnTheScreen();
+  expect(screen.queryByText('Fast delivery')).toBeNull();
+  await press('Camping');
+  expect(await screen.findByText('1 product')).toBeOnTheScreen();
+  await press(/^Modak$/);
+  expect(await screen.findByText('모닥 · 1 product')).toBeOnTheScreen();
+});
+
+test("with a size chosen, the price is that size's", async () => {
+  await openApp({ path: '/shop' });
+  await search('court');
+  expect(await screen.findByText('₩120,000')).toBeOnTheScreen();
+  await press('Size');
+  await press(/^270,/, 'radio');
+  await press('Show 2 products');
+  expect(await screen.findByText('₩180,000')).toBeOnTheScreen();
+  expect(screen.queryByText('₩120,000')).toBeNull();
+  expect(navigationRef.getCurrentRoute()?.params).toMatchObject({ q: 'court', size: '270' });
+});
+
+test('a link carries filters, its nonsense is ignored, and the empty state clears them', async () => {
+  await openApp({ path: '/shop?q=court&category=camping,boats&minPrice=cheap&brandId=7&sort=up' });
+  await press('Clear filters');
+  expect(await screen.findByText('2 products')).toBeOnTheScreen();
+});
+
+test('a corrected query says so, and what is missing can be asked for', async () => {
+  await openApp({ as: await server().member(), path: '/shop' });
+  await search('northfeild');
+  expect(await screen.findByText('Showing results for “northfield”.')).toBeOnTheScreen();
+  await press('Search for “northfeild” instead');
+  await press('Ask us to add it');
+  await press('Send request');
+  expect(await screen.findByText('Request sent')).toBeOnTheScreen();
+  const { items } = await (
+    await server().staff()
+  ).api.call('GET /staff/demand', { query: { kind: 'request' } });
+  expect(items).toMatchObject([{ text: 'northfeild' }]);
+
+  await press('Leave the results');
+  expect(await screen.findByRole('button', { name: 'northfeild' })).toBeOnTheScreen();
+});
+
+test('typing is debounced, and a slow suggestion never replaces a newer one', async () => {
+  const asked: string[] = [];
+  let letThrough = () => {};
+  const held = new Promise<void>((resolve) => (letThrough = resolve));
+  const call = api.call.bind(api) as (
+    operation: string,
+    request?: { query?: { q?: string } },
+  ) => Promise<unknown>;
+  const delayed: typeof call = async (operation, request) => {
+    const answer = await call(operation, request);
+    if (operation === 'GET /search-suggestions') asked.push(request?.query?.q ?? '');
+    if (request?.query?.q === 'court') await held;
+    return answer;
+  };
+  jest.spyOn(api, 'call').mockImplementation(delayed as typeof api.call);
+
+  await openApp({ path: '/shop' });
+  await typeInto(SEARCH, 'court');
+  await waitFor(() => expect(asked).toEqual(['court']));
+  const field = screen.getByLabelText(SEARCH);
+  for (const typed of ['t', 'te', 'ten', 'tent']) fireEvent.changeText(field, typed);
+  expect(await screen.findByText('Modak Dome Tent')).toBeOnTheScreen();
+  await act(async () => {
+    letThrough();
+    await held;
+  });
+  expect(screen.queryByText('Northfield Court Low White')).toBeNull();
+  expect(asked).toEqual(['court', 'tent']);
+});
+
+test('a wish starts on my size, takes a valid target, and can be removed', async () => {
+  await openApp({ as: await server().member(), path: '/my-sizes' });
+  await press('Sneakers 270', 'checkbox');
+  await act(() => openLink(`/products/${courtId}`));
+  expect(await screen.findByText('Other colourways')).toBeOnTheScreen();
+  await press('Add to wishlist');
+  expect(await screen.findByRole('checkbox', { name: '270', checked: true })).toBeOnTheScreen();
+  await typeInto('Target price (optional)', '150500');
+  await press('Save');
+  expect(await screen.findByText('Use steps of ₩1,000.')).toBeOnTheScreen();
+  await typeInto('Target price (optional)', '150000');
+  await press('Save');
+  expect(await screen.findByRole('button', { name: 'Edit wish' })).toBeOnTheScreen();
+
+  await act(() => openLink('/wishlist'));
+  expect(await screen.findByText('Target ₩150,000')).toBeOnTheScreen();
+  expect(screen.getByText('₩180,000')).toBeOnTheScreen();
+  await press('Remove Northfield Court Low White');
+  await press('Browse products');
+  await press('Leave the results');
+  expect(await screen.findByText('Recently viewed')).toBeOnTheScreen();
+});

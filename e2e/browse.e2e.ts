@@ -1,0 +1,75 @@
+import { randomUUID } from 'node:crypto';
+import { expect, test } from 'vitest';
+import { press, see, setStage, shown, typeInto } from './support/stage.ts';
+
+const { server, app } = await setStage();
+const MODELS = 30;
+
+const seller = await server.member();
+for (let number = 1; number <= MODELS; number++) {
+  const productId = await server.product({
+    nameKo: `노스필드 코트 ${number}`,
+    nameEn: `Northfield Court No. ${number}`,
+  });
+  // Size 250 falls in price as size 270 rises, so the order tells which size was sorted.
+  for (const [size, price] of [
+    ['250', 100_000 - number * 1_000],
+    ['270', 200_000 + number * 1_000],
+  ] as const)
+    await seller.api.call('POST /asks', {
+      key: randomUUID(),
+      body: { productId, size, price, expiresInDays: 30 },
+    });
+}
+await server.product({ nameEn: 'Northfield Court Hoodie', category: 'apparel', sizes: ['M', 'L'] });
+await server.product({ nameKo: '노스필드 트레일 러너', nameEn: 'Northfield Trail Runner' });
+await server.sweep();
+
+test('search, filter, sort, open a product, and come back to the same place', async () => {
+  const page = await app();
+  await press(page, 'Search');
+  await expect.poll(() => page.getByRole('searchbox').and(page.locator(':focus')).count()).toBe(1);
+  await typeInto(page, 'Brand, product or model number', 'court');
+  await page.keyboard.press('Enter');
+  await see(page, '31 products');
+
+  await press(page, 'Category');
+  await press(page, 'Sneakers', 'checkbox');
+  await press(page, 'Show 30 products');
+  await press(page, /^Size$/);
+  await press(page, /^270,/, 'radio');
+  await press(page, 'Show 30 products');
+  await press(page, /^Sort/);
+  await press(page, 'Lowest ask', 'radio');
+  const cards = page.getByRole('button', { name: /Court No\./ });
+  await expect.poll(() => cards.first().textContent()).toContain('₩201,000');
+
+  const onSecondPage = shown(page, 'Northfield Court No. 25');
+  await page.mouse.move(195, 500);
+  await expect
+    .poll(() => page.mouse.wheel(0, 400).then(() => onSecondPage.count()), { timeout: 30_000 })
+    .toBe(1);
+  await onSecondPage.click({ trial: true });
+  const place = await onSecondPage.boundingBox();
+  const link = page.url();
+  expect(Object.fromEntries(new URL(link).searchParams)).toEqual({
+    q: 'court',
+    category: 'sneakers',
+    size: '270',
+    sort: 'lowest_ask',
+  });
+
+  for (const goBack of [() => press(page, /^Back$/), () => page.goBack()]) {
+    await onSecondPage.click();
+    await page.waitForURL(/\/products\//);
+    await page.getByRole('button', { name: 'Add to wishlist' }).waitFor();
+    await goBack();
+    await page.waitForURL(link);
+    await expect.poll(() => onSecondPage.boundingBox()).toEqual(place);
+    await page.getByRole('checkbox', { name: 'Size: 270' }).waitFor();
+  }
+
+  await page.reload();
+  await see(page, '30 products · Prices for 270');
+  await see(page, '₩201,000');
+});
