@@ -9,7 +9,7 @@ import { storePhoto } from './store-photo.ts';
 
 export { fileName as photoFileName, signedPhotoUrl } from './addresses.ts';
 export { attachPhotos, discardUnusedUploads, setPhotoVisibility } from './attach-photos.ts';
-export { storePhoto } from './store-photo.ts';
+export { encodePhoto, savePhoto, storePhoto } from './store-photo.ts';
 
 const UPLOADS_PER_HOUR = 200;
 

@@ -1,7 +1,7 @@
 import type { Photo } from '@hanjeong/contract';
 import { MAX_PHOTO_EDGE } from '@hanjeong/rules';
 import { fileTypeFromBuffer } from 'file-type';
-import sharp from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 import { v7 as newId } from 'uuid';
 import type { Context } from '../platform/context.ts';
 import { Refusal } from '../platform/refusal.ts';
@@ -30,7 +30,39 @@ async function checkPhoto(bytes: Buffer) {
     throw new Refusal('photo_too_many_pixels', { megapixels: MAX_MEGAPIXELS });
 }
 
-/** Stores a photo upright, within 1,600 px, in sRGB and without metadata. */
+/** The stored form of a picture, and the average colour that stands in for it while it loads. */
+export async function encodePhoto(picture: Sharp, webp = WEBP) {
+  const { data: pixels, info } = await picture
+    .resize(MAX_PHOTO_EDGE, MAX_PHOTO_EDGE, { fit: 'inside', withoutEnlargement: true })
+    .flatten({ background: '#fff' })
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  const { width, height, channels } = info;
+  // Both outputs start from the same pixels, so the picture is decoded once.
+  const decoded = () => sharp(pixels, { raw: { width, height, channels } });
+  const [bytes, average] = await Promise.all([
+    decoded().webp(webp).toBuffer(),
+    decoded().resize(1, 1, { fit: 'fill', kernel: 'linear' }).raw().toBuffer(),
+  ]);
+  return { bytes, width, height, colour: `#${average.toString('hex', 0, 3)}` };
+}
+
+export async function savePhoto(
+  ctx: Context,
+  { bytes, ...photo }: Awaited<ReturnType<typeof encodePhoto>>,
+  ownerId: string | null,
+  visibility: Visibility,
+): Promise<Photo> {
+  const id = newId();
+  await ctx.files.put(fileName(id), bytes);
+  await ctx.db
+    .insertInto('photos')
+    .values({ id, ownerId, visibility, ...photo, createdAt: ctx.clock.now() })
+    .execute();
+  return { url: photoUrl(id), ...photo };
+}
+
+/** Stores an untrusted file as a photo: upright, within 1,600 px, in sRGB and without metadata. */
 export async function storePhoto(
   ctx: Context,
   bytes: Buffer,
@@ -38,19 +70,6 @@ export async function storePhoto(
   visibility: Visibility = 'unattached',
 ): Promise<Photo> {
   await checkPhoto(bytes);
-  const { data, info } = await sharp(bytes, { autoOrient: true, failOn: 'error' })
-    .resize(MAX_PHOTO_EDGE, MAX_PHOTO_EDGE, { fit: 'inside', withoutEnlargement: true })
-    .flatten({ background: '#fff' })
-    .webp(WEBP)
-    .toBuffer({ resolveWithObject: true })
-    .catch(damaged);
-  const colour = `#${(await sharp(data).resize(1, 1, { fit: 'fill' }).raw().toBuffer()).toString('hex', 0, 3)}`;
-  const id = newId();
-  const { width, height } = info;
-  await ctx.files.put(fileName(id), data);
-  await ctx.db
-    .insertInto('photos')
-    .values({ id, ownerId, visibility, width, height, colour, createdAt: ctx.clock.now() })
-    .execute();
-  return { url: photoUrl(id), width, height, colour };
+  const encoded = await encodePhoto(sharp(bytes, { autoOrient: true, failOn: 'error' })).catch(damaged);
+  return savePhoto(ctx, encoded, ownerId, visibility);
 }

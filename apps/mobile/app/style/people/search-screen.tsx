@@ -1,4 +1,3 @@
-import debounce from 'lodash.debounce';
 import { useState } from 'react';
 import {
   Band,
@@ -13,13 +12,13 @@ import {
   Text,
 } from '../../../components/kit';
 import { PagedList } from '../../../components/kit/paged-list';
+import { useDebounced } from '../../../components/shop/use-debounced';
 import { useFormat } from '../../../locales/format';
 import { useStyleText } from '../../../locales/style';
 import { usePages, useRead } from '../../../services/api';
 import { useAppNavigation } from '../../../services/navigation';
 import { PersonRow } from './person-row';
 
-const TYPING_PAUSE_MS = 250;
 const MAX_QUERY_LENGTH = 40;
 
 function Hashtags({ q }: { q: string }) {
@@ -51,18 +50,13 @@ function Hashtags({ q }: { q: string }) {
 export default function SearchScreen() {
   const t = useStyleText();
   const [typed, setTyped] = useState('');
-  const [q, setQ] = useState('');
-  const [searchSoon] = useState(() => debounce(setQ, TYPING_PAUSE_MS));
+  const q = useDebounced(typed.trim());
   const seeksPeople = q !== '' && !q.startsWith('#');
   const people = usePages(
     'GET /style/people',
     { query: { q } },
     { enabled: seeksPeople, keepPrevious: true },
   );
-  const type = (text: string) => {
-    setTyped(text);
-    searchSoon(text.trim());
-  };
   return (
     <Screen
       layout={seeksPeople ? 'fixed' : 'bleed'}
@@ -70,7 +64,7 @@ export default function SearchScreen() {
         <SearchField
           label={t('search')}
           value={typed}
-          onChangeText={type}
+          onChangeText={setTyped}
           maxLength={MAX_QUERY_LENGTH}
           autoFocus
         />
