@@ -1,3 +1,14 @@
 import type { Feature } from '../../services/navigation';
 
-export const product: Feature = {};
+declare module '../../services/navigation' {
+  interface Routes {
+    PriceTables: { productId: string; table?: string; size?: string };
+  }
+}
+
+export const product: Feature = {
+  screens: {
+    Product: { path: 'products/:productId', load: () => import('./product-screen') },
+    PriceTables: { path: 'products/:productId/prices', load: () => import('./price-tables-screen') },
+  },
+};

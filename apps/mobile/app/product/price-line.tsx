@@ -4,7 +4,7 @@ import { LineChart } from 'react-native-chart-kit/v2';
 import { useColours } from '../../components/kit';
 import { FONTS, TYPE } from '../../constants/theme';
 
-export type PricePoint = { at: Date; price: number };
+type PricePoint = { at: Date; price: number };
 
 interface PriceLineProps {
   points: PricePoint[];
@@ -12,8 +12,8 @@ interface PriceLineProps {
   height: number;
   label: string;
   formatDate: (at: Date) => string;
-  /** The point under the finger, or undefined when it lifts. */
-  onScrub: (point: PricePoint | undefined) => void;
+  /** The index of the point under the finger, or undefined when it lifts. */
+  onScrub: (index: number | undefined) => void;
 }
 
 const DOTS_UP_TO = 12;
@@ -57,7 +57,7 @@ export default function PriceLine({ points, width, height, label, formatDate, on
         interaction={{
           mode: 'scrub',
           selectionPersistence: 'whileActive',
-          onSelect: ({ index }) => onScrub(points[index]),
+          onSelect: ({ index }) => onScrub(index),
           onDeselect: () => onScrub(undefined),
         }}
       />

@@ -1,0 +1,164 @@
+import type { Order } from '@hanjeong/contract';
+import { buyerTotal, crosses } from '@hanjeong/rules';
+import { useState } from 'react';
+import { Button, Card, EmptyState, Loaded, Notice, Screen, Text } from '../../components/kit';
+import { ORDER_READS } from '../../components/trading/finish-order';
+import { OrderSubject } from '../../components/trading/order-subject';
+import { PriceAge } from '../../components/trading/price-age';
+import {
+  confirmUnusualPrice,
+  ExpiryChoice,
+  isPrice,
+  PriceEntry,
+  type ExpiryDays,
+} from '../../components/trading/price-entry';
+import { RefusalNotice, type RefusedOrder } from '../../components/trading/refusal-notice';
+import { useTakeableQuotes } from '../../components/trading/takeable-quotes';
+import { UnsettledRequest } from '../../components/unsettled-request';
+import { useFormat } from '../../locales/format';
+import { useOrderText } from '../../locales/orders';
+import { useTradingText } from '../../locales/trading';
+import { useRead, useWrite } from '../../services/api';
+import { useKeyedSend } from '../../services/keyed-send';
+import { useLiveProduct, usePricesAreLive } from '../../services/live-product';
+import { useAppNavigation, type ScreenProps } from '../../services/navigation';
+import { toast } from '../../services/toast';
+import { useQuote } from '../../stores/known-products';
+
+/** For a new price that would trade at once. */
+function TradeInstead({ order, disabled }: { order: Order; disabled: boolean }) {
+  const trading = useTradingText();
+  const navigation = useAppNavigation();
+  const terms = { productId: order.productId, size: order.size, mode: 'now' } as const;
+  const withdrawing = useWrite('DELETE /asks/:id', {
+    refetches: ORDER_READS,
+    onSuccess: () =>
+      navigation.replace('Sell', { ...terms, ...(order.source === 'storage' && { source: 'storage' }) }),
+  });
+  return order.side === 'bid' ? (
+    <Button
+      label={trading('buyNow')}
+      tone="orange"
+      disabled={disabled}
+      onPress={() => navigation.replace('Buy', terms)}
+    />
+  ) : (
+    <Button
+      label={trading('sellNow')}
+      disabled={disabled}
+      busy={withdrawing.isPending}
+      onPress={() => withdrawing.mutate({ params: { id: order.id } })}
+    />
+  );
+}
+
+function RepriceForm({ order }: { order: Order }) {
+  const t = useOrderText();
+  const format = useFormat();
+  const navigation = useAppNavigation();
+  const { id, side, productId, size } = order;
+  useLiveProduct(productId);
+  const isLive = usePricesAreLive(productId);
+  const market = useQuote(productId, size);
+  const takeable = useTakeableQuotes(productId).find((one) => one.size === size);
+  const [price, setPrice] = useState<number | null>(order.price);
+  const [days, setDays] = useState<ExpiryDays>();
+  const [submitted, setSubmitted] = useState(false);
+  const [refused, setRefused] = useState<RefusedOrder>();
+  const repricing = useKeyedSend<'PATCH /asks/:id' | 'PATCH /bids/:id'>({
+    intent: `reprice/${id}`,
+    link: `/orders/${side}s/${id}`,
+    refetches: ORDER_READS,
+    onSuccess() {
+      toast.success(t('repriced'));
+      navigation.goBack();
+    },
+    onRefusal: (refusal, { request }) => setRefused({ refusal, price: request.body.price }),
+  });
+
+  const isBid = side === 'bid';
+  const opposite = (isBid ? takeable?.lowestAsk : takeable?.highestBid) ?? null;
+  const isCrossing = isPrice(price) && (isBid ? crosses(price, opposite) : crosses(opposite, price));
+
+  async function save() {
+    setSubmitted(true);
+    if (!isPrice(price)) return;
+    if (price !== order.price && !(await confirmUnusualPrice(price, market?.lastSale ?? null))) return;
+    setRefused(undefined);
+    repricing.send(`PATCH /${side}s/:id`, { params: { id }, body: { price, expiresInDays: days } });
+  }
+
+  if (order.status !== 'active' && !repricing.pending) {
+    return (
+      <Screen title={t('changePrice')}>
+        <EmptyState
+          icon="pricetags-outline"
+          title={t('ended')}
+          action={{ label: t('title'), onPress: () => navigation.popTo('Orders', { side: `${side}s` }) }}
+        />
+      </Screen>
+    );
+  }
+  const footer = repricing.unsettled ? (
+    <UnsettledRequest request={repricing.unsettled} />
+  ) : isCrossing ? (
+    <>
+      <Notice text={t(isBid ? 'crossesBid' : 'crossesAsk', { price: format.won(opposite) })} />
+      <TradeInstead order={order} disabled={!isLive} />
+    </>
+  ) : (
+    <>
+      {refused && <RefusalNotice {...refused} />}
+      <PriceAge productId={productId} />
+      <Button
+        label={t('savePrice')}
+        tone={isBid ? 'orange' : 'green'}
+        busy={repricing.busy}
+        disabled={!isLive || (price === order.price && !days)}
+        onPress={save}
+      />
+    </>
+  );
+  return (
+    <Screen title={t('changePrice')} footer={footer}>
+      {market && <OrderSubject product={order.product} quote={market} />}
+      <Card gap="l">
+        <PriceEntry
+          side={side}
+          productId={productId}
+          size={size}
+          orderId={id}
+          price={price}
+          onChange={setPrice}
+          submitted={submitted}
+          crossing={isCrossing ? t('tradesAtOnce') : undefined}
+        />
+        <ExpiryChoice
+          side={side}
+          days={days}
+          onChange={setDays}
+          keep={{ label: t('keepExpiry'), expiresAt: order.expiresAt, onPress: () => setDays(undefined) }}
+        />
+      </Card>
+      <Text colour="secondary">{t('currentPrice', { price: format.won(order.price) })}</Text>
+      {isBid && isPrice(price) && price > order.price && !isCrossing && (
+        <Notice icon="card" text={t('newHold', { total: format.won(buyerTotal(price)) })} />
+      )}
+    </Screen>
+  );
+}
+
+export default function RepriceScreen({ route: { params } }: ScreenProps<'Reprice'>) {
+  const t = useOrderText();
+  const order = useRead(
+    params.side === 'asks' ? 'GET /asks/:id' : 'GET /bids/:id',
+    { params: { id: params.orderId } },
+    { staleTime: 0 },
+  );
+  if (order.data) return <RepriceForm key={order.data.id} order={order.data} />;
+  return (
+    <Screen title={t('changePrice')} layout="bleed">
+      <Loaded query={order}>{() => null}</Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,168 @@
+import {
+  after,
+  changePercent,
+  DAY,
+  EXPIRY_DAYS,
+  isFarFromLastSale,
+  MAX_PRICE,
+  MIN_PRICE,
+  MINUTE,
+  PRICE_STEP,
+  priceProblem,
+  RECENT_SALES_DAYS,
+  type OrderSide,
+} from '@hanjeong/rules';
+import { useState } from 'react';
+import { FORMATS, useFormat } from '../../locales/format';
+import { useTradingText } from '../../locales/trading';
+import { useRead } from '../../services/api';
+import { useFollow } from '../../services/live-product';
+import { useNow } from '../../services/server-time';
+import { useVersion } from '../../stores/known-products';
+import { currentLanguage } from '../../stores/settings';
+import { Chip, Column, confirm, Icon, Inline, Text, WonField } from '../kit';
+
+export type ExpiryDays = (typeof EXPIRY_DAYS)[number];
+
+export const isPrice = (price: number | null): price is number =>
+  price !== null && priceProblem(price) === null;
+
+/** A price from a link, if it is one. */
+export const priceFromParam = (param: string | undefined): number | null =>
+  isPrice(Number(param)) ? Number(param) : null;
+
+/** Resolves to true at once for an ordinary price. */
+export async function confirmUnusualPrice(price: number, lastSale: number | null): Promise<boolean> {
+  if (lastSale === null || !isFarFromLastSale(price, lastSale)) return true;
+  const t = useTradingText.now;
+  const { won, number } = FORMATS[currentLanguage()];
+  const percent = number(Math.round(Math.abs(changePercent(lastSale, price))));
+  return confirm({
+    title: t('farTitle', { price: won(price) }),
+    text: t(price > lastSale ? 'farAbove' : 'farBelow', { lastSale: won(lastSale), percent }),
+    confirmLabel: t('farYes'),
+    cancelLabel: t('farNo'),
+    tone: 'warning',
+  });
+}
+
+interface Placing {
+  side: OrderSide;
+  productId: string;
+  size: string;
+  /** The order being repriced. */
+  orderId?: string;
+}
+
+function Outlook({ productId, ...query }: Placing & { price: number }) {
+  const t = useTradingText();
+  const format = useFormat();
+  const outlook = useRead(
+    'GET /products/:id/outlook',
+    { params: { id: productId }, query },
+    { staleTime: 0 },
+  );
+  useFollow(useVersion(productId), outlook);
+  if (!outlook.data) return null;
+  const { placeInLine, recentSales, salesThatMeet } = outlook.data;
+  const meets = query.side === 'bid' ? 'bidMeets' : 'askMeets';
+  return (
+    <Column gap="xs" aria-live="polite">
+      <Inline>
+        <Icon name="podium-outline" size={16} colour="blue" />
+        <Text variant="cardTitle" colour="blue" grow>
+          {placeInLine === 1 ? t('firstInLine') : t('placeInLine', { place: format.number(placeInLine) })}
+        </Text>
+      </Inline>
+      <Inline>
+        <Icon name="stats-chart-outline" size={16} colour="secondary" />
+        <Text colour="secondary" grow>
+          {t(recentSales > 0 ? meets : 'noRecentSales', {
+            days: RECENT_SALES_DAYS,
+            met: format.number(salesThatMeet),
+            total: format.number(recentSales),
+          })}
+        </Text>
+      </Inline>
+    </Column>
+  );
+}
+
+interface PriceEntryProps extends Placing {
+  price: number | null;
+  onChange: (price: number | null) => void;
+  onDone?: () => void;
+  /** The user has tried to go on, so a missing or half-typed price is now a fault. */
+  submitted: boolean;
+  /** Said in place of the outlook, for a price that would trade at once. */
+  crossing?: string;
+}
+
+export function PriceEntry({ price, onChange, onDone, submitted, crossing, ...placing }: PriceEntryProps) {
+  const t = useTradingText();
+  const format = useFormat();
+  const [typing, setTyping] = useState(false);
+  const limits = { min: format.won(MIN_PRICE), max: format.won(MAX_PRICE), step: format.won(PRICE_STEP) };
+  const problem = price === null ? submitted && 'priceMissing' : priceProblem(price);
+  const isFault = submitted || !typing || problem === 'too_high';
+  const finish = () => {
+    setTyping(false);
+    onDone?.();
+  };
+  return (
+    <Column gap="m">
+      <WonField
+        large
+        label={t(placing.side === 'bid' ? 'bidPrice' : 'askPrice')}
+        value={price}
+        onChange={onChange}
+        onFocus={() => setTyping(true)}
+        onBlur={finish}
+        returnKeyType="done"
+        hint={crossing ?? t('priceHint', limits)}
+        error={problem && isFault ? t(problem, limits) : null}
+      />
+      {isPrice(price) && !crossing && <Outlook {...placing} price={price} />}
+    </Column>
+  );
+}
+
+interface ExpiryChoiceProps {
+  side: OrderSide;
+  days: ExpiryDays | undefined;
+  onChange: (days: ExpiryDays) => void;
+  /** For an order that already has an expiry. */
+  keep?: { label: string; expiresAt: string; onPress: () => void };
+}
+
+export function ExpiryChoice({ side, days, onChange, keep }: ExpiryChoiceProps) {
+  const t = useTradingText();
+  const format = useFormat();
+  const now = useNow(MINUTE);
+  const tone = side === 'bid' ? 'orange' : 'green';
+  const ends = days ? after(now, days * DAY) : keep?.expiresAt;
+  return (
+    <Column gap="xs">
+      <Inline wrap justify="space-between">
+        <Text variant="cardTitle">{t('expiry')}</Text>
+        {ends ? (
+          <Text variant="caption" colour="secondary" figures>
+            {t('until', { when: format.dayAndTime(ends) })}
+          </Text>
+        ) : null}
+      </Inline>
+      <Inline wrap style={{ rowGap: 0 }}>
+        {keep && <Chip label={keep.label} tone={tone} chosen={!days} onPress={keep.onPress} />}
+        {EXPIRY_DAYS.map((count) => (
+          <Chip
+            key={count}
+            label={t('days', { count })}
+            tone={tone}
+            chosen={count === days}
+            onPress={() => onChange(count)}
+          />
+        ))}
+      </Inline>
+    </Column>
+  );
+}

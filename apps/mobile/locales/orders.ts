@@ -1,0 +1,65 @@
+import { texts } from './texts';
+
+export const useOrderText = texts('orders', {
+  title: ['내 입찰', 'My bids and asks'],
+  bids: ['구매 입찰', 'Bids'],
+  asks: ['판매 입찰', 'Asks'],
+  active: ['입찰 중', 'Active'],
+  matched: ['체결', 'Matched'],
+  expired: ['만료', 'Expired'],
+  cancelled: ['취소', 'Cancelled'],
+  inCheckout: ['결제 진행 중', 'In checkout'],
+  outbid: ['더 높은 입찰 있음', 'Outbid'],
+  undercut: ['더 낮은 입찰 있음', 'Undercut'],
+  expires: ['만료', 'Expires'],
+  expiredOn: ['만료일', 'Expired on'],
+  card_declined: ['카드 승인이 거절되어 취소됐어요.', 'Cancelled because the card was declined.'],
+  seller_banned: ['판매가 제한되어 취소됐어요.', 'Cancelled because selling was suspended.'],
+  product_archived: [
+    '상품의 거래가 종료되어 취소됐어요.',
+    'Cancelled because the product is no longer traded.',
+  ],
+  account_deleted: ['탈퇴로 취소됐어요.', 'Cancelled with the account.'],
+  changePrice: ['가격 변경', 'Change price'],
+  cancelBid: ['입찰 취소', 'Cancel bid'],
+  cancelAsk: ['입찰 취소', 'Cancel ask'],
+  cancelTitle: ['{{price}} 입찰을 취소할까요?', 'Cancel your order at {{price}}?'],
+  cancelBidText: [
+    '수수료는 없고, 카드 승인도 함께 취소돼요.',
+    'There is no fee, and the hold on your card is released.',
+  ],
+  cancelAskText: [
+    '수수료는 없어요. 언제든 다시 입찰할 수 있어요.',
+    'There is no fee. You can place it again at any time.',
+  ],
+  keep: ['유지하기', 'Keep it'],
+  cancelledToast: ['입찰을 취소했어요', 'Order cancelled'],
+  relist: ['다시 입찰하기', 'Relist'],
+  viewTrade: ['거래 보기', 'View trade'],
+  noBids: ['해당하는 구매 입찰이 없어요', 'No bids here'],
+  noAsks: ['해당하는 판매 입찰이 없어요', 'No asks here'],
+  emptyHint: ['상품을 고르고 원하는 가격을 제안해 보세요.', 'Open a product and name your price.'],
+  browse: ['상품 둘러보기', 'Browse products'],
+
+  currentPrice: [
+    '지금 입찰가는 {{price}}이에요. 가격을 바꾸면 같은 가격의 맨 뒤 순서가 돼요.',
+    'Your price is {{price}}. A change puts you last among orders at the new price.',
+  ],
+  newHold: [
+    '가격을 올리면 {{total}}을 카드에 새로 승인해요.',
+    'Raising it places a new hold of {{total}} on your card.',
+  ],
+  keepExpiry: ['그대로', 'Keep'],
+  savePrice: ['변경하기', 'Save change'],
+  repriced: ['입찰을 변경했어요', 'Order updated'],
+  crossesBid: [
+    '이 가격이면 {{price}}에 바로 살 수 있어요. 지금 입찰은 취소하기 전까지 그대로 남아요.',
+    'You can buy now at {{price}} instead. This bid stays until you cancel it.',
+  ],
+  crossesAsk: [
+    '이 가격이면 {{price}}에 바로 팔 수 있어요. 한 상품이 두 번 팔리지 않도록 이 입찰은 먼저 취소돼요.',
+    'You can sell now at {{price}} instead. This ask is cancelled first, so that one item is not sold twice.',
+  ],
+  tradesAtOnce: ['바로 체결되는 가격이에요.', 'This price would trade at once.'],
+  ended: ['이미 끝난 입찰이에요', 'This order has ended'],
+});
