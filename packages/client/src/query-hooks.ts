@@ -19,6 +19,7 @@ export type ItemOf<Op extends PagedRead> = ResponseOf<Op> extends { items: (infe
 interface ReadOptions {
   enabled?: boolean;
   staleTime?: number;
+  gcTime?: number;
   refetchInterval?: number;
   /** Keeps showing the last answer while a changed request loads. */
   keepPrevious?: boolean;
