@@ -22,7 +22,6 @@ export const useTradingText = texts('trading', {
   change: ['변경', 'Change'],
   size: ['사이즈 {{size}}', 'Size {{size}}'],
   mySize: ['내 사이즈', 'My size'],
-  saveMySize: ['내 사이즈로 저장', 'Save as my size'],
   sizeGuide: ['사이즈표', 'Size guide'],
   backToSizes: ['가격 보기', 'Show prices'],
   guideNote: ['브랜드마다 조금씩 다를 수 있어요.', 'Brands differ slightly.'],
@@ -78,6 +77,10 @@ export const useTradingText = texts('trading', {
   priceGone: [
     '{{old}} 입찰이 먼저 체결되거나 취소됐고, 남은 입찰이 없어요. 원하는 가격을 제안해 보세요.',
     'The order at {{old}} was taken or withdrawn, and none is left. You can name your own price.',
+  ],
+  fastGone: [
+    '{{old}} 빠른배송 상품이 더는 없고, 이 사이즈의 창고 재고도 남지 않았어요.',
+    'The fast-delivery item at {{old}} is gone, and no other of this size is in the warehouse.',
   ],
   declined: ['결제가 거절됐어요', 'Payment declined'],
   refused: ['진행하지 못했어요', 'This did not go through'],

@@ -1,4 +1,4 @@
-import { CATEGORY_NAMES } from '@hanjeong/rules';
+import { CATEGORY_NAMES, factsInOrder } from '@hanjeong/rules';
 import { useState } from 'react';
 import { Band, Card, Figure, Row } from '../../components/kit';
 import { InspectionStandard } from '../../components/trading/inspection-standard';
@@ -16,6 +16,9 @@ export function Details({ product }: { product: ProductFacts }) {
       <Figure label={t('releasePrice')} value={format.won(product.releasePrice)} />
       <Figure label={t('releaseDate')} value={product.releaseDate ? format.date(product.releaseDate) : '-'} />
       <Figure label={t('category')} value={CATEGORY_NAMES[product.category][format.language]} />
+      {factsInOrder(product.category, product.facts).map(({ key, label, value }) => (
+        <Figure key={key} label={label[format.language]} value={value} />
+      ))}
       <Card flush>
         <Row
           icon="shield-checkmark"

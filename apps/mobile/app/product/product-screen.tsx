@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import {
   Band,
   Column,
@@ -9,7 +9,11 @@ import {
   Skeleton,
   useAppWidth,
 } from '../../components/kit';
-import { SizePicker, type TradeAction } from '../../components/trading/size-picker';
+import { ProductReleases } from '../../components/releases/product-releases';
+import { RelatedProducts } from '../../components/shop/related-products';
+import { ProductPosts } from '../../components/style/product-posts';
+import { SizePicker } from '../../components/trading/size-picker';
+import type { TradeAction } from '../../components/trading/trade-action';
 import { useCommonText } from '../../locales/common';
 import { useFormat } from '../../locales/format';
 import { useProductText } from '../../locales/product';
@@ -17,7 +21,9 @@ import { showFailure } from '../../services/api';
 import { useLiveProduct } from '../../services/live-product';
 import { useAppNavigation, type ScreenProps } from '../../services/navigation';
 import { shareLink } from '../../services/share';
+import { useMySize } from '../../stores/my-size';
 import { recallBrief } from '../../stores/product-briefs';
+import { rememberViewed } from '../../stores/recently-viewed';
 import { Carousel } from './carousel';
 import { Details } from './details';
 import { FastPrice } from './fast-price';
@@ -52,7 +58,9 @@ function ProductPage({ productId }: { productId: string }) {
   const brief = product ?? recallBrief(productId);
   const [choice, setChoice] = useState<{ size: string | undefined }>();
   const [picker, setPicker] = useState<TradeAction | 'view'>();
-  const size = choice?.size;
+  const mySize = useMySize(product?.category ?? 'sneakers', product?.sizes ?? []);
+  const size = choice ? choice.size : mySize;
+  useEffect(() => product && rememberViewed(product), [product]);
   const hasSizes = (product?.sizes.length ?? 0) > 1;
   const sizeChip = hasSizes && <SizeChip size={size} onPress={() => setPicker('view')} />;
 
@@ -101,7 +109,7 @@ function ProductPage({ productId }: { productId: string }) {
       </Band>
       {product && (
         <>
-          <Details product={product} />
+          <ProductReleases productId={productId} />
           {hasSizes && (
             <SizePrices product={product} size={size} onChoose={(next) => setChoice({ size: next })} />
           )}
@@ -109,6 +117,9 @@ function ProductPage({ productId }: { productId: string }) {
             <PriceChart productId={productId} size={size} />
             <PriceTables productId={productId} size={size} />
           </Band>
+          <Details product={product} />
+          <ProductPosts productId={productId} />
+          <RelatedProducts productId={productId} />
           {picker && (
             <SizePicker
               product={product}

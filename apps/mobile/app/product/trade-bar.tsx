@@ -1,7 +1,8 @@
 import { StyleSheet } from 'react-native';
 import { Button, Inline } from '../../components/kit';
+import { WishButton } from '../../components/shop/wish-button';
 import { PriceAge } from '../../components/trading/price-age';
-import { TONES, type TradeAction } from '../../components/trading/size-picker';
+import { TONES, type TradeAction } from '../../components/trading/trade-action';
 import { bestOf } from '../../components/trading/takeable-quotes';
 import { SPACE } from '../../constants/theme';
 import { useFormat } from '../../locales/format';
@@ -45,6 +46,7 @@ export function TradeBar(props: TradeBarProps) {
     <>
       <PriceAge productId={props.product.id} />
       <Inline>
+        <WishButton product={props.product} sizes={props.product.sizes} size={props.size} />
         <TradeButton {...props} action="buy" />
         <TradeButton {...props} action="sell" />
       </Inline>

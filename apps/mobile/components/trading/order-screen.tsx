@@ -6,7 +6,8 @@ import { useProductText } from '../../locales/product';
 import type { ProductFacts } from '../../stores/known-products';
 import { EmptyState, Loaded, Screen } from '../kit';
 import { OrderSubject } from './order-subject';
-import { SizePicker, type TradeAction } from './size-picker';
+import { SizePicker } from './size-picker';
+import type { TradeAction } from './trade-action';
 import { useTakeableQuotes, type TakeableQuote } from './takeable-quotes';
 
 export interface OrderFormProps {

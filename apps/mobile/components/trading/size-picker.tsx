@@ -1,100 +1,19 @@
-import type { Quote } from '@hanjeong/contract';
 import { useState } from 'react';
-import { RADIUS, SPACE, type Accent } from '../../constants/theme';
 import { useFormat } from '../../locales/format';
 import { useProductText } from '../../locales/product';
 import { useTradingText } from '../../locales/trading';
 import { haptics } from '../../services/haptics';
 import { usePricesAreLive } from '../../services/live-product';
 import type { ProductFacts } from '../../stores/known-products';
-import {
-  Button,
-  Column,
-  FastBadge,
-  Icon,
-  Inline,
-  ProductLine,
-  Text,
-  themedStyles,
-  Touchable,
-  useAppWidth,
-  useColours,
-} from '../kit';
+import { useMySize } from '../../stores/my-size';
+import { Button, Column, Inline, ProductLine, Text, TextButton } from '../kit';
 import { Sheet } from '../kit/sheet';
+import { FitSummary } from '../style/fit-summary';
 import { PriceAge } from './price-age';
+import { SizeCell } from './size-cell';
+import { SizeGuide } from './size-guide';
 import { useTakeableQuotes } from './takeable-quotes';
-
-export type TradeAction = 'buy' | 'sell';
-
-export const TONES = { buy: 'orange', sell: 'green' } as const satisfies Record<TradeAction, Accent>;
-
-const COLUMNS = 3;
-
-interface CellProps {
-  quote: Quote;
-  action: TradeAction;
-  chosen: boolean;
-  isMine: boolean;
-  onPress: () => void;
-}
-
-function SizeCell({ quote, action, chosen, isMine, onPress }: CellProps) {
-  const t = useTradingText();
-  const format = useFormat();
-  const styles = useStyles();
-  const colours = useColours();
-  const width = Math.floor((useAppWidth() - 2 * SPACE.l - (COLUMNS - 1) * SPACE.s) / COLUMNS);
-  const tone = TONES[action];
-  const price = action === 'buy' ? quote.lowestAsk : quote.highestBid;
-  const fastPrice = action === 'buy' ? quote.fastAsk : null;
-  const priceText = price === null ? t(action === 'buy' ? 'placeBid' : 'placeAsk') : format.won(price);
-  const spoken = [
-    quote.size,
-    priceText,
-    fastPrice && `${t('fast')} ${format.won(fastPrice)}`,
-    isMine && t('mySize'),
-  ];
-  return (
-    <Touchable
-      role="radio"
-      aria-checked={chosen}
-      aria-label={spoken.filter(Boolean).join(', ')}
-      onPress={onPress}
-      style={[
-        styles.cell,
-        { width },
-        chosen && { borderColor: colours[tone], backgroundColor: colours[`${tone}Tint`] },
-      ]}
-    >
-      {isMine && (
-        <Text variant="badge" colour="secondary">
-          {t('mySize')}
-        </Text>
-      )}
-      <Text variant="cardTitle" align="center">
-        {quote.size}
-      </Text>
-      <Text
-        variant="caption"
-        weight={price === null ? undefined : 'semibold'}
-        colour={price === null ? 'secondary' : tone}
-        align="center"
-        figures
-      >
-        {priceText}
-      </Text>
-      {fastPrice !== null && fastPrice === price && <FastBadge />}
-      {fastPrice !== null && fastPrice !== price && (
-        <Inline wrap justify="center" style={styles.fastPrice}>
-          <Icon name="flash" size={11} colour="blue" />
-          <Text variant="badge" colour="blue" figures>
-            {format.won(fastPrice)}
-          </Text>
-        </Inline>
-      )}
-    </Touchable>
-  );
-}
+import { TONES, type TradeAction } from './trade-action';
 
 interface SizePickerProps {
   product: ProductFacts;
@@ -111,7 +30,8 @@ export function SizePicker({ product, mode, size, onPick, onClose }: SizePickerP
   const format = useFormat();
   const quotes = useTakeableQuotes(product.id);
   const isLive = usePricesAreLive(product.id);
-  const mySize = undefined as string | undefined;
+  const mySize = useMySize(product.category, product.sizes);
+  const [showingGuide, setShowingGuide] = useState(false);
   const [tapped, setTapped] = useState<string>();
   const action = mode === 'view' ? 'buy' : mode;
   const chosen = quotes.find(
@@ -162,43 +82,37 @@ export function SizePicker({ product, mode, size, onPick, onClose }: SizePickerP
   return (
     <Sheet title={t('chooseSize')} onClose={onClose} footer={footer}>
       <ProductLine product={product} photoSize={56} />
-      <Column gap="s">
-        <Text variant="cardTitle" colour="secondary">
-          {t(action === 'buy' ? 'lowestAsk' : 'highestBid')}
-        </Text>
-        <Inline wrap align="stretch" role="radiogroup" aria-label={t('chooseSize')}>
-          {quotes.map((quote) => (
-            <SizeCell
-              key={quote.size}
-              quote={quote}
-              action={action}
-              chosen={quote === chosen}
-              isMine={quote.size === mySize}
-              onPress={() => tap(quote.size)}
+      {action === 'buy' && <FitSummary productId={product.id} />}
+      <Column gap="xs">
+        <Inline>
+          <Text variant="cardTitle" colour="secondary" grow>
+            {t(showingGuide ? 'sizeGuide' : action === 'buy' ? 'lowestAsk' : 'highestBid')}
+          </Text>
+          {product.category === 'sneakers' && (
+            <TextButton
+              label={t(showingGuide ? 'backToSizes' : 'sizeGuide')}
+              colour="blue"
+              onPress={() => setShowingGuide(!showingGuide)}
             />
-          ))}
+          )}
         </Inline>
+        {showingGuide ? (
+          <SizeGuide productName={product.name} size={chosen?.size} />
+        ) : (
+          <Inline wrap align="stretch" role="radiogroup" aria-label={t('chooseSize')}>
+            {quotes.map((quote) => (
+              <SizeCell
+                key={quote.size}
+                quote={quote}
+                action={action}
+                chosen={quote === chosen}
+                isMine={quote.size === mySize}
+                onPress={() => tap(quote.size)}
+              />
+            ))}
+          </Inline>
+        )}
       </Column>
     </Sheet>
   );
 }
-
-const useStyles = themedStyles((colours) => ({
-  cell: {
-    minHeight: 64,
-    paddingVertical: SPACE.s,
-    gap: 2,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.card,
-    borderWidth: 1,
-    borderColor: colours.divider,
-  },
-  fastPrice: {
-    gap: 0,
-    paddingHorizontal: 2,
-    paddingVertical: 2,
-    borderRadius: RADIUS.badge,
-    backgroundColor: colours.blueTint,
-  },
-}));
