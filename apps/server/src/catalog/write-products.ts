@@ -5,7 +5,16 @@ import type { BrandBook } from './brand-book.ts';
 import type { ProductRecord } from './product-record.ts';
 import { indexProducts } from './search/index-products.ts';
 
-const BATCH = 2000;
+export const WRITE_BATCH = 2000;
+
+/** A brand with something on sale is never archived. */
+export async function reviveBrands({ db }: Context, products: ProductRecord[]): Promise<void> {
+  const onSale = products.filter(({ archivedAt }) => !archivedAt);
+  const ids = new Set(onSale.flatMap(({ brandId, collaboratorIds }) => [brandId, ...collaboratorIds]));
+  await sql`update brands set archived_at = null where archived_at is not null and id = any(${[...ids]}::uuid[])`.execute(
+    db,
+  );
+}
 
 /** Adds or replaces products and their search rows. The caller holds the catalog's lock. */
 export async function writeProducts(
@@ -15,8 +24,9 @@ export async function writeProducts(
   onProgress?: (done: number, total: number) => void,
 ): Promise<void> {
   await brands.save(ctx);
-  for (let done = 0; done < products.length; done += BATCH) {
-    const batch = products.slice(done, done + BATCH);
+  await reviveBrands(ctx, products);
+  for (let done = 0; done < products.length; done += WRITE_BATCH) {
+    const batch = products.slice(done, done + WRITE_BATCH);
     await sql`
       insert into products (id, brand_id, collaborator_ids, name_ko, name_en, aliases, model_numbers, category,
         release_price, release_date, image_urls, sizes, facts, created_at)
@@ -32,7 +42,7 @@ export async function writeProducts(
     await indexProducts(ctx, batch, brands);
     onProgress?.(done + batch.length, products.length);
   }
-  if (products.length < BATCH) return;
+  if (products.length < WRITE_BATCH) return;
   // Until these run, every search reads the index's unsorted tail and is planned for the old table sizes.
   await sql`select gin_clean_pending_list('product_search_tokens')`.execute(ctx.db);
   await sql`analyze products, product_search, product_listings, search_words`.execute(ctx.db);

@@ -22,6 +22,8 @@ create index on product_listings (fast_ask) where fast_ask is not null;
 create index on product_listings (popularity) where lowest_ask < release_price;
 create index on product_listings using gin (brand_ids);
 
+create index price_days_by_day on price_days (day);
+
 -- Searches that found nothing and products that users asked for, counted without who asked.
 create table demand (
   id uuid primary key,
@@ -47,6 +49,9 @@ create trigger mark_listing_stale after insert or update of lowest_ask, fast_ask
 
 create function list_products() returns trigger language plpgsql as $$
 begin
+  if tg_op = 'UPDATE' and exists (select from changed) then
+    perform pg_advisory_xact_lock(hashtext('refresh listings'));
+  end if;
   delete from product_listings using changed where product_id = changed.id and changed.archived_at is not null;
   insert into product_listings (product_id, category, brand_id, brand_ids, release_price, release_date)
     select id, category, brand_id, brand_ids, release_price, release_date from changed where archived_at is null

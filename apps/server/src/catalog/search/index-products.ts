@@ -3,7 +3,17 @@ import type { Context } from '../../platform/context.ts';
 import { asJson } from '../../platform/database/tables.ts';
 import type { BrandBook } from '../brand-book.ts';
 import type { ProductRecord } from '../product-record.ts';
-import { compact, hasHangul, initialsOf, isNumber, pairsOf, slipsOf, spellingOf, wordsOf } from './words.ts';
+import {
+  canJoin,
+  compact,
+  hasHangul,
+  initialsOf,
+  isNumber,
+  pairsOf,
+  slipsOf,
+  spellingOf,
+  wordsOf,
+} from './words.ts';
 
 /** Each token, and whether it starts a word. */
 type Tokens = Map<string, boolean>;
@@ -24,7 +34,7 @@ function addTokens(tokens: Tokens, words: string[]) {
       }
     } else {
       add(word, true);
-      if (next && !isNumber(word) && !isNumber(next) && !hasHangul(next)) add(word + next, true);
+      if (canJoin(word, next)) add(word + next, !isNumber(word));
     }
   }
 }

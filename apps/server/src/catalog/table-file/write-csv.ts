@@ -1,0 +1,13 @@
+export const BYTE_ORDER_MARK = '\ufeff';
+
+/** Lines of CSV. A cell that a spreadsheet would run as a formula gets a leading apostrophe, which import drops. */
+export async function csvLines(rows: (string | number | null | undefined)[][]): Promise<string> {
+  const { default: papa } = await import('papaparse');
+  return rows.length === 0 ? '' : `${papa.unparse(rows, { escapeFormulae: /^'*[=+@\t\r-]/ })}\r\n`;
+}
+
+/** A list as `readList` reads it back. */
+export const listCell = (items: string[]): string =>
+  items.length === 1 && /[,;/~]|\d ?- ?\d{2,3}$|\d \d/.test(items.join())
+    ? `${items.join()} |`
+    : items.join(' | ');

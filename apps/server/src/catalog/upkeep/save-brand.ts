@@ -1,0 +1,57 @@
+import type { BrandInput } from '@hanjeong/contract';
+import { sql } from 'kysely';
+import { v7 as newId } from 'uuid';
+import type { Context } from '../../platform/context.ts';
+import { found, Refusal } from '../../platform/refusal.ts';
+import { BrandBook } from '../brand-book.ts';
+import { selectRecords } from '../product-record.ts';
+import { indexProducts } from '../search/index-products.ts';
+import { lockCatalog } from '../version.ts';
+import { WRITE_BATCH } from '../write-products.ts';
+import { replacePhotos } from './replace-photos.ts';
+
+/** Saves the book, and makes the products of the renamed brands findable by the new names. */
+export async function reindexBrands(ctx: Context, brands: BrandBook, renamedIds: string[]): Promise<void> {
+  await brands.save(ctx);
+  if (renamedIds.length === 0) return;
+  const products = await selectRecords(ctx)
+    .where(
+      sql<boolean>`id in (select product_id from product_listings where brand_ids && ${renamedIds}::uuid[])`,
+    )
+    .execute();
+  for (let done = 0; done < products.length; done += WRITE_BATCH)
+    await indexProducts(ctx, products.slice(done, done + WRITE_BATCH), brands);
+}
+
+/** Runs in the transaction of the staff request. */
+export async function saveBrand(ctx: Context, staffId: string, input: BrandInput, existingId?: string) {
+  await lockCatalog(ctx);
+  const brands = await BrandBook.load(ctx);
+  const before = existingId ? found(brands.get(existingId.toLowerCase())) : undefined;
+  const { nameKo, nameEn, logoUrl } = input;
+  if ([brands.find({ nameKo }), brands.find({ nameEn })].some((other) => other && other !== before))
+    throw new Refusal('brand_exists');
+  await replacePhotos(ctx, staffId, before?.logoUrl ? [before.logoUrl] : [], logoUrl ? [logoUrl] : []);
+  const { id } = brands.put({ ...input, id: before?.id ?? newId() });
+  await reindexBrands(
+    ctx,
+    brands,
+    before && (before.nameKo !== nameKo || before.nameEn !== nameEn) ? [id] : [],
+  );
+  return { id };
+}
+
+export async function setBrandArchived(ctx: Context, id: string, archived: boolean): Promise<void> {
+  await lockCatalog(ctx);
+  const { rows: onSale } =
+    await sql`select from product_listings where brand_ids @> array[${id}::uuid] limit 1`.execute(ctx.db);
+  if (archived && onSale.length > 0) throw new Refusal('brand_in_use');
+  found(
+    await ctx.db
+      .updateTable('brands')
+      .set({ archivedAt: archived ? ctx.clock.now() : null })
+      .where('id', '=', id)
+      .returning('id')
+      .executeTakeFirst(),
+  );
+}
