@@ -42,7 +42,7 @@ export async function notify(ctx: Context, notices: Notice[]): Promise<void> {
   const now = ctx.clock.now();
   const { rows } = await sql<{ id: string; userId: string }>`
     insert into notifications (id, user_id, type, kind, ref_id, data, merge_key, send_due_at, created_at)
-    select id, user_id, type, kind, ref_id, data, merge_key, case when urgent then ${now}::timestamptz end, ${now}
+    select id, user_id, type, kind, ref_id, coalesce(data, 'null'), merge_key, case when urgent then ${now}::timestamptz end, ${now}
     from json_to_recordset(${asJson(notices)})
       as notice(id uuid, user_id uuid, type text, kind text, ref_id text, data jsonb, merge_key text, urgent boolean)
     where (urgent or not exists (select from muted_notifications muted where (muted.user_id, muted.type) = (notice.user_id, notice.type)))
