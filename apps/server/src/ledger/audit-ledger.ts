@@ -5,7 +5,8 @@ import type { Context } from '../platform/context.ts';
 const SETTLED_CHARGES = sql`
   select id, amount from payments where status = 'charged'
     and id not in (select payment_id from checkouts)
-    and id not in (select payment_id from debt_payments)`;
+    and id not in (select payment_id from debt_payments)
+    and id not in (select payment_id from pending_returns)`;
 
 const CHECKS = sql<{ problem: string }>`
   select 'Posting ' || key || ' is off by ' || sum(amount) as problem from ledger_entries group by key having sum(amount) <> 0

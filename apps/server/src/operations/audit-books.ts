@@ -1,11 +1,14 @@
 import { auditLedger } from '../ledger/index.ts';
+import { auditMarket } from '../market/index.ts';
 import { auditPayments } from '../payments/index.ts';
 import { auditPayouts } from '../payouts/index.ts';
 import type { Context } from '../platform/context.ts';
 import type { CommandLine } from '../platform/module.ts';
+import { auditStorage } from '../storage/index.ts';
+import { auditStyle } from '../style/index.ts';
 import { auditTrades } from '../trades/index.ts';
 
-const AUDITS = [auditLedger, auditPayments, auditPayouts, auditTrades];
+const AUDITS = [auditLedger, auditPayments, auditPayouts, auditTrades, auditMarket, auditStorage, auditStyle];
 const PROBLEMS_SHOWN = 100;
 
 /** Reads one snapshot, so it can run while the market trades. */

@@ -1,21 +1,21 @@
 import { formatWon } from '@hanjeong/rules';
 import { notificationKind } from '../notifications/index.ts';
 
-export const accountChanged = notificationKind<null>({
+export const accountChanged = notificationKind<object>({
   kind: 'payout_account_changed',
   type: 'trade',
   urgent: true,
-  link: () => '/payout-account',
+  link: () => '/my/payout-account',
   word: {
     ko: () => ['정산 계좌가 변경됐어요', '직접 변경하지 않았다면 바로 고객센터에 알려 주세요.'],
     en: () => ['Your payout account was changed', 'If you did not change it, contact support at once.'],
   },
 });
 
-export const accountVerified = notificationKind<null>({
+export const accountVerified = notificationKind<object>({
   kind: 'payout_account_verified',
   type: 'trade',
-  link: () => '/payout-account',
+  link: () => '/my/payout-account',
   word: {
     ko: () => ['정산 계좌가 인증됐어요', '이제 판매하고 정산받을 수 있어요.'],
     en: () => ['Your payout account is verified', 'You can now sell and be paid.'],
@@ -36,7 +36,7 @@ export const payoutFailed = notificationKind<{ amount: number }>({
   kind: 'payout_failed',
   type: 'trade',
   urgent: true,
-  link: () => '/payout-account',
+  link: () => '/my/payout-account',
   word: {
     ko: ({ amount }) => [
       '정산금을 보내지 못했어요',

@@ -62,7 +62,7 @@ export async function savePayoutAccount(
     if (!saved) throw new Refusal('proof_required');
     if (replaced) {
       if (saved.verified) await retryFailedPayouts(ctx, userId);
-      await notify(ctx, [notice(accountChanged, { userId, refId: saved.id, data: null })]);
+      await notify(ctx, [notice(accountChanged, { userId, refId: saved.id, data: {} })]);
     }
     return saved;
   });
@@ -81,7 +81,7 @@ export async function verifyPayoutAccount(ctx: Context, staffId: string, account
   if (!account.verified) {
     await ctx.db.updateTable('payoutAccounts').set({ verified: true }).where('id', '=', accountId).execute();
     await retryFailedPayouts(ctx, account.userId);
-    await notify(ctx, [notice(accountVerified, { userId: account.userId, refId: accountId, data: null })]);
+    await notify(ctx, [notice(accountVerified, { userId: account.userId, refId: accountId, data: {} })]);
   }
   return { ...account, verified: true };
 }

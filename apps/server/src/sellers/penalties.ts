@@ -18,7 +18,7 @@ const banned = notificationKind<{ until: string }>({
   },
 });
 
-const banEnded = notificationKind<null>({
+const banEnded = notificationKind<object>({
   kind: 'selling_ban_ended',
   type: 'trade',
   link: () => '/trades?side=sell',
@@ -44,7 +44,7 @@ async function changeStanding(ctx: Context, userId: string, change: (standing: S
   await notify(ctx, [
     bannedUntil
       ? notice(banned, { ...to, data: { until: kstDay(bannedUntil) } })
-      : notice(banEnded, { ...to, data: null }),
+      : notice(banEnded, { ...to, data: {} }),
   ]);
 }
 

@@ -12,7 +12,7 @@ export { openTrade, type Match } from './open-trade.ts';
 export { readTrade, type PresentedTrade } from './read-trade.ts';
 export { receiveParcel } from './receive-parcel.ts';
 export { recordInspection } from './record-inspection.ts';
-export { markDelivered, shipToBuyer, shipToSeller } from './ship-parcel.ts';
+export { markDelivered, shipToBuyer } from './ship-parcel.ts';
 
 export const tradesModule: ServerModule = {
   routes,
