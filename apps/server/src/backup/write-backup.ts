@@ -9,6 +9,7 @@ import type { Tables } from '../platform/database/tables.ts';
 import { diskStore } from '../platform/files/disk-store.ts';
 import { OperatorError } from '../platform/operator-error.ts';
 import { serverSecret, writeSecret } from '../platform/server-secret.ts';
+import { holdsData } from '../system/index.ts';
 import { listTables, manifestPath, mediaPath, tablePath, type Manifest } from './layout.ts';
 
 async function writeTable(db: Kysely<Tables>, table: string, path: string): Promise<number> {
@@ -63,6 +64,11 @@ export async function writeBackup(
   ctx: Context,
   folder: string,
 ): Promise<Manifest & { missingFiles: string[] }> {
+  if (!(await holdsData(ctx))) {
+    throw new OperatorError(
+      `${ctx.settings.DATABASE_URL ? 'DATABASE_URL' : ctx.dataDir} holds no store to back up.`,
+    );
+  }
   const secret = serverSecret(ctx.settings, ctx.dataDir);
   if (!secret)
     throw new OperatorError('Setting SECRET_KEY: needed, because a backup is of no use without it.');

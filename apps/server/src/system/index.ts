@@ -27,6 +27,17 @@ async function vacuumEmbedded({ db, settings }: Context) {
   for (const { relname } of rows) await sql`vacuum analyze ${sql.table(relname)}`.execute(db);
 }
 
+export async function holdsData({ db }: Pick<Context, 'db'>): Promise<boolean> {
+  return Boolean(
+    await db
+      .selectFrom('users')
+      .select('id')
+      .unionAll(db.selectFrom('brands').select('id'))
+      .limit(1)
+      .executeTakeFirst(),
+  );
+}
+
 export const systemModule: ServerModule = {
   sweeps: [
     { name: 'drop old records', everyMs: HOUR, run: dropOldRecords },

@@ -80,7 +80,7 @@ export function formWith(bytes: Uint8Array | string, name = 'file'): FormData {
 }
 
 /** Uploads a small plain photo and returns its URL. */
-export async function uploadPhoto({ api }: Member, background = '#367C39'): Promise<string> {
+export async function uploadPhoto({ api }: Pick<Member, 'api'>, background = '#367C39'): Promise<string> {
   const bytes = await sharp({ create: { width: 480, height: 600, channels: 3, background } })
     .jpeg()
     .toBuffer();

@@ -1,0 +1,40 @@
+import { parseArgs } from 'node:util';
+import { queryOnce, startCluster } from '@hanjeong/testing';
+import { startTestServer } from '../apps/server/src/testing/index.ts';
+import { simulate } from './simulate.ts';
+import { World } from './world.ts';
+
+const { values } = parseArgs({
+  options: {
+    seed: { type: 'string', default: String(Date.now() % 1e6) },
+    operations: { type: 'string', default: '20000' },
+  },
+});
+const [seed, operations] = [Number(values.seed), Number(values.operations)];
+if (!Number.isInteger(seed) || !Number.isInteger(operations) || operations < 1) {
+  console.error('--seed and --operations take whole numbers.');
+  process.exit(1);
+}
+
+const cluster = await startCluster();
+// Nothing crashes here, so waiting for the disk would only slow the run.
+await queryOnce(cluster.url, 'alter role postgres set synchronous_commit = off');
+process.env.TEST_DATABASE_URL = cluster.url;
+const server = await startTestServer();
+const world = new World(server, seed);
+const started = performance.now();
+try {
+  console.log(`Seed ${seed}`);
+  await world.populate(300, Math.ceil(operations / 5_000) + 4);
+  await simulate(world, operations, (done) =>
+    console.log(`${done} operations hold, after ${Math.round((performance.now() - started) / 1000)} s`),
+  );
+  for (const [outcome, count] of [...world.tally].sort()) console.log(String(count).padStart(9), outcome);
+} catch (error) {
+  console.error(error, `\nReplay it with: npm run simulate -- --seed ${seed} --operations ${operations}`);
+  process.exitCode = 1;
+} finally {
+  await world.close();
+  await server.stop();
+  cluster.remove();
+}
