@@ -1,8 +1,10 @@
+import { importUpload } from '../catalog/index.ts';
 import { route } from '../platform/http/route.ts';
 import { found } from '../platform/refusal.ts';
 import { makeCalendarLink, readCalendarLink, revokeCalendarLink } from './calendar-link.ts';
 import { createRelease, editRelease } from './edit-release.ts';
 import { followBrand, listFollowedBrands, readBrandFollow } from './follow-brand.ts';
+import { releaseImporter } from './import/import-releases.ts';
 import { listBanners } from './list-banners.ts';
 import { listForStaff, listReleases } from './list-releases.ts';
 import { listReminders } from './list-reminders.ts';
@@ -44,6 +46,7 @@ export const routes = [
 
   route('GET /staff/releases', ({ ctx, query }) => listForStaff(ctx, query)),
   route('POST /staff/releases', ({ ctx, body }) => createRelease(ctx, body)),
+  route('POST /staff/releases/import', (call) => importUpload(releaseImporter, call)),
   route('PUT /staff/releases/:id', ({ ctx, params, body }) => editRelease(ctx, params.id, body)),
   route('POST /staff/releases/:id/cancel', ({ ctx, params }) => cancelRelease(ctx, params.id)),
   route('DELETE /staff/releases/:id', ({ ctx, params }) => deleteDraft(ctx, params.id)),

@@ -8,6 +8,9 @@ import { found } from '../platform/refusal.ts';
 /** How long a product's new name or photo may take to reach the calendar. */
 const FACTS_LIFETIME = 10 * SECOND;
 
+/** "A x B", for partners that are no brand of the catalog. A console's "Series X" is not one. */
+const CROSSED_NAMES = /(?<!series|시리즈)\s[x×]\s/i;
+
 /** Selects what changes from one request to the next. Narrow it, and pass the rows to `showReleases`. */
 export const selectReleases = (ctx: Context, userId: string | null) =>
   ctx.db
@@ -32,11 +35,11 @@ async function readFacts(ctx: Context, ids: string[]) {
     .innerJoin('products', 'products.id', 'releaseEvents.productId')
     .selectAll('releaseEvents')
     .select(['releasePrice', 'brandIds', productBrief('releaseEvents.productId').as('product')])
-    .select(sql<boolean>`cardinality(collaborator_ids) > 0`.as('collaboration'))
     .where(sql<boolean>`release_events.id = any(${ids})`)
     .execute();
   return rows.map(({ movedAt, previousDay, previousStartsAt, ...row }) => ({
     ...row,
+    collaboration: row.brandIds.length > 1 || CROSSED_NAMES.test(row.product.name),
     startsAt: iso(row.startsAt),
     closesAt: iso(row.closesAt),
     resultsAt: iso(row.resultsAt),

@@ -1,5 +1,6 @@
 import { DRAW_TYPES, isWebLink, MAX_RETAILER_NAME, RELEASE_STATUSES } from '@hanjeong/rules';
 import { z } from 'zod';
+import { IMPORT_REFUSALS, ImportQuery, ImportReport } from '../catalog/index.ts';
 import { ById, Day, Id, Moment, MomentInput, page, PageQuery, text, type Wire } from '../common.ts';
 import type { Endpoints } from '../endpoint.ts';
 import { ReleaseEvent } from './release-event.ts';
@@ -48,6 +49,14 @@ export const staffReleaseEndpoints = {
     body: ReleaseInput,
     response: StaffRelease,
     refusals: ['release_times', 'release_repeated'],
+  },
+  'POST /staff/releases/import': {
+    summary: 'Import releases from a CSV, TSV or XLSX file',
+    access: EDITORS,
+    upload: true,
+    query: ImportQuery,
+    response: ImportReport,
+    refusals: IMPORT_REFUSALS,
   },
   'PUT /staff/releases/:id': {
     summary: 'Edit, move or publish a release. With `revision`, an edit made meanwhile is not overwritten',
