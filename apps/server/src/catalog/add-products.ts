@@ -8,6 +8,7 @@ import { writeProducts } from './write-products.ts';
 export interface NewProduct {
   /** Found by either name, or added with the logo. */
   brand: BrandNames;
+  /** Left out, the known brands that follow an `x` in the name. */
   collaborators?: BrandNames[];
   nameKo?: string;
   nameEn?: string;
@@ -30,7 +31,8 @@ export function addProducts(ctx: Context, products: NewProduct[]): Promise<strin
     for (const { brand } of products) brands.findOrAdd(brand);
     const records = products.map((product) => {
       const brandId = brands.findOrAdd(product.brand).id;
-      const collaboratorIds = product.collaborators?.map((names) => brands.findOrAdd(names).id);
+      const collaboratorIds =
+        product.collaborators?.map((names) => brands.findOrAdd(names).id) ?? brands.collaboratorsIn(product);
       return {
         id: newId(),
         brandId,

@@ -84,10 +84,9 @@ export class BrandBook {
   }
 
   /** The known brands that follow an `x` in a product's name. */
-  collaboratorsIn(name: string): string[] {
-    return name
-      .split(/\s[x×]\s/i)
-      .slice(1)
+  collaboratorsIn(product: Pick<BrandNames, 'nameKo' | 'nameEn'>): string[] {
+    return namesIn(product)
+      .flatMap((name) => name.split(/\s[x×]\s/i).slice(1))
       .flatMap((rest) => {
         const words = rest.split(' ').slice(0, MAX_WORDS_IN_BRAND);
         const longestFirst = words.map((_, dropped) => words.slice(0, words.length - dropped).join(' '));

@@ -1,6 +1,6 @@
 import { FACT_KEYS, MAX_QUERY_LENGTH, PRODUCT_LIMITS as LIMITS } from '@hanjeong/rules';
 import { z } from 'zod';
-import { ById, Category, Day, Flag, Id, page, PageQuery, Size, text, Won, type Wire } from '../common.ts';
+import { ById, Category, Day, Flag, Id, page, PageQuery, text, Won, type Wire } from '../common.ts';
 import type { Endpoints } from '../endpoint.ts';
 import { PhotoUrl } from '../media.ts';
 import { IMPORT_REFUSALS, ImportQuery, ImportReport } from './imports.ts';
@@ -21,10 +21,14 @@ const hasName = ({ nameKo, nameEn }: { nameKo: string | null; nameEn: string | n
 const NEEDS_NAME = { path: ['nameKo'], message: 'a Korean or an English name is needed' };
 const distinct = (values: string[]) => new Set(values).size === values.length;
 
+/** Text as a cell of an export holds it: on one line, with single spaces, and in a list without the separator. */
+const line = (max: number) => text(1, max).overwrite((value) => value.replace(/\s+/g, ' '));
+const item = (max: number) => line(max).regex(/^[^|]*$/, 'must not hold |');
+
 export const BrandInput = z
   .object({
-    nameKo: text(1, LIMITS.brandName).nullable(),
-    nameEn: text(1, LIMITS.brandName).nullable(),
+    nameKo: line(LIMITS.brandName).nullable(),
+    nameEn: line(LIMITS.brandName).nullable(),
     logoUrl: PhotoUrl.nullable(),
   })
   .refine(hasName, NEEDS_NAME);
@@ -34,16 +38,16 @@ export const ProductInput = z
   .object({
     brandId: Id,
     collaboratorIds: z.array(Id).max(LIMITS.collaborators).default([]),
-    nameKo: text(1, LIMITS.name).nullable(),
-    nameEn: text(1, LIMITS.name).nullable(),
-    aliases: z.array(text(1, LIMITS.alias)).max(LIMITS.aliases).default([]),
-    modelNumbers: z.array(text(1, LIMITS.modelNumber)).max(LIMITS.modelNumbers).default([]),
+    nameKo: line(LIMITS.name).nullable(),
+    nameEn: line(LIMITS.name).nullable(),
+    aliases: z.array(item(LIMITS.alias)).max(LIMITS.aliases).default([]),
+    modelNumbers: z.array(item(LIMITS.modelNumber)).max(LIMITS.modelNumbers).default([]),
     category: Category,
     releasePrice: Won.min(1).max(LIMITS.releasePrice).nullable().default(null),
     releaseDate: Day.nullable().default(null),
     imageUrls: z.array(PhotoUrl).max(LIMITS.photos).default([]),
-    sizes: z.array(Size).min(1).max(LIMITS.sizes).refine(distinct, 'must not repeat'),
-    facts: z.partialRecord(z.enum(FACT_KEYS), text(1, LIMITS.fact)).default({}),
+    sizes: z.array(item(LIMITS.size)).min(1).max(LIMITS.sizes).refine(distinct, 'must not repeat'),
+    facts: z.partialRecord(z.enum(FACT_KEYS), line(LIMITS.fact)).default({}),
   })
   .refine(hasName, NEEDS_NAME);
 export type ProductInput = z.output<typeof ProductInput>;
@@ -70,7 +74,7 @@ export const StaffBrand = Brand.extend({ archived: z.boolean() });
 export type StaffBrand = Wire<typeof StaffBrand>;
 
 /** Words or phrases that search takes for one another. */
-export const AliasInput = z.object({ words: z.array(text(1, LIMITS.alias)).min(2).max(10) });
+export const AliasInput = z.object({ words: z.array(line(LIMITS.alias)).min(2).max(10) });
 const Alias = z.object({ id: Id, words: z.array(z.string()) });
 
 const access = ['editor'] as const;

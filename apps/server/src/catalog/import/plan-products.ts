@@ -129,7 +129,7 @@ export async function planProducts(ctx: Context, job: ImportJob<ProductField>) {
 
   for (const { before, after, said } of plans.values()) {
     if (before || said.collaborators) continue;
-    const named = [after.nameKo, after.nameEn].flatMap((name) => brands.collaboratorsIn(name ?? ''));
+    const named = brands.collaboratorsIn(after);
     after.collaboratorIds = [...new Set(named)]
       .filter((id) => id !== after.brandId)
       .slice(0, PRODUCT_LIMITS.collaborators);

@@ -101,7 +101,7 @@ export function readNames(cells: Cells<'name' | 'nameKo' | 'nameEn'>, maxLength:
 function readSizes(cell: string): string[] {
   const [from = 0, to = 0] = /^(\d{2,3}) ?[-~] ?(\d{3}) ?(?:mm)?$/.exec(cell)?.slice(1).map(Number) ?? [];
   if (from >= 70 && to > from && to <= 400) return millimetres(from, to);
-  if (/^(one ?size|free|os|프리|단일|원 ?사이즈)$/i.test(cell) && cell !== 'FREE') return [ONE_SIZE];
+  if (/^(one ?size|free|os|프리|단일|원 ?사이즈)$/i.test(cell)) return [ONE_SIZE];
   const isRun =
     /^\d{3}([\s/]+\d{3})+$/.test(cell) ||
     /^[^\s/,;]+( ?\/ ?[^\s/,;]+){2,}$/.test(cell) ||

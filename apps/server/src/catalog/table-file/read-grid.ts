@@ -1,4 +1,3 @@
-import { isUtf8 } from 'node:buffer';
 import { IMPORT_LIMITS, SECOND } from '@hanjeong/rules';
 import { fileTypeFromBuffer } from 'file-type';
 import { Refusal } from '../../platform/refusal.ts';
@@ -8,6 +7,9 @@ export const MEGABYTE = 1024 * 1024;
 export const HEADER_SEARCH_ROWS = 50;
 const SEPARATORS = [',', '\t', ';', '|'];
 const SAMPLE_BYTES = 64 * 1024;
+
+/** chardet takes a short Korean file for Chinese or Cyrillic, so only these compete. EUC-KR decodes as CP949. */
+const ENCODINGS = ['UTF-8', 'UTF-16LE', 'UTF-16BE', 'EUC-KR'];
 
 export type Grid = string[][];
 
@@ -22,12 +24,12 @@ const best = <T>(items: T[], score: (item: T) => number): T | undefined =>
 
 async function decode(bytes: Buffer): Promise<string> {
   const [{ default: iconv }, { analyse }] = await Promise.all([import('iconv-lite'), import('chardet')]);
-  if (bytes.subarray(0, SAMPLE_BYTES).includes(0)) return iconv.decode(bytes, 'utf-16');
-  if (isUtf8(bytes)) return iconv.decode(bytes, 'utf8');
-  const start = bytes.findIndex((byte) => byte > 0x7f);
-  // chardet takes a short Korean file for Chinese or Cyrillic, so only the encodings in use here compete.
-  const guess = analyse(bytes.subarray(start, start + SAMPLE_BYTES)).find(
-    ({ name }) => name === 'UTF-8' || name === 'EUC-KR',
+  const start = Math.max(
+    0,
+    bytes.findIndex((byte) => byte > 0x7f),
+  );
+  const guess = analyse(bytes.subarray(start, start + SAMPLE_BYTES)).find(({ name }) =>
+    ENCODINGS.includes(name),
   );
   return iconv.decode(bytes, guess?.name ?? 'windows-1252');
 }
@@ -36,6 +38,7 @@ async function readSeparated(bytes: Buffer, fit: (grid: Grid) => number): Promis
   const { default: papa } = await import('papaparse');
   const text = (await decode(bytes)).replace(/\r\n?/g, '\n');
   if (/^\s*<(!doctype|html|\?xml|table)/i.test(text)) unreadable('HTML');
+  if (text.slice(0, 100).includes('\0')) unreadable();
   const start = text.slice(0, SAMPLE_BYTES);
   // A title above the header misleads Papa's own guess, so the separator that reveals a header wins.
   const delimiter = best(SEPARATORS, (one) =>

@@ -6,8 +6,6 @@ export async function csvLines(rows: (string | number | null | undefined)[][]): 
   return rows.length === 0 ? '' : `${papa.unparse(rows, { escapeFormulae: /^'*[=+@\t\r-]/ })}\r\n`;
 }
 
-/** A list as `readList` reads it back. */
+/** A list as `readList` reads it back. A closing bar keeps a lone item from being split. */
 export const listCell = (items: string[]): string =>
-  items.length === 1 && /[,;/~]|\d ?- ?\d{2,3}$|\d \d/.test(items.join())
-    ? `${items.join()} |`
-    : items.join(' | ');
+  items.length === 1 && /[,;/]/.test(items.join()) ? `${items.join()} |` : items.join(' | ');

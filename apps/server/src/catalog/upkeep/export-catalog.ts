@@ -1,4 +1,4 @@
-import { FACT_KEYS } from '@hanjeong/rules';
+import { FACT_KEYS, ONE_SIZE } from '@hanjeong/rules';
 import type { Context } from '../../platform/context.ts';
 import type { Download } from '../../platform/http/route.ts';
 import { BrandBook } from '../brand-book.ts';
@@ -24,7 +24,10 @@ const productColumns = (brands: BrandBook): Column[] => [
   ['category', ({ category }) => category],
   ['releasePrice', ({ releasePrice: won }) => (won && won < LEAST_UNMARKED_WON ? `${won}원` : won)],
   ['releaseDate', ({ releaseDate }) => releaseDate],
-  ['sizes', ({ sizes }) => listCell(sizes)],
+  [
+    'sizes',
+    ({ sizes }) => (sizes.length > 1 || sizes[0] === ONE_SIZE ? listCell(sizes) : `${sizes.join()} |`),
+  ],
   ['aliases', ({ aliases }) => listCell(aliases)],
   [
     'collaborators',
