@@ -41,8 +41,10 @@ test('search, filter, sort, open a product, and come back to the same place', as
   await press(page, 'Show 30 products');
   await press(page, /^Sort/);
   await press(page, 'Lowest ask', 'radio');
-  const cards = page.getByRole('button', { name: /Court No\./ });
-  await expect.poll(() => cards.first().textContent()).toContain('₩201,000');
+  // The list recycles its cells, so their order in the document is not their order on screen.
+  const topLeftCard = () =>
+    page.evaluate(() => document.elementFromPoint(100, 300)?.closest('button')?.textContent);
+  await expect.poll(topLeftCard).toContain('₩201,000');
 
   const onSecondPage = shown(page, 'Northfield Court No. 25');
   await page.mouse.move(195, 500);

@@ -31,7 +31,7 @@ export const useShopText = texts('shop', {
     '사이즈를 고르면 그 사이즈의 가격으로 보여 드려요.',
     'With a size chosen, prices are for that size.',
   ],
-  pricesForSize: ['{{size}} 가격', 'Prices for {{size}}'],
+  pricesForSize: ['{{size}} 사이즈 기준', 'Prices for {{size}}'],
   minPrice: ['최저 가격', 'Lowest price'],
   maxPrice: ['최고 가격', 'Highest price'],
   priceOrder: ['최저 가격보다 높게 입력해 주세요.', 'Enter more than the lowest price.'],

@@ -55,6 +55,7 @@ export function BrandRail({ brands }: { brands: Brand[] }) {
       {brands.map((brand) => (
         <Touchable
           key={brand.id}
+          aria-label={format.name(brand)}
           style={styles.tile}
           onPress={() => navigation.push('Brand', { brandId: brand.id })}
         >

@@ -10,9 +10,10 @@ import {
   Text,
   themedStyles,
   Touchable,
+  useAppWidth,
   WonField,
 } from '../../components/kit';
-import { RADIUS, SPACE } from '../../constants/theme';
+import { GUTTER, RADIUS, SPACE } from '../../constants/theme';
 import { useFormat } from '../../locales/format';
 import { useShopText } from '../../locales/shop';
 import { useMySizes } from '../../stores/my-size';
@@ -89,10 +90,13 @@ export function BrandOptions({ draft, facets, onChange }: OptionsProps) {
   );
 }
 
+const SIZE_COLUMNS = 4;
+
 export function SizeOptions({ draft, facets, onChange }: OptionsProps) {
   const t = useShopText();
   const format = useFormat();
   const styles = useStyles();
+  const width = Math.floor((useAppWidth() - GUTTER * 2 - SPACE.s * (SIZE_COLUMNS - 1)) / SIZE_COLUMNS);
   const mine = Object.values(useMySizes());
   const sizes = [...facets.sizes].sort((one, other) => compareSizes(one.size, other.size));
   const choose = (size: string) => onChange({ size: size === draft.size ? undefined : size });
@@ -114,7 +118,7 @@ export function SizeOptions({ draft, facets, onChange }: OptionsProps) {
             ))}
         </Inline>
       )}
-      <Inline wrap align="stretch" role="radiogroup" aria-label={t('size')} style={styles.sizes}>
+      <Inline wrap align="stretch" role="radiogroup" aria-label={t('size')}>
         {sizes.map(({ size, count }) => (
           <Touchable
             key={size}
@@ -122,7 +126,7 @@ export function SizeOptions({ draft, facets, onChange }: OptionsProps) {
             aria-checked={size === draft.size}
             aria-label={`${size}, ${t('products', { count, number: format.number(count) })}`}
             onPress={() => choose(size)}
-            style={[styles.size, size === draft.size && styles.chosenSize]}
+            style={[styles.size, { width }, size === draft.size && styles.chosenSize]}
           >
             <Text variant="cardTitle" align="center" colour={size === draft.size ? 'green' : 'text'}>
               {size}
@@ -180,9 +184,7 @@ export function PriceOptions({ draft, onChange }: OptionsProps) {
 }
 
 const useStyles = themedStyles((colours) => ({
-  sizes: { columnGap: '2%' },
   size: {
-    width: '23.4%',
     minHeight: 52,
     padding: SPACE.xs,
     alignItems: 'center',

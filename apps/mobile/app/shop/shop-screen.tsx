@@ -1,7 +1,7 @@
 import { MAX_QUERY_LENGTH } from '@hanjeong/rules';
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
-import { View, type TextInput } from 'react-native';
+import type { TextInput } from 'react-native';
 import { Column, IconButton, Inline, Screen, SearchField, themedStyles } from '../../components/kit';
 import { SPACE } from '../../constants/theme';
 import { useCommonText } from '../../locales/common';
@@ -50,6 +50,36 @@ export default function ShopScreen({ route }: ScreenProps<'Shop'>) {
     change({ ...clearedFilters(), ...without(['q', 'verbatim', 'sort']) });
   }
 
+  const searchField = (
+    <SearchField
+      ref={field}
+      label={placeholder}
+      value={typed ?? filters.q ?? ''}
+      maxLength={MAX_QUERY_LENGTH}
+      onChangeText={(text) => setDraft({ text, under: route.params })}
+      onSubmitEditing={() => search(typed ?? filters.q ?? '')}
+    />
+  );
+  const whileTyping = suggestFor ? (
+    <Suggestions typed={suggestFor} onSearch={search} />
+  ) : (
+    <ShopStart onSearch={search} />
+  );
+
+  // Over results the field takes the title's place, which leaves more room for products.
+  if (hasResults) {
+    const title = (
+      <Inline gap="xs" style={styles.resultsBar}>
+        <IconButton icon="arrow-back" label={t('startOver')} onPress={startOver} />
+        <Column grow>{searchField}</Column>
+      </Inline>
+    );
+    return (
+      <Screen tab layout="fixed" title={title}>
+        {typed === undefined ? <ProductResults /> : whileTyping}
+      </Screen>
+    );
+  }
   return (
     <Screen
       tab
@@ -70,36 +100,15 @@ export default function ShopScreen({ route }: ScreenProps<'Shop'>) {
         </>
       }
     >
-      <Inline gap="xs" pad="sides" style={styles.searchBar}>
-        {hasResults && (
-          <IconButton icon="arrow-back" label={t('startOver')} onPress={startOver} style={styles.back} />
-        )}
-        <Column grow>
-          <SearchField
-            ref={field}
-            label={placeholder}
-            value={typed ?? filters.q ?? ''}
-            maxLength={MAX_QUERY_LENGTH}
-            onChangeText={(text) => setDraft({ text, under: route.params })}
-            onSubmitEditing={() => search(typed ?? filters.q ?? '')}
-          />
-        </Column>
-      </Inline>
-      <View style={styles.fill}>
-        {suggestFor ? (
-          <Suggestions typed={suggestFor} onSearch={search} />
-        ) : hasResults && typed === undefined ? (
-          <ProductResults />
-        ) : (
-          <ShopStart onSearch={search} />
-        )}
-      </View>
+      <Column pad="sides" style={styles.searchBar}>
+        {searchField}
+      </Column>
+      {whileTyping}
     </Screen>
   );
 }
 
 const useStyles = themedStyles((colours) => ({
   searchBar: { backgroundColor: colours.card, paddingTop: SPACE.m, paddingBottom: SPACE.xs },
-  back: { marginLeft: -SPACE.s },
-  fill: { flex: 1 },
+  resultsBar: { marginLeft: -SPACE.s, marginRight: SPACE.s, paddingVertical: SPACE.xs },
 }));

@@ -3,7 +3,7 @@ import { MAX_QUERY_LENGTH } from '@hanjeong/rules';
 import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useProductsText } from '../../locales/products';
-import { usePages } from '../../services/api';
+import { usePages, useRead } from '../../services/api';
 import { Button, Column, EmptyState, ErrorState, ProductLine, SearchField, SkeletonRows, Text } from '../kit';
 import { Sheet } from '../kit/sheet';
 import { useDebounced } from './use-debounced';
@@ -21,17 +21,37 @@ export function ProductPicker({ title, onPick, onClose }: ProductPickerProps) {
   const { height } = useWindowDimensions();
   const [typed, setTyped] = useState('');
   const q = useDebounced(typed.trim());
-  const pages = usePages('GET /products', { query: q ? { q } : { sort: 'popular' } }, { keepPrevious: true });
+  // Half-typed words get suggestions, since staff are shown every full search that finds nothing.
+  const [searched, setSearched] = useState('');
+  const isSuggesting = q !== '' && q !== searched;
+  const suggestions = useRead(
+    'GET /search-suggestions',
+    { query: { q } },
+    { enabled: isSuggesting, keepPrevious: true },
+  );
+  const pages = usePages(
+    'GET /products',
+    { query: q ? { q } : { sort: 'popular' } },
+    { enabled: !isSuggesting },
+  );
+  const source = isSuggesting ? suggestions : pages;
+  const products = (isSuggesting || (q && pages.isPending) ? suggestions.data?.products : pages.items) ?? [];
 
   function whenEmpty() {
-    if (pages.error) return <ErrorState error={pages.error} onRetry={pages.refetch} />;
-    if (pages.isPending) return <SkeletonRows />;
+    if (source.error) return <ErrorState error={source.error} onRetry={source.refetch} />;
+    if (source.isPending) return <SkeletonRows />;
     return <EmptyState icon="search-outline" title={t('nothingFound')} hint={t('tryOtherWords')} />;
   }
 
   return (
     <Sheet title={title} onClose={onClose}>
-      <SearchField label={t('search')} value={typed} onChangeText={setTyped} maxLength={MAX_QUERY_LENGTH} />
+      <SearchField
+        label={t('search')}
+        value={typed}
+        onChangeText={setTyped}
+        onSubmitEditing={() => setSearched(typed.trim())}
+        maxLength={MAX_QUERY_LENGTH}
+      />
       {/* A floor on the height keeps the field still while results come and go. */}
       <Column gap="m" style={{ minHeight: height / 2 }}>
         {!q && (
@@ -39,7 +59,7 @@ export function ProductPicker({ title, onPick, onClose }: ProductPickerProps) {
             {t('popular')}
           </Text>
         )}
-        {pages.items.map((product) => (
+        {products.map((product) => (
           <ProductLine
             key={product.id}
             product={product}
@@ -47,14 +67,14 @@ export function ProductPicker({ title, onPick, onClose }: ProductPickerProps) {
             onPress={() => onPick(product)}
           />
         ))}
-        {pages.items.length === 0 && whenEmpty()}
-        {pages.hasNextPage && (
+        {products.length === 0 && whenEmpty()}
+        {(isSuggesting ? products.length > 0 : pages.hasNextPage) && (
           <Button
             label={t('showMore')}
             tone="neutral"
             compact
             busy={pages.isFetchingNextPage}
-            onPress={pages.loadMore}
+            onPress={isSuggesting ? () => setSearched(q) : pages.loadMore}
           />
         )}
       </Column>

@@ -3,6 +3,7 @@ import type { Paint, View } from './brush.ts';
 import { ACCESSORIES } from './silhouettes/accessories.ts';
 import { APPAREL } from './silhouettes/apparel.ts';
 import { BLOCKS } from './silhouettes/blocks.ts';
+import { BOOTS_AND_SLIDES } from './silhouettes/boots-and-slides.ts';
 import { CAMPING } from './silhouettes/camping.ts';
 import { CONSOLES } from './silhouettes/consoles.ts';
 import { FIGURES } from './silhouettes/figures.ts';
@@ -11,6 +12,7 @@ import { SNEAKERS } from './silhouettes/sneakers.ts';
 
 const VIEWS = {
   ...SNEAKERS,
+  ...BOOTS_AND_SLIDES,
   ...APPAREL,
   ...ACCESSORIES,
   ...CONSOLES,

@@ -52,6 +52,12 @@ export function laces(
   });
 }
 
+export const highTongue = (colour: string) =>
+  draw(
+    piece('M250 90C280 88 314 92 338 102L300 112Z', tone(colour, -0.5)),
+    piece('M150 190C196 152 212 110 226 78C232 68 250 70 254 80L252 110Z', colour, 'mesh'),
+  );
+
 const CUPSOLE =
   'M36 240C36 236 40 234 46 235C110 246 250 243 362 236C366 246 366 258 362 268C360 272 354 273 346 273L110 274C76 274 50 270 42 263C37 258 36 248 36 240Z';
 
