@@ -2,6 +2,7 @@ import { buyerTotal } from '@hanjeong/rules';
 import { sql } from 'kysely';
 import type { Context } from '../platform/context.ts';
 import { trueQuotes } from './books.ts';
+import { TRUE_SALES } from './last-sales.ts';
 import { sellerIsBanned } from './open-orders.ts';
 
 /** Each check is one statement, so it holds on a running server too. */
@@ -12,13 +13,17 @@ function checks(now: Date) {
       select 'Book ' || book_id || ' is crossed' from orders where ${inForce} group by book_id
       having max(price) filter (where side = 'bid') >= min(price) filter (where side = 'ask')`,
     sql`
-      select 'Book ' || books.id || ' shows quotes that its orders and sales do not give'
+      select 'Book ' || books.id || ' shows quotes that its orders do not give'
       from books, lateral (${trueQuotes(now)}) truth
-      where (books.lowest_ask, books.fast_ask, books.highest_bid, books.last_sale, books.previous_sale)
-          is distinct from (truth.lowest_ask, truth.fast_ask, truth.highest_bid, truth.last_sale, truth.previous_sale)
+      where (books.lowest_ask, books.fast_ask, books.highest_bid)
+          is distinct from (truth.lowest_ask, truth.fast_ask, truth.highest_bid)
         and (books.quotes_expire_at <= ${now}) is not true
-        and (product_id, size) not in (select product_id, size from voided_sales)
         and not exists (select from orders where book_id = books.id and status = 'active' and ${sellerIsBanned(now)})`,
+    sql`
+      select 'Book ' || books.id || ' shows a last sale that its sales do not give'
+      from books, lateral (${TRUE_SALES}) truth
+      where (books.last_sale, books.previous_sale) is distinct from (truth.last_sale, truth.previous_sale)
+        and (product_id, size) not in (select product_id, size from unquoted_sales)`,
     sql`
       select 'Order ' || id || ' is claimed by no checkout' from orders
       where claimed and not exists (

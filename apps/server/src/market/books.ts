@@ -1,8 +1,8 @@
-import { Semaphore } from 'async-mutex';
 import { sql } from 'kysely';
-import { inTransaction, perServer, type Context } from '../platform/context.ts';
+import type { Context } from '../platform/context.ts';
 import { asJson } from '../platform/database/tables.ts';
 import { signal } from '../platform/live/sockets.ts';
+import { inBookQueue } from './book-queue.ts';
 import { bestOrder, IS_STORED } from './open-orders.ts';
 
 declare module '../platform/live/signals.ts' {
@@ -12,16 +12,13 @@ declare module '../platform/live/signals.ts' {
   }
 }
 
-/** One holds the book's lock while the others get as far as asking for it. */
-const CONNECTIONS_PER_BOOK = 3;
-
 export interface BookName {
   productId: string;
   size: string;
 }
 
 /** A single id gets its own statement, whose plan PostgreSQL keeps. It plans `any` afresh each time. */
-const among = (bookIds: number[]) =>
+export const among = (bookIds: number[]) =>
   bookIds.length === 1 ? sql`books.id = ${bookIds[0]}` : sql`books.id = any(${bookIds}::bigint[])`;
 
 /** Finds books, making those that are missing. */
@@ -44,26 +41,6 @@ export async function lockBooks(ctx: Context, bookIds: number[]): Promise<void> 
   await sql`select from books where ${among(bookIds)} order by id for no key update`.execute(ctx.db);
 }
 
-const queuesOf = perServer(() => new Map<number, { turns: Semaphore; waiting: number }>());
-
-/** Runs a transaction that will lock this book. Waiting here keeps a busy book from holding every connection. */
-export async function inBookQueue<T>(
-  ctx: Context,
-  bookId: number,
-  work: (ctx: Context) => Promise<T>,
-): Promise<T> {
-  if (ctx.db.isTransaction) return work(ctx);
-  const queues = queuesOf(ctx);
-  const queue = queues.get(bookId) ?? { turns: new Semaphore(CONNECTIONS_PER_BOOK), waiting: 0 };
-  queues.set(bookId, queue);
-  queue.waiting += 1;
-  try {
-    return await queue.turns.runExclusive(() => inTransaction(ctx, work));
-  } finally {
-    if (--queue.waiting === 0) queues.delete(bookId);
-  }
-}
-
 export const withBook = <T>(ctx: Context, bookId: number, work: (ctx: Context) => Promise<T>): Promise<T> =>
   inBookQueue(ctx, bookId, async (ctx) => {
     await lockBooks(ctx, [bookId]);
@@ -75,44 +52,22 @@ export function trueQuotes(now: Date) {
   const book = sql`books.id`;
   return sql`
     select ask.price as lowest_ask, fast.price as fast_ask, bid.price as highest_bid,
-      least(ask.expires_at, fast.expires_at, bid.expires_at) as quotes_expire_at,
-      sales.prices[1] as last_sale, sales.latest as last_sale_at, sales.prices[2] as previous_sale
-    from (
-      select array_agg(price order by traded_at desc, id desc) as prices, max(traded_at) as latest
-      from (
-        select id, price, traded_at from price_ticks
-        where (product_id, size) = (books.product_id, books.size) and not voided
-        order by traded_at desc, id desc limit 2) ticks) sales
+      least(ask.expires_at, fast.expires_at, bid.expires_at) as quotes_expire_at
+    from (select) one
     left join lateral (${bestOrder('ask', book, now)}) ask on true
     left join lateral (${bestOrder('ask', book, now, IS_STORED)}) fast on true
     left join lateral (${bestOrder('bid', book, now)}) bid on true`;
 }
 
-/** Brings locked books' quotes in line with their orders and sales, and tells watchers after the commit. */
+export function tellWatchers(ctx: Context, changed: { productId: string }[]): void {
+  for (const productId of new Set(changed.map((row) => row.productId))) signal(ctx, 'quotes', productId);
+}
+
+/** Brings locked books' quotes in line with their orders. */
 export async function requote(ctx: Context, bookIds: number[]): Promise<void> {
   const { rows } = await sql<{ productId: string }>`
-    update books set version = version + 1,
-      (lowest_ask, fast_ask, highest_bid, quotes_expire_at, last_sale, last_sale_at, previous_sale) =
-        (${trueQuotes(ctx.clock.now())})
+    update books
+    set version = version + 1, (lowest_ask, fast_ask, highest_bid, quotes_expire_at) = (${trueQuotes(ctx.clock.now())})
     where ${among(bookIds)} returning product_id`.execute(ctx.db);
-  for (const productId of new Set(rows.map((row) => row.productId))) signal(ctx, 'quotes', productId);
-}
-
-/** Requotes books that time or a voided sale has left behind. */
-export async function catchUpBooks(ctx: Context, names: BookName[]): Promise<void> {
-  if (names.length === 0) return;
-  const bookIds = (await openBooks(ctx, names)).map(({ id }) => id);
-  await inTransaction(ctx, async (ctx) => {
-    await lockBooks(ctx, bookIds);
-    await sql`
-      delete from voided_sales voided using books
-      where ${among(bookIds)} and (books.product_id, books.size) = (voided.product_id, voided.size)`.execute(
-      ctx.db,
-    );
-    await requote(ctx, bookIds);
-  });
-}
-
-export async function followVoidedSales(ctx: Context): Promise<void> {
-  await catchUpBooks(ctx, await ctx.db.selectFrom('voidedSales').selectAll().limit(200).execute());
+  tellWatchers(ctx, rows);
 }

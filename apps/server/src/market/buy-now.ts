@@ -8,7 +8,7 @@ import { asJson } from '../platform/database/tables.ts';
 import type { KeyedRequest } from '../platform/idempotency.ts';
 import { Refusal } from '../platform/refusal.ts';
 import { openTrade, type PresentedTrade } from '../trades/index.ts';
-import { requote } from './books.ts';
+import { requote, tellWatchers } from './books.ts';
 import { completeCheckout, underKeyAndBook, type Finish } from './checkout.ts';
 import { claimBest, matchOrder, releaseClaim, sellFromStorage } from './matching.ts';
 import { readBuyerTerms, type Terms } from './read-terms.ts';
@@ -39,7 +39,7 @@ export const finishPurchase: Finish<'buy', PresentedTrade> = async (ctx, checkou
     },
     'buyer',
   );
-  await requote(ctx, [bookId]);
+  tellWatchers(ctx, [trade]);
   return { answer: trade };
 };
 

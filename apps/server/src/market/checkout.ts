@@ -11,7 +11,8 @@ import {
   type KeyedRequest,
 } from '../platform/idempotency.ts';
 import { Refusal } from '../platform/refusal.ts';
-import { inBookQueue, lockBooks } from './books.ts';
+import { inBookQueue, inSalesQueue } from './book-queue.ts';
+import { lockBooks } from './books.ts';
 import type { Checkout, Intent } from './tables.ts';
 
 /** A committed checkout, and the card call that it waits for. */
@@ -22,7 +23,10 @@ export interface Started<Kind> {
 
 export type Step<Kind, Answer> = { answer: Answer | Refusal } | { next: Started<Kind> };
 
-/** Acts on a card call's outcome, under the book's lock. It returns a refusal, as a thrown one would undo its work. */
+/**
+ * Acts on a card call's outcome. It returns a refusal, as a thrown one would undo its work.
+ * It has the book's lock, except when it opens a trade: a claimed order is out of the book already.
+ */
 export type Finish<Kind, Answer> = (
   ctx: Context,
   checkout: Checkout<Kind>,
@@ -72,12 +76,14 @@ function settleOnce<Kind, Answer>(
   outcome: FinalOutcome,
   finish: Finish<Kind, Answer>,
 ): Promise<Step<Kind, Answer> | null> {
-  const { paymentId, bookId, userId, requestKey: key } = checkout;
-  return inBookQueue(ctx, bookId, async (ctx) => {
-    const { rows } = await sql`
-      with settled as (delete from checkouts where payment_id = ${paymentId} returning book_id)
-      select id from books where id = (select book_id from settled) for no key update`.execute(ctx.db);
-    if (rows.length === 0) return null;
+  const { paymentId, bookId, userId, requestKey: key, intent } = checkout;
+  const opensTrade = outcome.state === 'approved' && (intent.kind === 'buy' || intent.kind === 'sell');
+  return (opensTrade ? inSalesQueue : inBookQueue)(ctx, bookId, async (ctx) => {
+    const { numAffectedRows } = await sql`delete from checkouts where payment_id = ${paymentId}`.execute(
+      ctx.db,
+    );
+    if (!numAffectedRows) return null;
+    if (!opensTrade) await lockBooks(ctx, [bookId]);
     const step = await finish(ctx, checkout, outcome);
     if (key !== null && 'answer' in step) {
       const { answer } = step;

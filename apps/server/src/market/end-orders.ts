@@ -73,13 +73,20 @@ async function sweepOrders(ctx: Context, which: RawBuilder<boolean>, why: Ending
 export const expireOrders = (ctx: Context): Promise<void> =>
   sweepOrders(ctx, sql`orders.expires_at <= ${ctx.clock.now()}`, 'expired');
 
-export const cancelBannedAsks = (ctx: Context): Promise<void> =>
-  sweepOrders(
+export async function cancelBannedAsks(ctx: Context): Promise<void> {
+  const banned = await ctx.db
+    .selectFrom('sellers')
+    .select('userId')
+    .where('bannedUntil', '>', ctx.clock.now())
+    .execute();
+  if (banned.length === 0) return;
+  const sellerIds = banned.map(({ userId }) => userId);
+  await sweepOrders(
     ctx,
-    sql`orders.side = 'ask'
-      and orders.user_id = any(array(select user_id from sellers where banned_until > ${ctx.clock.now()}))`,
+    sql`orders.side = 'ask' and orders.user_id = any(${sellerIds}::uuid[])`,
     'seller_banned',
   );
+}
 
 export const cancelArchivedOrders = (ctx: Context): Promise<void> =>
   sweepOrders(

@@ -1,7 +1,7 @@
 import { MINUTE, SECOND } from '@hanjeong/rules';
 import type { ServerModule } from '../platform/module.ts';
-import { followVoidedSales } from './books.ts';
 import { cancelArchivedOrders, cancelBannedAsks, expireOrders } from './end-orders.ts';
+import { followSales } from './last-sales.ts';
 import { serveQuotes } from './live-quotes.ts';
 import { renewHolds } from './renew-holds.ts';
 import { routes } from './routes.ts';
@@ -13,6 +13,7 @@ export { buyNow } from './buy-now.ts';
 export { changePrice } from './change-price.ts';
 export { cancelOrdersOf, lockBooksOf, marketDeletionBlockers } from './close-account.ts';
 export { cancelOrder } from './end-orders.ts';
+export { followSales } from './last-sales.ts';
 export { listInBulk } from './list-in-bulk.ts';
 export { watchedProductIds } from './live-quotes.ts';
 export { placeAsk } from './place-ask.ts';
@@ -27,7 +28,7 @@ export const marketModule: ServerModule = {
     { name: 'expire orders', everyMs: 2 * SECOND, run: expireOrders },
     { name: 'cancel banned sellers’ asks', everyMs: 3 * SECOND, run: cancelBannedAsks },
     { name: 'cancel archived products’ orders', everyMs: 5 * SECOND, run: cancelArchivedOrders },
-    { name: 'follow voided sales', everyMs: SECOND, run: followVoidedSales },
+    { name: 'follow sales', everyMs: SECOND, run: followSales },
     { name: 'renew holds', everyMs: MINUTE, run: renewHolds },
   ],
 };

@@ -56,11 +56,18 @@ type Matched = Pick<OrderRow, 'userId' | 'productId' | 'size' | 'price' | 'stora
   address: AddressFields;
 };
 
-/** Marks a claimed order as matched, and hands over its address. */
-export async function matchOrder(ctx: Context, orderId: string, tradeId: string): Promise<Matched> {
+/** Marks a claimed order as matched, at `price` if not its own, and hands over its address. */
+export async function matchOrder(
+  ctx: Context,
+  orderId: string,
+  tradeId: string,
+  price?: number,
+): Promise<Matched> {
   const { rows } = await sql<Matched>`
     with claimed as materialized (select address from orders where id = ${orderId})
-    update orders set status = 'matched', claimed = false, trade_id = ${tradeId}, address = null from claimed
+    update orders
+    set status = 'matched', claimed = false, trade_id = ${tradeId}, price = coalesce(${price ?? null}, price), address = null
+    from claimed
     where id = ${orderId} and orders.claimed
     returning user_id, product_id, size, price, storage_unit_id, payment_id, claimed.address`.execute(ctx.db);
   if (!rows[0]) throw new Error(`Order ${orderId} lost its claim during checkout`);

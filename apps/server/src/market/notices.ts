@@ -11,6 +11,7 @@ import {
 import { sql } from 'kysely';
 import { notice, notificationKind, notify } from '../notifications/index.ts';
 import type { Context } from '../platform/context.ts';
+import { among } from './books.ts';
 import { bestOrder, isOpen, onSide } from './open-orders.ts';
 
 /** How an order can end without its owner doing anything. */
@@ -102,7 +103,7 @@ export async function tellOvertaken(ctx: Context, side: OrderSide, bookIds: numb
       select books.id as book_id, ${quotedRank} as old_rank, best.price,
         (select user_id from orders where id = best.id) as leader_id
       from books, lateral (${bestOrder(side, sql`books.id`, now)}) best
-      where books.id = any(${bookIds}::bigint[]) and best.rank < ${quotedRank}),
+      where ${among(bookIds)} and best.rank < ${quotedRank}),
     told as (
       update orders set nudged_at = ${now} from leads
       where orders.book_id = leads.book_id and ${onSide(side)} and orders.rank = old_rank and ${isOpen(now)}

@@ -10,7 +10,7 @@ import { found, Refusal } from '../platform/refusal.ts';
 import { assertMaySell } from '../sellers/index.ts';
 import { claimUnit, releaseUnit } from '../storage/index.ts';
 import { openTrade, type PresentedTrade } from '../trades/index.ts';
-import { requote } from './books.ts';
+import { requote, tellWatchers } from './books.ts';
 import { completeCheckout, recordCheckout, underKeyAndBook, type Finish, type Started } from './checkout.ts';
 import { endOrders } from './end-orders.ts';
 import { claimBest, matchOrder, releaseClaim, sellFromStorage } from './matching.ts';
@@ -46,11 +46,11 @@ async function giveUp(ctx: Context, { bookId, intent: { unit } }: Sale, answer: 
   return { answer };
 }
 
-async function openSale(ctx: Context, { orderId, bookId, userId, paymentId, intent }: Checkout<'sell'>) {
+async function openSale(ctx: Context, { orderId, userId, paymentId, intent }: Checkout<'sell'>) {
   const id = newId();
   const bid = await matchOrder(ctx, orderId, id);
   if (bid.paymentId && bid.paymentId !== paymentId) await voidHolds(ctx, [bid.paymentId]);
-  if (intent.unit?.askId) await matchOrder(ctx, intent.unit.askId, id);
+  if (intent.unit?.askId) await matchOrder(ctx, intent.unit.askId, id, bid.price);
   const trade = await openTrade(
     ctx,
     {
@@ -69,7 +69,7 @@ async function openSale(ctx: Context, { orderId, bookId, userId, paymentId, inte
     },
     'seller',
   );
-  await requote(ctx, [bookId]);
+  tellWatchers(ctx, [trade]);
   return trade;
 }
 

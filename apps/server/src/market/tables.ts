@@ -37,6 +37,7 @@ declare module '../platform/database/tables.ts' {
       highestBid: number | null;
       /** When the first of the quoted orders expires. */
       quotesExpireAt: Date | null;
+      /** These three are at most one sweep old. A product read adds the sales since. */
       lastSale: number | null;
       lastSaleAt: Date | null;
       previousSale: number | null;
@@ -82,6 +83,6 @@ declare module '../platform/database/tables.ts' {
       requestKey: string | null;
       intent: Json<Intent>;
     };
-    voidedSales: { productId: string; size: string };
+    unquotedSales: { productId: string; size: string };
   }
 }

@@ -63,15 +63,24 @@ create table checkouts (
   intent jsonb not null
 );
 
--- A tick is voided under its trade's locks, too late to take the book's, so the book catches up afterwards.
-create table voided_sales (product_id uuid not null, size text not null);
+-- Sales are made and voided without the book's lock. Each leaves a row here until its book has taken it in.
+create table unquoted_sales (product_id uuid not null, size text not null)
+  with (autovacuum_vacuum_scale_factor = 0, autovacuum_vacuum_threshold = 1000);
+create index on unquoted_sales (product_id);
+
+create function note_new_sales() returns trigger language plpgsql as $$
+begin
+  insert into unquoted_sales select distinct product_id, size from added;
+  return null;
+end $$;
+create trigger note_new_sales after insert on price_ticks
+  referencing new table as added for each statement execute function note_new_sales();
 
 create function note_voided_sale() returns trigger language plpgsql as $$
 begin
-  insert into voided_sales values (new.product_id, new.size);
+  insert into unquoted_sales values (new.product_id, new.size);
   return null;
 end $$;
-
 create trigger note_voided_sale after update of voided on price_ticks
   for each row when (new.voided <> old.voided) execute function note_voided_sale();
 

@@ -2,8 +2,10 @@ import { randomUUID } from 'node:crypto';
 import type { RequestOf } from '@hanjeong/contract';
 import type { TestCard } from '@hanjeong/rules';
 import type { Member } from '@hanjeong/testing';
+import { vi } from 'vitest';
 import { auditMarket } from '../market/index.ts';
 import { addSandboxCard, auditPayments } from '../payments/index.ts';
+import { SandboxGateway } from '../payments/sandbox-gateway.ts';
 import type { TestServer } from './index.ts';
 
 type Extra<Body> = Partial<Body> & { key?: string };
@@ -79,3 +81,27 @@ export const marketProblems = async ({ ctx }: TestServer) => [
   ...(await auditMarket(ctx)),
   ...(await auditPayments(ctx)),
 ];
+
+export async function passTime(server: TestServer, milliseconds: number): Promise<void> {
+  server.clock.advance(milliseconds);
+  await server.sweep();
+}
+
+/** Makes the next call of this kind wait, before or after the sandbox has acted on it. */
+export function pauseGateway(method: 'authorize' | 'capture', when: 'before' | 'after' = 'before') {
+  const real = SandboxGateway.prototype[method];
+  let resume: () => void = () => undefined;
+  const resumed = new Promise<void>((resolve) => (resume = resolve));
+  const reached = new Promise<void>((reach) => {
+    vi.spyOn(SandboxGateway.prototype, method).mockImplementationOnce(async function (
+      this: SandboxGateway,
+      request: unknown,
+    ) {
+      const answer = when === 'after' ? await real.call(this, request as never) : null;
+      reach();
+      await resumed;
+      return answer ?? real.call(this, request as never);
+    });
+  });
+  return { reached, resume };
+}
