@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 import type { Language } from '@hanjeong/rules';
 import { AS_BUILT, clientOf, spawnServer } from '@hanjeong/testing';
+import type { Page } from 'playwright-core';
 import sharp from 'sharp';
 import { launchBrowser, openApp, openConsole } from '../support/browser.ts';
 import type { Shot } from './shot.ts';
@@ -31,6 +32,25 @@ const signIn = (who: string) =>
   clientOf(server.url).call('POST /auth/login', { body: { email: `${who}@hanjeong.example`, password } });
 const browser = await launchBrowser();
 
+/** Waits for screens and sheets to slide in, skeletons to go and photos to load. A state that never ends is pictured as it is. */
+async function settled(page: Page) {
+  await page.waitForSelector('#root *');
+  for (let pass = 0; pass < 2; pass += 1) {
+    await page.waitForTimeout(450);
+    const isLoaded = () =>
+      ![...document.querySelectorAll('[role=progressbar]:not([aria-valuenow]), .mantine-Loader-root')].some(
+        (mark) => mark.checkVisibility(),
+      ) &&
+      [...document.images].every(
+        (image) =>
+          image.complete ||
+          image.getBoundingClientRect().top > innerHeight ||
+          image.getBoundingClientRect().left > innerWidth,
+      );
+    await page.waitForFunction(isLoaded, undefined, { timeout: 10_000, polling: 100 }).catch(() => undefined);
+  }
+}
+
 async function take(shot: Shot, look: string): Promise<string> {
   const [theme, language, width] = look.split('-') as ['light' | 'dark', Language, string];
   const as = shot.as && { deviceTokens: await signIn(shot.as) };
@@ -45,10 +65,9 @@ async function take(shot: Shot, look: string): Promise<string> {
   });
   const file = join(OUT, look, `${shot.name}.png`);
   try {
-    await page.waitForLoadState('networkidle');
+    await settled(page);
     await shot.prepare?.(page, (ko, en) => (language === 'ko' ? ko : en));
-    // Sheets and screens take a moment to slide in, and their photos to load.
-    await page.waitForTimeout(900);
+    await settled(page);
   } finally {
     await page.screenshot({ path: file });
     await page.context().close();

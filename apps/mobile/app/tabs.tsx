@@ -2,6 +2,7 @@ import {
   createNavigatorFactory,
   TabActions,
   TabRouter,
+  useIsFocused,
   useNavigationBuilder,
   type NavigationProp,
   type ParamListBase,
@@ -30,9 +31,10 @@ function TabNavigator({ children }: { children: ReactNode }) {
   const insets = useSafeAreaInsets();
   const { state, descriptors, navigation, NavigationContent } = useNavigationBuilder(TabRouter, { children });
   const current = state.routes[state.index]?.key;
-  // A tab mounts on its first visit and then stays, so that it keeps its place.
-  const [visited, setVisited] = useState([current]);
-  if (!visited.includes(current)) setVisited([...visited, current]);
+  const isInFront = useIsFocused();
+  // A tab mounts when first seen, not beneath a deep link, and then stays so that it keeps its place.
+  const [visited, setVisited] = useState<(string | undefined)[]>([]);
+  if (isInFront && !visited.includes(current)) setVisited([...visited, current]);
 
   const open = (name: string, params: object | undefined) => {
     haptics.tap();
