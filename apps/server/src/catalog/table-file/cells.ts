@@ -23,7 +23,11 @@ export class RowProblem extends Error {
 export const quoted = (cell: string): string => `"${cell.length > 40 ? `${cell.slice(0, 40)}…` : cell}"`;
 
 /** Headers and choices are the same whatever their case, spacing and punctuation. */
-export const labelKey = (text: string): string => text.toLowerCase().replace(/[^\p{L}\p{N}$€£¥]/gu, '');
+export const labelKey = (text: string): string =>
+  text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[^\p{L}\p{N}$€£¥]/gu, '');
 
 export function readText(cell: string, maxLength: number): string {
   if (cell.length <= maxLength || (cell.length < maxLength * 16 && visibleLength(cell) <= maxLength))
@@ -79,14 +83,16 @@ export const LEAST_UNMARKED_WON = 5000;
 
 /** `139000`, `139,000원`, `₩139,000` or `13.9만원`. Zero is no price. */
 export function readWon(cell: string): number | undefined {
-  const bare = cell.replace(/krw|won|[원₩￦\\\s]/gi, '');
+  const unspaced = cell.normalize('NFKC').replace(/\s/g, '');
+  // Korean Windows draws the backslash as ₩.
+  const bare = unspaced.replace(/krw|won|[원₩\\]/gi, '');
   const [, tenThousands, thousands = '0'] = /^(\d+(?:\.\d+)?)만(?:(\d)천)?$/.exec(bare) ?? [];
   const digits = /^(\d+|\d{1,3}(?:[,.'’]\d{3})+)(?:[.,]00?)?$/.exec(bare)?.[1]?.replace(/\D/g, '');
   const amount = tenThousands
     ? Math.round(Number(tenThousands) * 1e4 + Number(thousands) * 1e3)
     : Number(digits);
   if (amount === 0) return undefined;
-  const saysWon = bare !== cell.replace(/\s/g, '');
+  const saysWon = bare !== unspaced;
   if (
     FOREIGN_MONEY.test(cell) ||
     /^[\d,]+[.,]\d\d?$/.test(digits ? '' : bare) ||
@@ -132,7 +138,7 @@ function possibleDays(text: string, order?: DateOrder): string[] {
 
 /** A date, with or without a time. A time is KST unless it states an offset. `day` is the date as written. */
 export function readMoment(cell: string, order?: DateOrder): { day: string; at: Date | null } {
-  const text = cell.slice(0, 80).replace(WEEKDAY, ' ').trim();
+  const text = cell.slice(0, 80).normalize('NFKC').replace(WEEKDAY, ' ').trim();
   const time = TIME.exec(text);
   const [day, otherDay] = possibleDays(text.slice(0, time?.index).trim(), order);
   const unreadable = () =>

@@ -38,7 +38,7 @@ async function readSeparated(bytes: Buffer, fit: (grid: Grid) => number): Promis
   const { default: papa } = await import('papaparse');
   const text = (await decode(bytes)).replace(/\r\n?/g, '\n');
   if (/^\s*<(!doctype|html|\?xml|table)/i.test(text)) unreadable('HTML');
-  if (text.slice(0, 100).includes('\0')) unreadable();
+  if (text.slice(0, 100).split('\0').length > 5) unreadable();
   const start = text.slice(0, SAMPLE_BYTES);
   // A title above the header misleads Papa's own guess, so the separator that reveals a header wins.
   const delimiter = best(SEPARATORS, (one) =>
