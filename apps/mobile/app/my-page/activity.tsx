@@ -96,14 +96,15 @@ function Shortcut({
   onPress: () => void;
 }) {
   const format = useFormat();
+  const shown = count === undefined ? '-' : format.number(count);
   return (
     <Card flush grow>
-      <Touchable onPress={onPress} style={styles.shortcut}>
+      <Touchable aria-label={`${label}, ${shown}`} onPress={onPress} style={styles.shortcut}>
         <IconCircle name={icon} tone={tone} />
         <Column grow>
           <Text colour="secondary">{label}</Text>
           <Text variant="section" figures>
-            {count === undefined ? '-' : format.number(count)}
+            {shown}
           </Text>
         </Column>
       </Touchable>

@@ -46,7 +46,7 @@ function AccountForm({ replacing }: { replacing: boolean }) {
       void refetch('GET /me/selling');
     },
   });
-  const send = (values: Values, proof?: IdentityProof) => save.mutate({ body: { ...values, ...proof } });
+  const send = (values: Values, proof?: IdentityProof) => save.mutate({ body: { ...values, proof } });
   const submit = () =>
     void handleSubmit((values) =>
       replacing ? identity.withProof((proof) => send(values, proof)) : send(values),
