@@ -4,7 +4,7 @@ export const useBuyText = texts('buy', {
   title: ['구매하기', 'Buy'],
   switched: ['즉시 구매로 바꿨어요', 'Switched to Buy now'],
   switchedText: [
-    '희망가가 즉시 구매가 이상이라, 기다리지 않고 바로 살 수 있어요.',
+    '입력한 가격이 즉시 구매가 이상이라, 기다리지 않고 바로 살 수 있어요.',
     'Your bid reached the lowest ask, so you can have it without waiting.',
   ],
   noAsks: [
@@ -23,7 +23,7 @@ export const useBuyText = texts('buy', {
   total: ['총 결제 금액', 'Total'],
   notice: ['검수 안내를 확인했어요', 'I have read the inspection notice'],
   noticeText: [
-    '검수에 합격한 상품만 배송하고, 불합격이면 전액 환불해요. 판매자가 보내기 전까지만 취소할 수 있고 상품 가격의 {{rate}}%가 수수료로 빠져요.',
+    '검수에 합격한 상품만 배송하고, 불합격이면 전액 환불해요. 판매자가 보내기 전까지만 취소할 수 있고, 취소 수수료는 상품 가격의 {{rate}}%예요.',
     'Only an item that passes inspection ships; otherwise you are refunded in full. You can cancel only until the seller ships, for {{rate}}% of the price.',
   ],
   noticeFast: [
@@ -52,8 +52,8 @@ export const useBuyText = texts('buy', {
     '결제한 금액은 검수에 합격할 때까지 판매자에게 전달되지 않아요.',
     'The seller is paid only for an item that has passed inspection.',
   ],
-  bidFor: ['사이즈 {{size}} · {{count}}일 동안 입찰', 'Size {{size}} · bid for {{count}} days'],
-  bidFor_one: ['사이즈 {{size}} · 1일 동안 입찰', 'Size {{size}} · bid for 1 day'],
+  bidFor: ['{{size}} · {{count}}일 동안 입찰', '{{size}} · bid for {{count}} days'],
+  bidFor_one: ['{{size}} · 1일 동안 입찰', '{{size}} · bid for 1 day'],
   pay: ['{{total}} 결제하기', 'Pay {{total}}'],
   authorize: ['{{total}} 승인하고 입찰하기', 'Hold {{total}} and bid'],
   paying: ['카드사의 응답을 기다리고 있어요', 'Waiting for the card issuer'],

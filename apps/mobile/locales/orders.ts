@@ -32,6 +32,7 @@ export const useOrderText = texts('orders', {
     '수수료는 없어요. 언제든 다시 입찰할 수 있어요.',
     'There is no fee. You can place it again at any time.',
   ],
+  cancelYes: ['취소하기', 'Yes, cancel'],
   keep: ['유지하기', 'Keep it'],
   cancelledToast: ['입찰을 취소했어요', 'Order cancelled'],
   relist: ['다시 입찰하기', 'Relist'],
@@ -49,7 +50,7 @@ export const useOrderText = texts('orders', {
     '가격을 올리면 {{total}}을 카드에 새로 승인해요.',
     'Raising it places a new hold of {{total}} on your card.',
   ],
-  keepExpiry: ['그대로', 'Keep'],
+  keepExpiry: ['지금 기한 그대로', 'Keep the current expiry'],
   savePrice: ['변경하기', 'Save change'],
   repriced: ['입찰을 변경했어요', 'Order updated'],
   crossesBid: [

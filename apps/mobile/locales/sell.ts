@@ -4,7 +4,7 @@ export const useSellText = texts('sell', {
   title: ['판매하기', 'Sell'],
   switched: ['즉시 판매로 바꿨어요', 'Switched to Sell now'],
   switchedText: [
-    '희망가가 즉시 판매가 이하라, 기다리지 않고 바로 팔 수 있어요.',
+    '입력한 가격이 즉시 판매가 이하라, 기다리지 않고 바로 팔 수 있어요.',
     'Your ask reached the highest bid, so you can sell without waiting.',
   ],
   wouldSwitch: [

@@ -7,7 +7,8 @@ import { OwnOrderSkipped } from '../../components/trading/instant-price';
 import { Obstacle } from '../../components/trading/obstacle';
 import type { OrderFormProps } from '../../components/trading/order-screen';
 import { PriceAge } from '../../components/trading/price-age';
-import { confirmUnusualPrice, ExpiryChoice, PriceEntry } from '../../components/trading/price-entry';
+import { ExpiryChoice } from '../../components/trading/expiry-choice';
+import { confirmUnusualPrice, PriceEntry } from '../../components/trading/price-entry';
 import { RefusalNotice } from '../../components/trading/refusal-notice';
 import { useBuyText } from '../../locales/buy';
 import { useFormat } from '../../locales/format';
@@ -56,6 +57,12 @@ export function BuyForm({ product, quote, subject, params }: OrderFormProps & { 
     );
     navigation.navigate('Payment');
   }
+
+  const changeBid = (bid: number | null) => {
+    // A pinned refusal would leave little room above the keyboard.
+    useCheckout.setState({}, true);
+    terms.setBid(bid);
+  };
 
   const chooseDelivery = (wantsFast: boolean) => {
     terms.setMode('now');
@@ -113,7 +120,7 @@ export function BuyForm({ product, quote, subject, params }: OrderFormProps & { 
             productId={product.id}
             size={size}
             price={terms.bid}
-            onChange={terms.setBid}
+            onChange={changeBid}
             submitted={submitted}
           />
           <ExpiryChoice side="bid" days={terms.days} onChange={terms.setDays} />

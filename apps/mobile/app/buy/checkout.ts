@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 import type { RefusedOrder } from '../../components/trading/refusal-notice';
-import type { ExpiryDays } from '../../components/trading/price-entry';
+import type { ExpiryDays } from '../../components/trading/expiry-choice';
 import { onAccountCleared } from '../../stores/device-store';
 
 export const BUY_INTENT = 'buy';

@@ -18,6 +18,7 @@ import { useArrival } from '../../components/trading/arrival';
 import { ORDER_READS, showResult } from '../../components/trading/finish-order';
 import { UnsettledRequest } from '../../components/unsettled-request';
 import { useBuyText } from '../../locales/buy';
+import { useSizeText } from '../../components/trading/size-text';
 import { useFormat } from '../../locales/format';
 import { useTradingText } from '../../locales/trading';
 import { useRead } from '../../services/api';
@@ -44,6 +45,7 @@ function Summary({ purchase, sentWithCardId }: SummaryProps) {
   const t = useBuyText();
   const trading = useTradingText();
   const format = useFormat();
+  const sizeText = useSizeText();
   const { productId, size, price, addressId, fast = false, expiresInDays } = purchase;
   const product = useLiveProduct(productId).data;
   const arrival = useArrival(fast);
@@ -61,7 +63,9 @@ function Summary({ purchase, sentWithCardId }: SummaryProps) {
         <Card>
           <ProductLine
             product={product}
-            detail={expiresInDays ? t('bidFor', { size, count: expiresInDays }) : trading('size', { size })}
+            detail={
+              expiresInDays ? t('bidFor', { size: sizeText(size), count: expiresInDays }) : sizeText(size)
+            }
           />
           {fast && (
             <Inline>

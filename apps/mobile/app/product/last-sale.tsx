@@ -1,6 +1,7 @@
 import { changePercent } from '@hanjeong/rules';
 import type { ReactNode } from 'react';
 import { ChangeBadge, Column, Inline, Text } from '../../components/kit';
+import { useSizeText } from '../../components/trading/size-text';
 import { useFormat } from '../../locales/format';
 import { useProductText } from '../../locales/product';
 import { useLastSale, type ProductFacts } from '../../stores/known-products';
@@ -14,11 +15,16 @@ interface LastSaleProps {
 export function LastSale({ product, size, trailing }: LastSaleProps) {
   const t = useProductText();
   const format = useFormat();
+  const sizeText = useSizeText();
   const sale = useLastSale(product.id, size);
   const premium =
     sale?.lastSale && product.releasePrice ? changePercent(product.releasePrice, sale.lastSale) : null;
   const namesSize = size === undefined && product.sizes.length > 1;
-  const caption = [t('lastSale'), namesSize && sale?.size, sale?.lastSaleAt && format.date(sale.lastSaleAt)];
+  const caption = [
+    t('lastSale'),
+    namesSize && sale && sizeText(sale.size),
+    sale?.lastSaleAt && format.date(sale.lastSaleAt),
+  ];
   return (
     <Column>
       <Inline>

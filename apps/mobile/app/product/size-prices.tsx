@@ -52,6 +52,7 @@ export function SizePrices({ product: { id, sizes }, size, onChoose }: SizePrice
   const styles = useStyles();
   const [unfolded, setUnfolded] = useState(false);
   const [centre] = useState(size ? sizes.indexOf(size) : Math.floor(sizes.length / 2));
+  const canFold = sizes.length > FOLDED_ROWS + 2;
   const start = Math.max(0, Math.min(centre - Math.floor(FOLDED_ROWS / 2), sizes.length - FOLDED_ROWS));
   return (
     <Band bleed title={t('pricesBySize')}>
@@ -63,7 +64,7 @@ export function SizePrices({ product: { id, sizes }, size, onChoose }: SizePrice
           <Cell heading>{trading('lowestAsk')}</Cell>
           <Cell heading>{trading('highestBid')}</Cell>
         </Inline>
-        {(unfolded ? sizes : sizes.slice(start, start + FOLDED_ROWS)).map((one) => (
+        {(unfolded || !canFold ? sizes : sizes.slice(start, start + FOLDED_ROWS)).map((one) => (
           <SizeRow
             key={one}
             productId={id}
@@ -72,7 +73,7 @@ export function SizePrices({ product: { id, sizes }, size, onChoose }: SizePrice
             onPress={() => onChoose(one === size ? undefined : one)}
           />
         ))}
-        {sizes.length > FOLDED_ROWS && (
+        {canFold && (
           <TextButton
             label={unfolded ? t('fewerSizes') : t('everySize', { count: sizes.length })}
             aria-expanded={unfolded}

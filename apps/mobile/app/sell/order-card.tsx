@@ -14,6 +14,7 @@ import {
 } from '../../components/kit';
 import { ORDER_READS } from '../../components/trading/finish-order';
 import type { Tone } from '../../constants/theme';
+import { useSizeText } from '../../components/trading/size-text';
 import { useFormat } from '../../locales/format';
 import { useOrderText } from '../../locales/orders';
 import { useTradingText } from '../../locales/trading';
@@ -63,7 +64,7 @@ function OpenActions({ order }: { order: Order }) {
     const agreed = await confirm({
       title: t('cancelTitle', { price: format.won(order.price) }),
       text: t(order.side === 'bid' ? 'cancelBidText' : 'cancelAskText'),
-      confirmLabel: cancelLabel,
+      confirmLabel: t('cancelYes'),
       cancelLabel: t('keep'),
       tone: 'danger',
     });
@@ -96,6 +97,7 @@ export function OrderCard({ order }: { order: Order }) {
   const t = useOrderText();
   const trading = useTradingText();
   const format = useFormat();
+  const sizeText = useSizeText();
   const navigation = useAppNavigation();
   const { productId, size, status, cancelReason, tradeId } = order;
 
@@ -117,7 +119,7 @@ export function OrderCard({ order }: { order: Order }) {
   return (
     <Card>
       <Badges order={order} />
-      <ProductLine product={order.product} detail={trading('size', { size })} onPress={openProduct} />
+      <ProductLine product={order.product} detail={sizeText(size)} onPress={openProduct} />
       <Column gap="xs">
         <Figure
           total

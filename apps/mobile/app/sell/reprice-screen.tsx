@@ -5,13 +5,8 @@ import { Button, Card, EmptyState, Loaded, Notice, Screen, Text } from '../../co
 import { ORDER_READS } from '../../components/trading/finish-order';
 import { OrderSubject } from '../../components/trading/order-subject';
 import { PriceAge } from '../../components/trading/price-age';
-import {
-  confirmUnusualPrice,
-  ExpiryChoice,
-  isPrice,
-  PriceEntry,
-  type ExpiryDays,
-} from '../../components/trading/price-entry';
+import { ExpiryChoice, type ExpiryDays } from '../../components/trading/expiry-choice';
+import { confirmUnusualPrice, isPrice, PriceEntry } from '../../components/trading/price-entry';
 import { RefusalNotice, type RefusedOrder } from '../../components/trading/refusal-notice';
 import { useTakeableQuotes } from '../../components/trading/takeable-quotes';
 import { UnsettledRequest } from '../../components/unsettled-request';

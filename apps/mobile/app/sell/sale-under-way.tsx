@@ -1,5 +1,6 @@
 import { Button, Card, Divider, Figure, ProductLine, Screen } from '../../components/kit';
 import { UnsettledRequest } from '../../components/unsettled-request';
+import { useSizeText } from '../../components/trading/size-text';
 import { useFormat } from '../../locales/format';
 import { useSellText } from '../../locales/sell';
 import { useTradingText } from '../../locales/trading';
@@ -13,6 +14,7 @@ export function SaleUnderWay({ sent, unsettled }: { sent: Sent<Selling>; unsettl
   const t = useSellText();
   const trading = useTradingText();
   const format = useFormat();
+  const sizeText = useSizeText();
   const { productId, size, price } = sent.request.body;
   const product = useLiveProduct(productId).data;
   return (
@@ -21,7 +23,7 @@ export function SaleUnderWay({ sent, unsettled }: { sent: Sent<Selling>; unsettl
       footer={unsettled ? <UnsettledRequest request={unsettled} /> : <Button label={t('sending')} busy />}
     >
       <Card>
-        {product && <ProductLine product={product} detail={trading('size', { size })} />}
+        {product && <ProductLine product={product} detail={sizeText(size)} />}
         <Divider />
         <Figure
           total

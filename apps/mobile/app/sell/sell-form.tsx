@@ -7,7 +7,8 @@ import { InstantPrice, OwnOrderSkipped } from '../../components/trading/instant-
 import { Obstacle } from '../../components/trading/obstacle';
 import type { OrderFormProps } from '../../components/trading/order-screen';
 import { PriceAge } from '../../components/trading/price-age';
-import { confirmUnusualPrice, ExpiryChoice, PriceEntry } from '../../components/trading/price-entry';
+import { ExpiryChoice } from '../../components/trading/expiry-choice';
+import { confirmUnusualPrice, PriceEntry } from '../../components/trading/price-entry';
 import { RefusalNotice, type RefusedOrder } from '../../components/trading/refusal-notice';
 import { useFormat } from '../../locales/format';
 import { useSellText } from '../../locales/sell';
@@ -85,17 +86,22 @@ export function SellForm({ product, quote, subject, params }: OrderFormProps & {
     else selling.send('POST /trades', { body: { ...body, action: 'sell' } });
   }
 
-  const next =
-    fromStorage && !unit
-      ? {
-          label: t('requestStorage'),
-          onPress: () => navigation.navigate('StorageRequest', { productId, size }),
-        }
-      : mode === 'ask'
-        ? { label: t('submitAsk'), onPress: submit }
-        : price === null
-          ? { label: trading('placeAsk'), onPress: () => terms.setMode('ask') }
-          : { label: t('sellFor', { price: format.won(price) }), onPress: submit };
+  const changeAsk = (ask: number | null) => {
+    setRefused(undefined);
+    terms.setAsk(ask);
+  };
+
+  const needsUnit = fromStorage && !unit;
+  const next = needsUnit
+    ? {
+        label: t('requestStorage'),
+        onPress: () => navigation.navigate('StorageRequest', { productId, size }),
+      }
+    : mode === 'ask'
+      ? { label: t('submitAsk'), onPress: submit }
+      : price === null
+        ? { label: trading('placeAsk'), onPress: () => terms.setMode('ask') }
+        : { label: t('sellFor', { price: format.won(price) }), onPress: submit };
   const footer = (
     <>
       {refused && <RefusalNotice {...refused} />}
@@ -132,7 +138,7 @@ export function SellForm({ product, quote, subject, params }: OrderFormProps & {
             productId={productId}
             size={size}
             price={terms.ask}
-            onChange={terms.setAsk}
+            onChange={changeAsk}
             onDone={terms.finishTyping}
             submitted={submitted}
             crossing={terms.crossing ? t('wouldSwitch', { price: format.won(quote.highestBid) }) : undefined}
@@ -148,12 +154,16 @@ export function SellForm({ product, quote, subject, params }: OrderFormProps & {
         <OwnOrderSkipped price={ownHighestBid} />
       ) : null}
       <ShippingMode fromStorage={fromStorage} storedCount={stored.count} onChange={setFromStorage} />
-      <Panel>
-        <PayoutAccountRow />
-        <AddressRow label={trading('returnTo')} />
-      </Panel>
-      {standing && <Proceeds price={price} standing={standing} storageFee={unit?.accruedFee} />}
-      <SellerTerms category={product.category} fromStorage={fromStorage} standing={standing} />
+      {!needsUnit && (
+        <>
+          <Panel>
+            <PayoutAccountRow />
+            <AddressRow label={trading('returnTo')} />
+          </Panel>
+          {standing && <Proceeds price={price} standing={standing} storageFee={unit?.accruedFee} />}
+          <SellerTerms category={product.category} fromStorage={fromStorage} standing={standing} />
+        </>
+      )}
     </Screen>
   );
 }

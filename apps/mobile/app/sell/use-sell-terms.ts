@@ -1,6 +1,7 @@
 import { crosses, DEFAULT_EXPIRY_DAYS } from '@hanjeong/rules';
 import { useState } from 'react';
-import { isPrice, priceFromParam, type ExpiryDays } from '../../components/trading/price-entry';
+import type { ExpiryDays } from '../../components/trading/expiry-choice';
+import { isPrice, priceFromParam } from '../../components/trading/price-entry';
 import type { TakeableQuote } from '../../components/trading/takeable-quotes';
 import type { Routes } from '../../services/navigation';
 

@@ -1,4 +1,5 @@
 import type { ProductBrief } from '@hanjeong/contract';
+import { useSizeText } from './size-text';
 import { useFormat } from '../../locales/format';
 import { useTradingText } from '../../locales/trading';
 import { Card, Column, Divider, Inline, ProductLine, Text, TextButton } from '../kit';
@@ -14,11 +15,12 @@ interface OrderSubjectProps {
 export function OrderSubject({ product, quote, onChangeSize }: OrderSubjectProps) {
   const t = useTradingText();
   const format = useFormat();
+  const sizeText = useSizeText();
   return (
     <Card>
       <ProductLine
         product={product}
-        detail={t('size', { size: quote.size })}
+        detail={sizeText(quote.size)}
         trailing={
           onChangeSize && (
             <TextButton label={t('change')} aria-label={t('changeSize')} onPress={onChangeSize} />

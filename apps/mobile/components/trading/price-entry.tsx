@@ -1,12 +1,8 @@
 import {
-  after,
   changePercent,
-  DAY,
-  EXPIRY_DAYS,
   isFarFromLastSale,
   MAX_PRICE,
   MIN_PRICE,
-  MINUTE,
   PRICE_STEP,
   priceProblem,
   RECENT_SALES_DAYS,
@@ -17,12 +13,9 @@ import { FORMATS, useFormat } from '../../locales/format';
 import { useTradingText } from '../../locales/trading';
 import { useRead } from '../../services/api';
 import { useFollow } from '../../services/live-product';
-import { useNow } from '../../services/server-time';
 import { useVersion } from '../../stores/known-products';
 import { currentLanguage } from '../../stores/settings';
-import { Chip, Column, confirm, Icon, Inline, Text, WonField } from '../kit';
-
-export type ExpiryDays = (typeof EXPIRY_DAYS)[number];
+import { Column, confirm, Icon, Inline, Text, WonField } from '../kit';
 
 export const isPrice = (price: number | null): price is number =>
   price !== null && priceProblem(price) === null;
@@ -123,46 +116,6 @@ export function PriceEntry({ price, onChange, onDone, submitted, crossing, ...pl
         error={problem && isFault ? t(problem, limits) : null}
       />
       {isPrice(price) && !crossing && <Outlook {...placing} price={price} />}
-    </Column>
-  );
-}
-
-interface ExpiryChoiceProps {
-  side: OrderSide;
-  days: ExpiryDays | undefined;
-  onChange: (days: ExpiryDays) => void;
-  /** For an order that already has an expiry. */
-  keep?: { label: string; expiresAt: string; onPress: () => void };
-}
-
-export function ExpiryChoice({ side, days, onChange, keep }: ExpiryChoiceProps) {
-  const t = useTradingText();
-  const format = useFormat();
-  const now = useNow(MINUTE);
-  const tone = side === 'bid' ? 'orange' : 'green';
-  const ends = days ? after(now, days * DAY) : keep?.expiresAt;
-  return (
-    <Column gap="xs">
-      <Inline wrap justify="space-between">
-        <Text variant="cardTitle">{t('expiry')}</Text>
-        {ends ? (
-          <Text variant="caption" colour="secondary" figures>
-            {t('until', { when: format.dayAndTime(ends) })}
-          </Text>
-        ) : null}
-      </Inline>
-      <Inline wrap style={{ rowGap: 0 }}>
-        {keep && <Chip label={keep.label} tone={tone} chosen={!days} onPress={keep.onPress} />}
-        {EXPIRY_DAYS.map((count) => (
-          <Chip
-            key={count}
-            label={t('days', { count })}
-            tone={tone}
-            chosen={count === days}
-            onPress={() => onChange(count)}
-          />
-        ))}
-      </Inline>
     </Column>
   );
 }
