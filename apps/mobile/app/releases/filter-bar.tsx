@@ -120,7 +120,7 @@ export function FilterBar(props: FilterBarProps) {
           }
         >
           {options[open].length === 0 && <Text colour="secondary">{t('noBrands')}</Text>}
-          <Inline wrap style={{ rowGap: 0 }}>
+          <Inline wrap gap="xs">
             {options[open].map((option) => (
               <Chip key={option.label} {...option} />
             ))}

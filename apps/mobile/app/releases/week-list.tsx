@@ -1,5 +1,5 @@
 import type { ReleaseEvent } from '@hanjeong/contract';
-import { endOf, startOfKstDay, type KstDay } from '@hanjeong/rules';
+import { isOver, type KstDay } from '@hanjeong/rules';
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -8,6 +8,7 @@ import { usePullToRefresh } from '../../components/kit/pull-to-refresh';
 import { SPACE } from '../../constants/theme';
 import { useFormat } from '../../locales/format';
 import { useReleaseText } from '../../locales/releases';
+import { serverNow } from '../../services/server-time';
 import { ReleaseCard } from './release-card';
 
 type CardRow = { key: string; releases: [ReleaseEvent, ...ReleaseEvent[]] };
@@ -42,7 +43,7 @@ function DayHeading({ day, today }: { day: KstDay; today: KstDay }) {
 interface WeekListProps {
   releases: ReleaseEvent[];
   today: KstDay;
-  /** Puts what ended before today behind a button, so that the week opens on what is ahead. */
+  /** Puts earlier days' finished releases behind a button, so that the week opens on what is ahead. */
   foldsPast: boolean;
   empty: EmptyStateProps;
   onRefresh: () => Promise<unknown>;
@@ -52,7 +53,9 @@ export function WeekList({ releases, today, foldsPast, empty, onRefresh }: WeekL
   const t = useReleaseText();
   const refreshControl = usePullToRefresh(onRefresh);
   const [unfolded, setUnfolded] = useState(false);
-  const current = releases.filter((release) => endOf(release) > startOfKstDay(today));
+  // Fixed, so that a card never vanishes under the reader as it ends.
+  const [openedAt] = useState(serverNow);
+  const current = releases.filter((release) => release.day >= today || !isOver(release, openedAt));
   const shown = foldsPast && !unfolded && current.length > 0 ? current : releases;
   const folded = releases.length - shown.length;
   return (

@@ -81,7 +81,7 @@ export function WeekStrip(props: WeekStripProps) {
           label={t('earlierWeek')}
           onPress={() => onWeek(addDays(monday, -7))}
         />
-        <Inline grow wrap justify="center" role="heading" aria-live="polite" style={styles.range}>
+        <Inline grow wrap justify="center" role="heading" aria-live="polite">
           <Text variant="button" figures>{`${format.monthDay(monday)} – ${format.monthDay(sunday)}`}</Text>
           {note && (
             <Text variant="chip" colour="secondary">
@@ -107,7 +107,6 @@ export function WeekStrip(props: WeekStripProps) {
 
 const useStyles = themedStyles((colours) => ({
   strip: { paddingHorizontal: 6 },
-  range: { rowGap: 0 },
   days: { flexDirection: 'row' },
   target: { flex: 1, paddingHorizontal: 2 },
   day: { alignItems: 'center', paddingTop: SPACE.xs, paddingBottom: 6, borderRadius: RADIUS.card },

@@ -17,7 +17,10 @@ export function showEverywhere(release: ReleaseEvent): void {
 }
 
 export async function reloadReleases(): Promise<void> {
-  // A first load that is under way may predate the change, and would not be repeated.
-  await Promise.all(READS.map((read) => queryClient.cancelQueries({ queryKey: [read] })));
+  // A first load that is under way may predate the change, and a refetch would only join it.
+  const firstLoads = READS.flatMap((read) => queryClient.getQueryCache().findAll({ queryKey: [read] }))
+    .filter(({ state }) => state.data === undefined)
+    .flatMap(({ promise }) => promise ?? []);
+  await Promise.allSettled(firstLoads);
   await refetch(...READS);
 }

@@ -1,5 +1,5 @@
 import type { ReleaseEvent } from '@hanjeong/contract';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/theme';
 import { useFormat } from '../../locales/format';
 import { useReleasePartText } from '../../locales/release-parts';
@@ -48,14 +48,14 @@ export function ReleaseLine({ release, dated }: { release: ReleaseEvent; dated?:
             </Text>
             <ReleaseBadges release={release} />
           </Inline>
-          <Inline wrap style={styles.facts}>
+          <View style={styles.facts}>
             <ReleaseStatus release={release} />
             {alertCount > 0 && (
               <Text variant="caption" colour="secondary" figures>
                 {t('alerts', { count: alertCount, number: format.number(alertCount) })}
               </Text>
             )}
-          </Inline>
+          </View>
           {ownTime && (
             <Text variant="caption" colour="secondary" figures>
               {t('yourTime', { when: ownTime })}
@@ -74,5 +74,5 @@ const styles = StyleSheet.create({
   struck: { textDecorationLine: 'line-through' },
   words: { gap: 2 },
   retailer: { flexShrink: 1, marginRight: 2 },
-  facts: { rowGap: 0 },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.s },
 });
