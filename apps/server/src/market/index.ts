@@ -10,7 +10,6 @@ import { settleCheckouts } from './settle-checkouts.ts';
 export { auditMarket } from './audit-market.ts';
 export { openBooks, requote } from './books.ts';
 export { buyNow } from './buy-now.ts';
-export { changePrice } from './change-price.ts';
 export { cancelOrdersOf, lockBooksOf, marketDeletionBlockers } from './close-account.ts';
 export { cancelOrder } from './end-orders.ts';
 export { followSales } from './last-sales.ts';

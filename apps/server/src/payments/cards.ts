@@ -18,7 +18,7 @@ export interface SavedCard {
 }
 
 /** The user's card with this id, or their default one. */
-export function findCard(ctx: Context, userId: string, cardId?: string): Promise<SavedCard | undefined> {
+function findCard(ctx: Context, userId: string, cardId?: string): Promise<SavedCard | undefined> {
   const own = ctx.db
     .selectFrom('cards')
     .select(['id', 'token', 'brand', 'last4'])

@@ -6,10 +6,10 @@ import { routes } from './routes.ts';
 
 export { attemptCharge, attemptPayment } from './attempt-payment.ts';
 export { auditPayments } from './audit-payments.ts';
-export { addSandboxCard, findCard, requireCard, type SavedCard } from './cards.ts';
+export { addSandboxCard, type SavedCard } from './cards.ts';
 export { erasePaymentsData, paymentsDeletionBlockers } from './erase-payments.ts';
 export { voidHolds } from './follow-up-payments.ts';
-export { readOutcomes, type FinalOutcome, type Outcome } from './outcomes.ts';
+export { readOutcomes, type FinalOutcome } from './outcomes.ts';
 export {
   paymentInsert,
   recordCapture,
