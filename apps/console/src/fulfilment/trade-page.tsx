@@ -95,7 +95,7 @@ function InspectionResult({
         align="right"
         rows={CHECKS.filter((check) => check in checklist).map((check) => [
           CHECK_NAMES[check][language],
-          checklist[check] ? say('정상', 'Met') : say('문제', 'Not met'),
+          checklist[check] ? say('정상', 'Met') : <Badge color="red">{say('문제', 'Not met')}</Badge>,
         ])}
       />
       <Group>

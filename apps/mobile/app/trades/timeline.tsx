@@ -63,6 +63,7 @@ function StepRow({ step: { status, at, state }, next }: { step: Step; next?: Ste
   const name = status === 'matched' ? t('matched') : TRADE_STATUS_NAMES[status][format.language];
   const looks = state === 'stepCurrent' && status !== 'matched' ? STATUS_LOOKS[status] : undefined;
   const tone = looks?.tone ?? 'green';
+  const mark = tone === 'danger' ? 'close' : tone === 'green' ? 'checkmark' : 'ellipse';
   const time = at ? `${format.monthDay(at)} ${format.time(at)}` : '';
   return (
     <Inline
@@ -76,7 +77,7 @@ function StepRow({ step: { status, at, state }, next }: { step: Step; next?: Ste
         <View
           style={[styles.dot, state === 'stepAhead' ? styles.hollow : { backgroundColor: colours[tone] }]}
         >
-          {state !== 'stepAhead' && <Icon name={looks?.icon ?? 'checkmark'} size={12} colour="onAccent" />}
+          {state !== 'stepAhead' && <Icon name={mark} size={mark === 'ellipse' ? 8 : 13} colour="onAccent" />}
         </View>
         {next && <View style={[styles.line, next.state !== 'stepAhead' && styles.travelled]} />}
       </Column>

@@ -37,7 +37,7 @@ export interface Match {
   storage?: { unitId: string; storageFee: number; shipsOn: KstDay; promisedDate: KstDay };
 }
 
-/** Writes the trade, its tick and its charge in one statement, because every purchase waits for it under a book's lock. */
+/** Writes the trade, its tick and its charge in one statement, since it is on the path of every purchase. */
 async function insertTrade(ctx: Context, match: Match): Promise<FullTrade> {
   const { id, productId, size, price, storage } = match;
   const now = ctx.clock.now();
