@@ -38,7 +38,7 @@ const DRAW = OPERATIONS.flatMap(([share, operation]) => Array.from({ length: sha
 const STILL_DUE = `
   select 'checkouts' as work from checkouts
   union all select 'refunds' from refunds where refunded_at is null
-  union all select 'voided sales' from voided_sales
+  union all select 'last sales' from unquoted_sales
   union all select 'returns' from pending_returns
   union all select 'expiries' from orders where status = 'active' and expires_at <= $1
   limit 1`;

@@ -34,7 +34,7 @@ const browser = await launchBrowser();
 
 /** Waits for screens and sheets to slide in, skeletons to go and photos to load. A state that never ends is pictured as it is. */
 async function settled(page: Page) {
-  await page.waitForSelector('#root *');
+  await page.waitForSelector('#root div', { state: 'attached' });
   for (let pass = 0; pass < 2; pass += 1) {
     await page.waitForTimeout(450);
     const isLoaded = () =>

@@ -41,13 +41,16 @@ export async function startCluster() {
   const stop = () => run('pg_ctl', 'stop', '-w', '-m', 'immediate');
   run('initdb', '--username=postgres', '--auth=trust', '--encoding=UTF8', '--locale=C.UTF-8', '--no-sync');
   start();
-  return {
-    url: `postgres://postgres@127.0.0.1:${port}/postgres`,
-    start,
-    stop,
-    remove() {
-      stop();
-      rmSync(directory, { recursive: true, force: true });
-    },
-  };
+  function remove() {
+    process.off('SIGINT', interrupted).off('SIGTERM', interrupted);
+    stop();
+    rmSync(directory, { recursive: true, force: true });
+  }
+  // PostgreSQL detaches, so it would outlive an interrupted run.
+  function interrupted() {
+    remove();
+    process.exit(1);
+  }
+  process.once('SIGINT', interrupted).once('SIGTERM', interrupted);
+  return { url: `postgres://postgres@127.0.0.1:${port}/postgres`, start, stop, remove };
 }
