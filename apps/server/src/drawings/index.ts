@@ -5,9 +5,23 @@ import { categoryDrawing, drawingSvg, parseDrawing } from './drawing.ts';
 import { logo } from './marks.ts';
 import { renderDrawing } from './render-drawing.ts';
 
-export { DRAWING_DEFS } from './brush.ts';
+export {
+  against,
+  box,
+  draw,
+  DRAWING_DEFS,
+  flat,
+  inkOn,
+  line,
+  moved,
+  oval,
+  piece,
+  repeat,
+  tone,
+  within,
+} from './brush.ts';
 export { drawingAt, drawingSvg, drawingUrls, logoUrl, type Drawing, type Silhouette } from './drawing.ts';
-export { MARK_COUNT } from './marks.ts';
+export { mark, MARK_COUNT } from './marks.ts';
 
 export const drawingsModule: ServerModule = {
   routes: [
