@@ -3,6 +3,7 @@ import { texts } from './texts';
 /** For the product parts that many screens embed. */
 export const useProductsText = texts('products', {
   search: ['브랜드, 상품명, 모델번호', 'Brand, product or model number'],
+  searchHint: ['브랜드, 상품명, 모델번호', 'Brand, name or model'],
   nothingFound: ['찾는 상품이 없어요', 'No products found'],
   tryOtherWords: ['다른 이름이나 모델번호로 찾아보세요.', 'Try another name or the model number.'],
   showMore: ['더 보기', 'Show more'],

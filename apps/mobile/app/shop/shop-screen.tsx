@@ -17,7 +17,7 @@ import { Suggestions } from './suggestions';
 export default function ShopScreen({ route }: ScreenProps<'Shop'>) {
   const t = useShopText();
   const common = useCommonText();
-  const placeholder = useProductsText()('search');
+  const products = useProductsText();
   const styles = useStyles();
   const navigation = useAppNavigation();
   const tab = useNavigation<NavigationProp<Params<TabRoutes>, 'Shop'>>();
@@ -53,7 +53,8 @@ export default function ShopScreen({ route }: ScreenProps<'Shop'>) {
   const searchField = (
     <SearchField
       ref={field}
-      label={placeholder}
+      label={products('search')}
+      placeholder={products('searchHint')}
       value={typed ?? filters.q ?? ''}
       maxLength={MAX_QUERY_LENGTH}
       onChangeText={(text) => setDraft({ text, under: route.params })}

@@ -47,6 +47,7 @@ export function ProductPicker({ title, onPick, onClose }: ProductPickerProps) {
     <Sheet title={title} onClose={onClose}>
       <SearchField
         label={t('search')}
+        placeholder={t('searchHint')}
         value={typed}
         onChangeText={setTyped}
         onSubmitEditing={() => setSearched(typed.trim())}
