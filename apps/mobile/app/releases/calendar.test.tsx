@@ -1,6 +1,7 @@
 import type { RequestOf } from '@hanjeong/contract';
 import type { Member, ProductOptions } from '@hanjeong/testing';
 import { screen, waitFor } from '@testing-library/react-native';
+import { socket } from '../../services/live';
 import { navigationRef } from '../../services/navigation';
 import { useConnection } from '../../stores/connection';
 import { closeApp, openApp, press, serverForTests } from '../../testing';
@@ -88,6 +89,7 @@ test('a new release appears by itself, its state follows the clock, and the week
   }
 
   closeApp();
+  await waitFor(() => expect(socket.connected).toBe(false));
   server.disconnect();
   useConnection.setState({ clockOffset });
   await openTab();

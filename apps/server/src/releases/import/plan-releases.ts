@@ -84,7 +84,7 @@ async function lockExisting(ctx: Context, rows: ImportedRelease[]): Promise<Rele
 
 /** Works out every change without writing any. `repeats` counts rows that name an earlier row's release. */
 export async function planReleases(ctx: Context, job: ImportJob<ReleaseField>) {
-  const rows = job.readRows((cells) => readReleaseRow(cells, job.dateOrder));
+  const rows = await job.readRows((cells) => readReleaseRow(cells, job.dateOrder));
   const productOf = await matchProducts(
     ctx,
     job,
