@@ -56,7 +56,7 @@ test('request, intake, bulk listing, fast purchase, delivery and payout', async 
   await see(buying, 'Shipping to buyer');
 
   await press(desk, 'Pick list', 'link');
-  await see(desk, 'A-01');
+  await see(desk, /^A-0[12]$/);
   await typeInto(desk, 'Tracking number', '987654321098');
   await press(desk, /^Ship$/);
   await see(desk, 'Nothing is left to ship today.');

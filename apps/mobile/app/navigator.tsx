@@ -64,7 +64,11 @@ export function Navigator() {
       theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }}
       documentTitle={{ formatter: () => '한정 Hanjeong' }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}>
+      {/* On the web a detached screen gets display: none, and its lists lose their place. */}
+      <Stack.Navigator
+        detachInactiveScreens={Platform.OS !== 'web'}
+        screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}
+      >
         <Stack.Screen name="Tabs" component={TabsScreen} />
         {screens.map(({ name, component }) => (
           <Stack.Screen key={name} name={name} component={component} />
