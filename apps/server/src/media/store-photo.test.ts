@@ -30,6 +30,21 @@ test('what is not a whole photo is refused with its cause', async () => {
   expect(await refusalOf(upload(Buffer.alloc(2 ** 21 + 1)))).toMatchObject({ code: 'photo_too_large' });
 });
 
+test('a small file that would decode to a huge picture is refused', async () => {
+  const png = await plain(8000, 6400).png({ compressionLevel: 6 }).toBuffer();
+  expect(await refusalOf(upload(png))).toMatchObject({ code: 'photo_too_many_pixels' });
+});
+
+test('grey, 16-bit and transparent pictures keep their look, and a public photo is cached for a year', async () => {
+  const clear = sharp({ create: { width: 50, height: 50, channels: 4, background: '#00000000' } });
+  expect((await upload(await clear.png().toBuffer())).colour).toBe('#ffffff');
+  expect((await upload(await plain(50, 50).toColourspace('rgb16').png().toBuffer())).colour).toBe('#cc3333');
+  const grey = await upload(await plain(50, 50).toColourspace('b-w').jpeg().toBuffer());
+  expect(grey.colour).toMatch(/^#(..)\1\1$/);
+  await attachPhotos(server.ctx, member.id, [grey.url], 'public');
+  expect((await fetch(server.url + grey.url)).headers.get('cache-control')).toContain('max-age=31536000');
+});
+
 test('a private photo needs a fresh signed link, and an unused upload is swept', async () => {
   const [kept, unused] = [await uploadPhoto(member), await uploadPhoto(member)];
   await attachPhotos(server.ctx, member.id, [kept], 'private');
