@@ -9,9 +9,17 @@ import { press, see, setStage, typeInto } from './support/stage.ts';
 const { server, app, staffConsole } = await setStage();
 const { REAL_DATA_DIR = '' } = process.env;
 
-const jpeg = (width: number, height: number) => sharp({ create: { width, height, channels: 3, background: '#b9694e' } }).jpeg().toBuffer();
-const file = async (width: number, height: number) => ({ name: 'outfit.jpg', mimeType: 'image/jpeg', buffer: await jpeg(width, height) });
-const postsOf = async ({ id }: Member) => (await server.guest.call('GET /posts', { query: { authorId: id } })).items;
+const jpeg = (width: number, height: number) =>
+  sharp({ create: { width, height, channels: 3, background: '#b9694e' } })
+    .jpeg()
+    .toBuffer();
+const file = async (width: number, height: number) => ({
+  name: 'outfit.jpg',
+  mimeType: 'image/jpeg',
+  buffer: await jpeg(width, height),
+});
+const postsOf = async ({ id }: Member) =>
+  (await server.guest.call('GET /posts', { query: { authorId: id } })).items;
 const fetched = async (url = '') => sharp(await (await fetch(server.url + url)).arrayBuffer());
 
 async function choose(page: Page, files: Parameters<FileChooser['setFiles']>[0]) {
@@ -49,8 +57,15 @@ test('acceptance check 8: 2 photos from the file chooser, tagged with 1 product,
   await page.getByRole('tab', { name: 'Newest', selected: true }).waitFor();
   await see(page, 'First wear');
   const [made] = await postsOf(author);
-  expect(made?.photos).toMatchObject([{ width: 1280, height: 1600 }, { width: 900, height: 900 }]);
-  expect(made?.tags[0]?.pin).toEqual({ photo: 0, x: expect.closeTo(0.25, 1) as number, y: expect.closeTo(0.75, 1) as number });
+  expect(made?.photos).toMatchObject([
+    { width: 1280, height: 1600 },
+    { width: 900, height: 900 },
+  ]);
+  expect(made?.tags[0]?.pin).toEqual({
+    photo: 0,
+    x: expect.closeTo(0.25, 1) as number,
+    y: expect.closeTo(0.75, 1) as number,
+  });
 
   await press(page, /Riverside Runner Grey/);
   await page.waitForURL(`**/products/${productId}`);
@@ -65,10 +80,21 @@ test('a shared link opens for a guest, and markup stays text in the app and the 
   const form = new FormData();
   form.append('file', new Blob([(await jpeg(800, 1000)) as BlobPart]), 'photo.jpg');
   const { url } = await author.api.call('POST /media', { form });
-  const { id } = await author.api.call('POST /posts', { key: randomUUID(), body: { photoUrls: [url], caption: `caption ${markup}`, termsAccepted: true } });
-  const comment = await author.api.call('POST /posts/:id/comments', { key: randomUUID(), params: { id }, body: { text: `comment ${markup}` } });
-  await reader.api.call('POST /reports', { body: { subject: 'post', subjectId: id, reason: 'spam', note: markup } });
-  await reader.api.call('POST /reports', { body: { subject: 'comment', subjectId: comment.id, reason: 'spam' } });
+  const { id } = await author.api.call('POST /posts', {
+    key: randomUUID(),
+    body: { photoUrls: [url], caption: `caption ${markup}`, termsAccepted: true },
+  });
+  const comment = await author.api.call('POST /posts/:id/comments', {
+    key: randomUUID(),
+    params: { id },
+    body: { text: `comment ${markup}` },
+  });
+  await reader.api.call('POST /reports', {
+    body: { subject: 'post', subjectId: id, reason: 'spam', note: markup },
+  });
+  await reader.api.call('POST /reports', {
+    body: { subject: 'comment', subjectId: comment.id, reason: 'spam' },
+  });
 
   const guest = await app({ path: `/posts/${id}` });
   const moderator = await staffConsole({ as: await server.staff('moderator'), path: '/moderation' });
@@ -82,29 +108,47 @@ test('a shared link opens for a guest, and markup stays text in the app and the 
   await guest.mouse.dblclick(195, 420);
   await guest.getByRole('button', { name: 'Zoom out' }).waitFor();
 
-  await moderator.getByRole('row', { name: /caption/ }).getByRole('button', { name: 'Hide' }).click();
+  await moderator
+    .getByRole('row', { name: /caption/ })
+    .getByRole('button', { name: 'Hide' })
+    .click();
   await moderator.getByRole('row', { name: /caption/ }).waitFor({ state: 'detached' });
   await guest.reload();
   await see(guest, 'This post is not available');
 });
 
-test.skipIf(!REAL_DATA_DIR)('real photos go through the app upright, small, in their colours and without metadata', async () => {
-  const readable = ['rotated-exif-6.jpg', 'mirrored-exif-2.jpg', 'large-with-gps.jpg', 'cmyk.jpg', 'progressive.jpg', 'transparent.png'];
-  const pathOf = (name: string) => join(REAL_DATA_DIR, 'photos', name);
-  const author = await server.member();
-  const page = await app({ as: author, path: '/compose' });
-  await choose(page, [...readable, 'iphone.heic'].map(pathOf));
-  await see(page, 'A photo could not be read');
-  await post(page);
+test.skipIf(!REAL_DATA_DIR)(
+  'real photos go through the app upright, small, in their colours and without metadata',
+  async () => {
+    const readable = [
+      'rotated-exif-6.jpg',
+      'mirrored-exif-2.jpg',
+      'large-with-gps.jpg',
+      'cmyk.jpg',
+      'progressive.jpg',
+      'transparent.png',
+    ];
+    const pathOf = (name: string) => join(REAL_DATA_DIR, 'photos', name);
+    const author = await server.member();
+    const page = await app({ as: author, path: '/compose' });
+    await choose(page, [...readable, 'iphone.heic'].map(pathOf));
+    await see(page, 'A photo could not be read');
+    await post(page);
 
-  const [made] = await postsOf(author);
-  expect(made?.photos.slice(0, 3).map(({ width, height }) => Math.max(width, height))).toEqual([1600, 1600, 1600]);
-  for (const [index, name] of readable.entries()) {
-    const served = await fetched(made?.photoUrls[index]);
-    expect((await served.metadata()).exif, name).toBeUndefined();
-    const original = sharp(pathOf(name), { autoOrient: true }).flatten({ background: '#fff' });
-    const [got = [], wanted = []] = await Promise.all([served, original].map((picture) => picture.resize(32, 32, { fit: 'fill' }).raw().toBuffer()));
-    const difference = [...got].reduce((sum, value, at) => sum + Math.abs(value - (wanted[at] ?? 0)), 0) / got.length;
-    expect(difference, name).toBeLessThan(12);
-  }
-});
+    const [made] = await postsOf(author);
+    expect(made?.photos.slice(0, 3).map(({ width, height }) => Math.max(width, height))).toEqual([
+      1600, 1600, 1600,
+    ]);
+    for (const [index, name] of readable.entries()) {
+      const served = await fetched(made?.photoUrls[index]);
+      expect((await served.metadata()).exif, name).toBeUndefined();
+      const original = sharp(pathOf(name), { autoOrient: true }).flatten({ background: '#fff' });
+      const [got = [], wanted = []] = await Promise.all(
+        [served, original].map((picture) => picture.resize(32, 32, { fit: 'fill' }).raw().toBuffer()),
+      );
+      const difference =
+        [...got].reduce((sum, value, at) => sum + Math.abs(value - (wanted[at] ?? 0)), 0) / got.length;
+      expect(difference, name).toBeLessThan(12);
+    }
+  },
+);

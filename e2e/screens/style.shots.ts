@@ -7,7 +7,10 @@ type Say = (ko: string, en: string) => string;
 
 async function livelyPost(api: Client) {
   const { items } = await api.call('GET /posts', { query: { feed: 'popular' } });
-  const post = items.find(({ commentCount, photos, tags }) => commentCount > 3 && photos.length > 1 && tags[0]?.pin?.photo === 0) ?? items[0];
+  const post =
+    items.find(
+      ({ commentCount, photos, tags }) => commentCount > 3 && photos.length > 1 && tags[0]?.pin?.photo === 0,
+    ) ?? items[0];
   if (!post) throw new Error('The demo has no posts');
   return post;
 }
@@ -17,15 +20,24 @@ const profilePath = async (api: Client) => `/people/${(await livelyPost(api)).au
 
 async function writeDraft(page: Page, say: Say) {
   const origin = new URL(page.url()).origin;
-  const { items } = (await (await fetch(`${origin}/posts?limit=3`)).json()) as { items: { photoUrls: string[] }[] };
+  const { items } = (await (await fetch(`${origin}/posts?limit=3`)).json()) as {
+    items: { photoUrls: string[] }[];
+  };
   const files = items.map(async ({ photoUrls: [url = ''] }) => ({
     name: 'outfit.webp',
     mimeType: 'image/webp',
     buffer: Buffer.from(await (await fetch(origin + url)).arrayBuffer()),
   }));
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, say('사진 추가', 'Add photos'))]);
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    press(page, say('사진 추가', 'Add photos')),
+  ]);
   await chooser.setFiles(await Promise.all(files));
-  await typeInto(page, say('내용', 'Caption'), say('주말 한강 산책 #데일리룩', 'A weekend walk by the river #ootd'));
+  await typeInto(
+    page,
+    say('내용', 'Caption'),
+    say('주말 한강 산책 #데일리룩', 'A weekend walk by the river #ootd'),
+  );
   await press(page, say('상품 검색', 'Find a product'));
   await press(page, /[A-Z]{2,}.*\d{3}/);
   await press(page, say('사진 2', 'Photo 2'));
@@ -33,8 +45,17 @@ async function writeDraft(page: Page, say: Say) {
 
 export default [
   { name: 'style-popular', as: 'buyer', path: '/style' },
-  { name: 'style-grid', as: 'buyer', path: '/style', prepare: (page, say) => press(page, say('두 줄로 보기', 'Show as a grid')) },
-  { name: 'style-following-guest', path: '/style', prepare: (page, say) => press(page, say('팔로잉', 'Following'), 'tab') },
+  {
+    name: 'style-grid',
+    as: 'buyer',
+    path: '/style',
+    prepare: (page, say) => press(page, say('두 줄로 보기', 'Show as a grid')),
+  },
+  {
+    name: 'style-following-guest',
+    path: '/style',
+    prepare: (page, say) => press(page, say('팔로잉', 'Following'), 'tab'),
+  },
   { name: 'post', as: 'buyer', path: postPath },
   {
     name: 'post-comments',
@@ -59,10 +80,20 @@ export default [
   { name: 'style-search', path: '/style/search' },
   { name: 'hashtag', path: `/hashtags/${encodeURIComponent('성수')}` },
   { name: 'followers', as: 'buyer', path: async (api) => `${await profilePath(api)}/followers` },
-  { name: 'post-options', as: 'buyer', path: postPath, prepare: (page, say) => press(page, say('더보기', 'More options')) },
+  {
+    name: 'post-options',
+    as: 'buyer',
+    path: postPath,
+    prepare: (page, say) => press(page, say('더보기', 'More options')),
+  },
   { name: 'report', as: 'buyer', path: async (api) => `/report/post/${(await livelyPost(api)).id}` },
   { name: 'own-profile', as: 'seller', path: async (api) => `/people/${(await api.call('GET /me')).id}` },
-  { name: 'my-purchases', as: 'buyer', path: '/compose', prepare: (page, say) => press(page, say('내 구매 상품', 'My purchases')) },
+  {
+    name: 'my-purchases',
+    as: 'buyer',
+    path: '/compose',
+    prepare: (page, say) => press(page, say('내 구매 상품', 'My purchases')),
+  },
   { name: 'saved-posts', as: 'buyer', path: '/saved-posts' },
   { name: 'blocked-users', as: 'buyer', path: '/blocked-users' },
   { name: 'community-rules', path: '/community-rules' },

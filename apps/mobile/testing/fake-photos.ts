@@ -20,7 +20,8 @@ export const picker = {
     if (library.status === 'undetermined') library.status = library.answer;
     return permission();
   },
-  launchImageLibraryAsync: () => Promise.resolve({ assets: library.widths.map((width) => ({ uri: `file:///picked/${width}.heic` })) }),
+  launchImageLibraryAsync: () =>
+    Promise.resolve({ assets: library.widths.map((width) => ({ uri: `file:///picked/${width}.heic` })) }),
   getPendingResultAsync: () => Promise.resolve(null),
 };
 
@@ -53,7 +54,8 @@ class File extends Entry {
 class Directory extends Entry {
   exists = true;
   create = () => undefined;
-  list = () => [...library.files.keys()].filter((uri) => uri.startsWith(this.uri)).map((uri) => new File(uri));
+  list = () =>
+    [...library.files.keys()].filter((uri) => uri.startsWith(this.uri)).map((uri) => new File(uri));
 }
 
 export const fileSystem = { File, Directory, Paths: { document: 'file:///documents' } };
@@ -64,7 +66,12 @@ function manipulate(source: string) {
   let size = { width: Number(/\d+/.exec(source)), height: 4000 };
   async function saveAsync() {
     const uri = `file:///cache/${++saved}.jpg`;
-    library.files.set(uri, await sharp({ create: { ...size, channels: 3, background: '#367C39' } }).jpeg().toBuffer());
+    library.files.set(
+      uri,
+      await sharp({ create: { ...size, channels: 3, background: '#367C39' } })
+        .jpeg()
+        .toBuffer(),
+    );
     return { uri, ...size };
   }
   const release = () => undefined;

@@ -23,12 +23,16 @@ beforeEach(() => void Object.assign(library, { status: 'undetermined', answer: '
 afterEach(() => void Object.assign(api, { call: realCall }));
 
 const see = async (text: string | RegExp) => expect(await screen.findByText(text)).toBeOnTheScreen();
-const postsOf = async ({ id }: Member) => (await server().guest.call('GET /posts', { query: { authorId: id } })).items;
-const uploadsOf = async ({ id }: Member) => (await server().sql('select id from photos where owner_id = $1', id)).length;
+const postsOf = async ({ id }: Member) =>
+  (await server().guest.call('GET /posts', { query: { authorId: id } })).items;
+const uploadsOf = async ({ id }: Member) =>
+  (await server().sql('select id from photos where owner_id = $1', id)).length;
 
 /** Lets a test act around the app's real requests. */
 const aroundCalls = (around: (operation: string, send: () => Promise<unknown>) => Promise<unknown>) =>
-  Object.assign(api, { call: (operation: string, request: unknown) => around(operation, () => realCall(operation, request)) });
+  Object.assign(api, {
+    call: (operation: string, request: unknown) => around(operation, () => realCall(operation, request)),
+  });
 
 /** Only what is in the device's storage and document folder is left afterwards. */
 async function killApp() {
@@ -53,7 +57,10 @@ async function postAs(author: Member, caption: string) {
   const form = new FormData();
   form.append('file', await formPartOf((await preparePhoto('file:///picked/100.heic')).uri));
   const { url } = await author.api.call('POST /media', { form });
-  return author.api.call('POST /posts', { key: randomUUID(), body: { photoUrls: [url], caption, termsAccepted: true } });
+  return author.api.call('POST /posts', {
+    key: randomUUID(),
+    body: { photoUrls: [url], caption, termsAccepted: true },
+  });
 }
 
 test('acceptance check 7: with photos denied, Compose explains, the rest works, and it recovers on return', async () => {
@@ -156,7 +163,12 @@ test('rapid taps on like and follow end in the right state, and a failed one rol
   const follow = await screen.findByRole('checkbox', { name: `Follow ${author.nickname}` });
   for (let taps = 0; taps < 7; taps++) for (const button of [like, follow]) fireEvent.press(button);
   await screen.findByRole('checkbox', { name: '1 like', checked: true });
-  await waitFor(async () => expect(await reader.api.call('GET /posts/:id', { params })).toMatchObject({ likeCount: 1, author: { followed: true } }));
+  await waitFor(async () =>
+    expect(await reader.api.call('GET /posts/:id', { params })).toMatchObject({
+      likeCount: 1,
+      author: { followed: true },
+    }),
+  );
 
   server.disconnect();
   fireEvent.press(like);

@@ -16,12 +16,16 @@ const moderator = await server.staff('moderator');
 const pair = async () => [await server.member(), await server.member()] as const;
 const codeOf = async (request: Promise<unknown>) => (await refusalOf(request)).code;
 const statusOf = async (url = '') => (await fetch(server.url + url)).status;
-const commentCountOf = async (post: { id: string }) => (await guest.call('GET /posts/:id', about(post))).commentCount;
-const textsUnder = async (api: Member['api'], post: { id: string }) => (await api.call('GET /posts/:id/comments', about(post))).items.map(({ text }) => text);
+const commentCountOf = async (post: { id: string }) =>
+  (await guest.call('GET /posts/:id', about(post))).commentCount;
+const textsUnder = async (api: Member['api'], post: { id: string }) =>
+  (await api.call('GET /posts/:id/comments', about(post))).items.map(({ text }) => text);
 const decide = (subject: ReportSubject, target: { id: string }, hidden: boolean) =>
   moderator.api.call('PUT /staff/moderation/:id', { ...about(target), body: { subject, hidden } });
 const caseOf = async (status: 'open' | 'hidden' | 'kept', { id }: { id: string }) =>
-  (await moderator.api.call('GET /staff/moderation', { query: { status } })).items.find((found) => found.id === id);
+  (await moderator.api.call('GET /staff/moderation', { query: { status } })).items.find(
+    (found) => found.id === id,
+  );
 
 test('comments page, replies stay one level deep, and only their writer or the post’s author removes them', async () => {
   const [[author, reader], stranger] = [await pair(), await server.member()];
@@ -34,9 +38,14 @@ test('comments page, replies stay one level deep, and only their writer or the p
   expect(await codeOf(comment(reader, (await publish(author)).id, '엉뚱한 글', first.id))).toBe('not_found');
 
   const top = await guest.call('GET /posts/:id/comments', { ...about(post), query: { limit: 1 } });
-  const rest = await guest.call('GET /posts/:id/comments', { ...about(post), query: { cursor: top.nextCursor! } });
+  const rest = await guest.call('GET /posts/:id/comments', {
+    ...about(post),
+    query: { cursor: top.nextCursor! },
+  });
   expect(rest).toMatchObject({ items: [{ id: first.id, replyCount: 2 }], nextCursor: null });
-  expect((await guest.call('GET /comments/:id/replies', about(first))).items.map(({ text }) => text)).toEqual(['정사이즈예요', '감사해요']);
+  expect((await guest.call('GET /comments/:id/replies', about(first))).items.map(({ text }) => text)).toEqual(
+    ['정사이즈예요', '감사해요'],
+  );
   expect(await commentCountOf(post)).toBe(4);
 
   expect(await codeOf(stranger.api.call('DELETE /comments/:id', about(first)))).toBe('forbidden');
@@ -71,25 +80,41 @@ test('follows count once, and people are listed, searched and suggested', async 
   const [author, reader] = [await server.member({ nickname: 'Seongsu_Fit' }), await server.member()];
   await publish(author);
   await server.sweep();
-  const suggested = async () => (await reader.api.call('GET /style/suggested-people')).items.map(({ id }) => id);
+  const suggested = async () =>
+    (await reader.api.call('GET /style/suggested-people')).items.map(({ id }) => id);
   expect(await suggested()).toContain(author.id);
   await Promise.all(Array.from({ length: 5 }, () => reader.api.call('PUT /users/:id/follow', about(author))));
-  expect(await reader.api.call('GET /users/:id/profile', about(author))).toMatchObject({ followed: true, followerCount: 1, postCount: 1 });
-  expect((await guest.call('GET /users/:id/followers', about(author))).items).toMatchObject([{ id: reader.id }]);
-  expect((await guest.call('GET /users/:id/following', about(reader))).items).toMatchObject([{ id: author.id }]);
+  expect(await reader.api.call('GET /users/:id/profile', about(author))).toMatchObject({
+    followed: true,
+    followerCount: 1,
+    postCount: 1,
+  });
+  expect((await guest.call('GET /users/:id/followers', about(author))).items).toMatchObject([
+    { id: reader.id },
+  ]);
+  expect((await guest.call('GET /users/:id/following', about(reader))).items).toMatchObject([
+    { id: author.id },
+  ]);
   expect(await suggested()).not.toContain(author.id);
 
-  const found = async (q: string) => (await guest.call('GET /style/people', { query: { q } })).items.map(({ id }) => id);
+  const found = async (q: string) =>
+    (await guest.call('GET /style/people', { query: { q } })).items.map(({ id }) => id);
   expect([await found('seongsu_'), await found('%')]).toEqual([[author.id], []]);
   expect(await codeOf(reader.api.call('PUT /users/:id/follow', about(reader)))).toBe('not_for_oneself');
-  expect(await reader.api.call('DELETE /users/:id/follow', about(author))).toEqual({ followed: false, followerCount: 0 });
+  expect(await reader.api.call('DELETE /users/:id/follow', about(author))).toEqual({
+    followed: false,
+    followerCount: 0,
+  });
 });
 
 test('a block works both ways, ends follows, and leaves trading alone', async () => {
   const [blocker, blocked] = await pair();
   const neutral = await publish(await server.member());
   const sides = [];
-  for (const [self, other] of [[blocker, blocked], [blocked, blocker]] as const) {
+  for (const [self, other] of [
+    [blocker, blocked],
+    [blocked, blocker],
+  ] as const) {
     await self.api.call('PUT /users/:id/follow', about(other));
     await comment(self, neutral.id, self.nickname);
     sides.push({ self, other, theirs: await publish(other) });
@@ -98,7 +123,8 @@ test('a block works both ways, ends follows, and leaves trading alone', async ()
   await server.sweep();
 
   for (const { self, other, theirs } of sides) {
-    for (const feed of ['newest', 'popular', 'following'] as const) expect(await walkFeed(self.api, { feed })).not.toContain(theirs.id);
+    for (const feed of ['newest', 'popular', 'following'] as const)
+      expect(await walkFeed(self.api, { feed })).not.toContain(theirs.id);
     expect(await textsUnder(self.api, neutral)).toEqual([self.nickname]);
     expect(await codeOf(self.api.call('GET /posts/:id', about(theirs)))).toBe('not_found');
     expect(await codeOf(self.api.call('PUT /posts/:id/like', about(theirs)))).toBe('not_found');
@@ -124,11 +150,23 @@ test('a hidden post leaves every feed, count, link and product page, and comes b
   await server.sweep();
   const report = { body: { subject: 'post', subjectId: post.id, reason: 'spam', note: '광고' } } as const;
   for (let times = 0; times < 2; times++) await reader.api.call('POST /reports', report);
-  expect(await caseOf('open', post)).toMatchObject({ reportCount: 1, text: '#숨길글', latestReports: [{ note: '광고' }] });
+  expect(await caseOf('open', post)).toMatchObject({
+    reportCount: 1,
+    text: '#숨길글',
+    latestReports: [{ note: '광고' }],
+  });
   expect(await codeOf(reader.api.call('GET /staff/moderation'))).toBe('forbidden');
 
   async function sightings() {
-    const queries = [{ feed: 'newest' }, { feed: 'popular' }, { feed: 'following' }, { feed: 'saved' }, { productId }, { hashtag: '숨길글' }, { authorId: author.id }] as const;
+    const queries = [
+      { feed: 'newest' },
+      { feed: 'popular' },
+      { feed: 'following' },
+      { feed: 'saved' },
+      { productId },
+      { hashtag: '숨길글' },
+      { authorId: author.id },
+    ] as const;
     const feeds = await Promise.all(queries.map((query) => walkFeed(reader.api, query)));
     return new Set([
       ...feeds.map((ids) => ids.includes(post.id)),
@@ -161,7 +199,10 @@ test('restoring a suspended user does not bring back what was hidden by itself',
 
   await decide('user', troll, true);
   expect([await walkFeed(guest, { authorId: troll.id }), await commentCountOf(hosted)]).toEqual([[], 0]);
-  expect([await codeOf(publish(troll)), await codeOf(comment(troll, hosted.id, '또'))]).toEqual(['style_suspended', 'style_suspended']);
+  expect([await codeOf(publish(troll)), await codeOf(comment(troll, hosted.id, '또'))]).toEqual([
+    'style_suspended',
+    'style_suspended',
+  ]);
   await decide('user', troll, false);
   expect(await walkFeed(guest, { authorId: troll.id })).toEqual([fine.id]);
   expect(await textsUnder(guest, hosted)).toEqual(['평범한 말']);
@@ -172,9 +213,14 @@ test('the word filter follows staff edits, and comments are rate-limited', async
   const author = await server.member();
   const post = await publish(author);
   const word = await moderator.api.call('POST /staff/blocked-words', { body: { word: '직거래' } });
-  expect(await refusalOf(comment(author, post.id, '직.거.래 하실 분'))).toMatchObject({ code: 'blocked_word', word: '직거래' });
+  expect(await refusalOf(comment(author, post.id, '직.거.래 하실 분'))).toMatchObject({
+    code: 'blocked_word',
+    word: '직거래',
+  });
   expect(await codeOf(publish(author, { caption: '#직거래환영' }))).toBe('blocked_word');
-  expect(await codeOf(author.api.call('PUT /posts/:id', { ...about(post), body: { caption: '직 거 래' } }))).toBe('blocked_word');
+  expect(
+    await codeOf(author.api.call('PUT /posts/:id', { ...about(post), body: { caption: '직 거 래' } })),
+  ).toBe('blocked_word');
   await moderator.api.call('DELETE /staff/blocked-words/:id', about(word));
 
   for (let count = 0; count < 120; count++) await comment(author, post.id, '직거래');

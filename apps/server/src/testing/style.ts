@@ -6,7 +6,11 @@ import { uploadPhoto } from './index.ts';
 
 type FeedQuery = NonNullable<RequestOf<'GET /posts'>['query']>;
 
-export async function publish(author: Member, body: Partial<RequestOf<'POST /posts'>['body']> = {}, key = randomUUID()) {
+export async function publish(
+  author: Member,
+  body: Partial<RequestOf<'POST /posts'>['body']> = {},
+  key = randomUUID(),
+) {
   const photoUrls = body.photoUrls ?? [await uploadPhoto(author)];
   return author.api.call('POST /posts', { key, body: { termsAccepted: true, ...body, photoUrls } });
 }

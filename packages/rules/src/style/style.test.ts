@@ -5,12 +5,25 @@ import { captionRuns, findBlockedWord, hashtagsOf, spreadAuthors } from './index
 const SEEDED = { seed: 5, numRuns: 200 };
 
 test('hashtags are found in any script, once, in lower case', () => {
-  expect(hashtagsOf('#OOTD 오늘은 #데일리룩#ootd, #코트_로우! # #')).toEqual(['ootd', '데일리룩', '코트_로우']);
+  expect(hashtagsOf('#OOTD 오늘은 #데일리룩#ootd, #코트_로우! # #')).toEqual([
+    'ootd',
+    '데일리룩',
+    '코트_로우',
+  ]);
 });
 
 test('a caption’s runs add up to the caption', () => {
   const captions = fc.string({ unit: fc.constantFrom('#', ' ', '가', 'a', '<', '😀', '\n') });
-  fc.assert(fc.property(captions, (caption) => captionRuns(caption).map(({ text }) => text).join('') === caption), SEEDED);
+  fc.assert(
+    fc.property(
+      captions,
+      (caption) =>
+        captionRuns(caption)
+          .map(({ text }) => text)
+          .join('') === caption,
+    ),
+    SEEDED,
+  );
 });
 
 test('spreading loses no post, and an author repeats only when nobody else is left', () => {
@@ -27,6 +40,8 @@ test('spreading loses no post, and an author repeats only when nobody else is le
 
 test('the word filter sees through disguises and spares innocent neighbours', () => {
   const found = (text: string) => findBlockedWord(text, ['시발', 'ass']);
-  expect(['시발아', '시.발', '시 발', '시\u200b발', 'ＡＳＳ', 'a s s', 'ass같은'].map(found)).not.toContain(undefined);
+  expect(['시발아', '시.발', '시 발', '시\u200b발', 'ＡＳＳ', 'a s s', 'ass같은'].map(found)).not.toContain(
+    undefined,
+  );
   expect(['다시 발매해 주세요', 'classic', 'a passing look'].filter(found)).toEqual([]);
 });
