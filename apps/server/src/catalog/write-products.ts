@@ -42,8 +42,8 @@ export async function writeProducts(
     await indexProducts(ctx, batch, brands);
     onProgress?.(done + batch.length, products.length);
   }
-  if (products.length < WRITE_BATCH) return;
   // Until these run, every search reads the index's unsorted tail and is planned for the old table sizes.
   await sql`select gin_clean_pending_list('product_search_tokens')`.execute(ctx.db);
-  await sql`analyze products, product_search, product_listings, search_words`.execute(ctx.db);
+  if (products.length >= WRITE_BATCH)
+    await sql`analyze products, product_search, product_listings, search_words`.execute(ctx.db);
 }

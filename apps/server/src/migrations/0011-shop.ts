@@ -24,6 +24,10 @@ create index on product_listings using gin (brand_ids);
 
 create index price_days_by_day on price_days (day);
 
+-- One row, raised when popularity moves, so that every process drops the rankings that it remembers.
+create table popularity_version (version bigint not null);
+insert into popularity_version values (0);
+
 -- Searches that found nothing and products that users asked for, counted without who asked.
 create table demand (
   id uuid primary key,

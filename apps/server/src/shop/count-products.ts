@@ -1,9 +1,15 @@
 import type { Brand } from '@hanjeong/contract';
 import { compareSizes, type Category } from '@hanjeong/rules';
 import { sql } from 'kysely';
-import { catalogMemo } from '../catalog/index.ts';
 import type { Context } from '../platform/context.ts';
-import { dependsOnPrices, selection, startSearch, type Filters, type Search } from './selection.ts';
+import {
+  dependsOnPrices,
+  selection,
+  startSearch,
+  unlessPriced,
+  type Filters,
+  type Search,
+} from './selection.ts';
 
 const BRANDS_IN_SHEET = 300;
 const SIZES_IN_SHEET = 200;
@@ -34,25 +40,6 @@ async function count({ db }: Context, search: Search, brandLimit: number): Promi
     db,
   );
   return rows[0] as Counts;
-}
-
-const remembered = catalogMemo<unknown>(1000);
-
-/** Counts that no price affects hold until the catalog changes. */
-function unlessPriced<T>(
-  ctx: Context,
-  { version, filters }: Search,
-  name: string,
-  work: () => Promise<T>,
-): Promise<T> {
-  if (dependsOnPrices(filters)) return work();
-  const { q, verbatim, category, brandId, size } = filters;
-  return remembered(
-    ctx,
-    version,
-    JSON.stringify([name, q, verbatim, category, brandId, size]),
-    work,
-  ) as Promise<T>;
 }
 
 export const countProducts = (ctx: Context, search: Search, brandLimit: number): Promise<Counts> =>

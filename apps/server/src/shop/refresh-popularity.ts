@@ -30,8 +30,12 @@ export function refreshPopularity(ctx: Context): Promise<void> {
       changes as (
         select product_id, coalesce(score, 0) score
         from scores full join (select product_id, popularity from product_listings where popularity > 0) scored using (product_id)
-        where score is distinct from popularity)
-      update product_listings listing set popularity = score from changes
-      where listing.product_id = changes.product_id /* replan */`.execute(ctx.db);
+        where score is distinct from popularity),
+      moved as (
+        update product_listings listing set popularity = score from changes
+        where listing.product_id = changes.product_id returning 1)
+      update popularity_version set version = version + 1 where exists (select from moved) /* replan */`.execute(
+      ctx.db,
+    );
   });
 }

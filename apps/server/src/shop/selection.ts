@@ -1,28 +1,48 @@
 import type { ProductFilters } from '@hanjeong/contract';
 import { sql, type RawBuilder } from 'kysely';
 import type { z } from 'zod';
-import { catalogVersion, readQuery, type QueryReading } from '../catalog/index.ts';
+import { catalogMemo, readQuery, type QueryReading } from '../catalog/index.ts';
 import type { Context } from '../platform/context.ts';
 
 export type Filters = z.output<typeof ProductFilters>;
 
 export interface Search {
   version: number;
+  popularityVersion: number;
   filters: Filters;
   reading?: QueryReading;
 }
 
 export async function startSearch(ctx: Context, filters: Filters): Promise<Search> {
-  const version = await catalogVersion(ctx);
-  return {
-    version,
-    filters,
-    reading: filters.q ? await readQuery(ctx, version, filters.q, filters.verbatim) : undefined,
-  };
+  const { rows } = await sql<Pick<Search, 'version' | 'popularityVersion'>>`
+    select catalog.version, popularity.version popularity_version
+    from catalog_version catalog, popularity_version popularity`.execute(ctx.db);
+  const { version, popularityVersion } = rows[0] as Search;
+  const reading = filters.q ? await readQuery(ctx, version, filters.q, filters.verbatim) : undefined;
+  return { version, popularityVersion, filters, reading };
 }
 
 export const dependsOnPrices = ({ minPrice, maxPrice, fast, belowRelease }: Filters): boolean =>
   !!(fast || belowRelease) || minPrice !== undefined || maxPrice !== undefined;
+
+const remembered = catalogMemo<unknown>(2000);
+
+/** Work that no price affects holds until the catalog changes. `name` tells apart the kinds of work on one search. */
+export function unlessPriced<T>(
+  ctx: Context,
+  { version, filters }: Search,
+  name: string,
+  work: () => Promise<T>,
+): Promise<T> {
+  if (dependsOnPrices(filters)) return work();
+  const { q, verbatim, category, brandId, size } = filters;
+  return remembered(
+    ctx,
+    version,
+    JSON.stringify([name, q, verbatim, category, brandId, size]),
+    work,
+  ) as Promise<T>;
+}
 
 /** The tables and conditions of a search, over `product_listings listing`. */
 export function selection({ filters, reading }: Search) {

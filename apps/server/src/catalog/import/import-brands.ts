@@ -22,7 +22,7 @@ export const brandImporter: Importer<'id' | 'name' | 'nameKo' | 'nameEn'> = {
     inTransaction(ctx, async (ctx) => {
       await lockCatalog(ctx);
       const brands = await BrandBook.load(ctx);
-      const outcomes = job.readRows((cells) => {
+      const outcomes = await job.readRows((cells) => {
         const { nameKo, nameEn } = readNames(cells, PRODUCT_LIMITS.brandName);
         if (!nameKo && !nameEn) throw new RowProblem('브랜드 이름이 없어요', 'The brand has no name');
         const id = Id.safeParse(cells.id?.toLowerCase()).data;

@@ -6,6 +6,7 @@ import { BrandBook } from '../brand-book.ts';
 import { ProductFinder } from '../product-finder.ts';
 import { identityOf, type ProductRecord } from '../product-record.ts';
 import { removedSizesInUse } from '../sizes-in-use.ts';
+import { inTurns } from '../table-file/in-turns.ts';
 import type { ImportJob } from '../table-file/run-import.ts';
 import { readProductRow, type ProductField, type ProductRow } from './product-fields.ts';
 
@@ -89,7 +90,7 @@ function combine(earlier: ProductRow, later: ProductRow): ProductRow {
 
 /** Works out every change without writing any. */
 export async function planProducts(ctx: Context, job: ImportJob<ProductField>) {
-  const rows = job.readRows((cells) => readProductRow(cells, job.dateOrder));
+  const rows = await job.readRows((cells) => readProductRow(cells, job.dateOrder));
   const brands = await BrandBook.load(ctx);
   const finder = await ProductFinder.load(
     ctx,
@@ -106,34 +107,31 @@ export async function planProducts(ctx: Context, job: ImportJob<ProductField>) {
   };
 
   const plans = new Map<string, Planned & { said: ProductRow }>();
-  for (const { row, value } of rows) {
+  await inTurns(rows, ({ row, value }) => {
     const fits = fitting(value);
     const product = fits.length > 1 ? SEVERAL_FIT : (fits[0] ?? newProduct(value, brands));
-    if (!('id' in product)) {
-      job.refuse(row, product);
-      continue;
-    }
+    if (!('id' in product)) return job.refuse(row, product);
     const earlier = plans.get(product.id);
     const said = earlier ? combine(earlier.said, value) : value;
     const after = withRow(product, said, brands);
     finder.put(after);
     const plan = earlier ?? { rows: [row], before: fits[0], after, said, photoNames: [] };
     plans.set(product.id, Object.assign(plan, { after, said, photoNames: said.photos ?? [] }));
-    if (!earlier) continue;
+    if (!earlier) return;
     earlier.rows.push(row);
     job.note({
       ko: `${row}행은 ${earlier.rows[0]}행과 같은 상품이에요. 값이 다르면 앞의 행을 따라요.`,
       en: `Row ${row} repeats the product of row ${earlier.rows[0]}. Where they differ, the earlier row wins.`,
     });
-  }
+  });
 
-  for (const { before, after, said } of plans.values()) {
-    if (before || said.collaborators) continue;
+  await inTurns([...plans.values()], ({ before, after, said }) => {
+    if (before || said.collaborators) return;
     const named = brands.collaboratorsIn(after);
     after.collaboratorIds = [...new Set(named)]
       .filter((id) => id !== after.brandId)
       .slice(0, PRODUCT_LIMITS.collaborators);
-  }
+  });
   for (const [id, sizes] of await removedSizesInUse(ctx, sizeChanges([...plans.values()]))) {
     const cause = {
       ko: wordRefusal('ko', 'size_in_use', { sizes }),

@@ -55,7 +55,7 @@ function searchRow(product: ProductRecord, brands: BrandBook, uses: Map<string, 
   }
   for (const model of modelNumbers) {
     for (const part of [...wordsOf(model), ...wordsOf(compact(model)), modelToken(model)])
-      tokens.set(part, true);
+      if (!tokens.has(part)) tokens.set(part, false);
   }
   for (const word of wordsOf(facts.colourway ?? '')) {
     const colourTokens: Tokens = new Map();

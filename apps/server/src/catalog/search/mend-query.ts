@@ -13,8 +13,9 @@ export interface Guess {
 const COST = { otherLayout: 0.2, split: 0.4, unknownWord: 0.7, oneSlip: 1, twoSlips: 2 };
 const GUESSES_KEPT = 24;
 const LONGEST_WORD = 16;
-const LONGEST_SPLIT = 40;
+const LONGEST_SPLIT = 100;
 const KEYS_FOR_TWO_SLIPS = 6;
+const LEAST_SHARE_KEPT = 0.6;
 
 const cheapest = (guesses: Guess[]) =>
   guesses.sort((one, other) => one.cost - other.cost).slice(0, GUESSES_KEPT);
@@ -113,8 +114,14 @@ async function nearWords({ db }: Context, words: string[]): Promise<Map<string, 
   return near;
 }
 
-/** Other readings of words that found nothing, likeliest first: the other layout, missing spaces, and typos. */
-export async function mendQuery(ctx: Context, typedWords: string[]): Promise<string[][]> {
+/**
+ * Other readings of words that found nothing, likeliest first: the other layout, missing spaces, and typos.
+ * `shortened` is the last resort: the query without the words that no product has, if most of it remains.
+ */
+export async function mendQuery(
+  ctx: Context,
+  typedWords: string[],
+): Promise<{ guesses: string[][]; shortened?: string[] }> {
   const typed = typedWords.map((word) => ({
     word: word.toLowerCase(),
     swaps: isNumber(word) ? [] : onOtherLayout(word),
@@ -145,5 +152,15 @@ export async function mendQuery(ctx: Context, typedWords: string[]): Promise<str
   // A whole sentence on the wrong layout is one mistake, however many words it has.
   const swapped = typed.map(({ word, swaps }) => swaps[0] ?? word);
   const isSwapLikely = swapped.filter(isKnown).length > typed.filter(({ word }) => isKnown(word)).length;
-  return [...(isSwapLikely ? [swapped] : []), ...everyCombination(choices).map(({ words }) => words)];
+  const guesses = everyCombination(choices).map(({ words }) => words);
+  const knownWords = readings
+    .flatMap(({ word, parts }) => (parts.length > 0 ? parts : [word]))
+    .filter(isKnown);
+  const remaining = knownWords.filter((word) => known.has(word));
+  const isMostKept =
+    remaining.length > 1 && knownWords.join('').length >= LEAST_SHARE_KEPT * typedWords.join('').length;
+  return {
+    guesses: isSwapLikely ? [swapped, ...guesses] : guesses,
+    shortened: isMostKept ? knownWords : undefined,
+  };
 }

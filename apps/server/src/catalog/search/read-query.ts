@@ -14,13 +14,15 @@ export interface QueryReading {
   matches: RawBuilder<boolean>;
   /** A whole number that is higher for a closer match. */
   closeness: RawBuilder<number>;
-  foundAnything: boolean;
+  /** No product has all of its words, in any reading. */
+  isMiss: boolean;
   correctedQuery: string | null;
 }
 
 interface Candidate {
   words: string[];
   query: string;
+  isShortened?: true;
 }
 
 /** The first candidate that finds a product. CASE stops at it, so the later ones cost only their planning. */
@@ -50,9 +52,11 @@ function closenessTo(words: string[], aliases: Aliases): RawBuilder<number> {
       texts.map((text) => sql`strpos(search.keys, ${text}) > 0`),
       sql` or `,
     );
-  const tenths = sql`greatest(
-    ${hasHangul(ko) ? ko.length * 10 : 0}::int / coalesce(search.ko_length, search.en_length),
-    ${hasHangul(en) ? 0 : en.length * 10}::int / coalesce(search.en_length, search.ko_length))`;
+  // Each form is measured against the name in its own language, and a product without that name against its other.
+  const lengths = { ko: hasHangul(ko) ? ko.length : null, en: hasHangul(en) ? null : en.length };
+  const tenths = sql`coalesce(
+    greatest(10 * ${lengths.ko}::int / search.ko_length, 10 * ${lengths.en}::int / search.en_length),
+    10 * ${typed.length}::int / coalesce(search.ko_length, search.en_length))`;
   return sql`(
     case when ${holds(forms)} then case when ${holds(forms.map((form) => `|${form}|`))} then 100 else 5 end else 0 end
     + case when search.tokens @@ ${textQuery(words, aliases, 'whole')}::tsquery then 20 else 0 end
@@ -82,17 +86,17 @@ async function interpret(
       (await firstToFind(ctx, [candidate(typed), ...unspaced])) ??
       (await firstToFind(ctx, [candidate(typed, 'unfinished')]));
     if (direct || verbatim || typed.length > MAX_MENDED_WORDS) return direct;
-    const guesses = await mendQuery(ctx, typedWords);
+    const { guesses, shortened } = await mendQuery(ctx, typedWords);
     const unfinished = guesses.slice(0, 3).map((words) => candidate(words, 'unfinished'));
-    return firstToFind(ctx, [...guesses.map((words) => candidate(words)), ...unfinished]);
+    const lastResort = shortened ? [{ ...candidate(shortened), isShortened: true as const }] : [];
+    return firstToFind(ctx, [...guesses.map((words) => candidate(words)), ...unfinished, ...lastResort]);
   };
   const chosen = await find();
-  if (!chosen)
-    return { matches: sql`false`, closeness: sql`0::int`, foundAnything: false, correctedQuery: null };
+  if (!chosen) return { matches: sql`false`, closeness: sql`0::int`, isMiss: true, correctedQuery: null };
   return {
     matches: sql`search.tokens @@ ${chosen.query}::tsquery`,
     closeness: closenessTo(chosen.words, aliases),
-    foundAnything: true,
+    isMiss: chosen.isShortened === true,
     correctedQuery: chosen.words.join('') === typed.join('') ? null : rewrite(text, chosen.words),
   };
 }

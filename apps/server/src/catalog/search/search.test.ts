@@ -23,6 +23,7 @@ await addProducts(server.ctx, [
   shoe('노스필드 덩크 로우 그린 애플 스페셜 박스 2024', 'Northfield Dunk Low Green Apple Special Box 2024'),
   shoe('노스필드 덩크 하이 옐로우', 'Northfield Dunk High Yellow', { modelNumbers: ['DD1391-101'] }),
   shoe('노스필드 덩크 로우 레트로 블랙'),
+  shoe('노스필드 코트', undefined, { facts: { colourway: 'Sail/White' } }),
   shoe('노스필드 코트 1 화이트', "Northfield Court 1 Café L'Été"),
   shoe('노스필드 코트 11 화이트', 'Northfield SkyRunner 11'),
   shoe('트레일 990v6 그레이', undefined, { brand: { nameEn: 'New Balance' } }),
@@ -61,6 +62,7 @@ test.each([
   ['덩크 그린 에플', '덩크 그린 애플'],
   ['노수필드 그린에플', '노스필드 그린 애플'],
   ['dnuk green aple', 'dunk green apple'],
+  ['덩크 그린 애플 급처', '덩크 그린 애플'],
   ['ejdzm dovmf', '덩크 애플'],
   ['Ejdzm dovmf', '덩크 애플'],
   ['여ㅜㅏ 애플', 'dunk 애플'],
@@ -74,6 +76,7 @@ test.each([
 test('whole words rank above parts of words, and numbers match whole', async () => {
   expect((await names('덩크 로우')).at(-1)).toBe('노스필드 덩크 하이 옐로우');
   expect(await names('코트 1')).toEqual(['노스필드 코트 1 화이트']);
+  expect((await names('코트 화이트')).at(-1)).toBe('노스필드 코트');
   expect(await names('cafe lete')).toEqual(['노스필드 코트 1 화이트']);
   expect(await names('sky runner')).toEqual(['노스필드 코트 11 화이트']);
 });
@@ -104,7 +107,7 @@ test('staff see what found nothing, and an alias that they add works at once', a
 test('suggestions offer brands and products for what is typed so far', async () => {
   const { brands, products } = await server.guest.call('GET /search-suggestions', { query: { q: '노슾' } });
   expect(brands).toMatchObject([{ name: '노스필드' }]);
-  expect(products).toHaveLength(6);
+  expect(products).toHaveLength(7);
 });
 
 test('any text gets an answer', async () => {

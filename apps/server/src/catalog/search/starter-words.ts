@@ -27,7 +27,7 @@ const MODELS =
   Vomero, 보메로; Pegasus, 페가수스; Kobe, 코비; Vapormax, 베이퍼맥스; Samba, 삼바; Gazelle, 가젤; Superstar, 슈퍼스타
   Campus, 캠퍼스; Forum, 포럼; Spezial, 스페지알; Stan Smith, 스탠 스미스; Yeezy, 이지; Boost, 부스트; Gel, 젤
   Ultraboost, 울트라부스트; Kayano, 카야노; Old Skool, 올드스쿨; Authentic, 어센틱; Slip-On, 슬립온; Chuck, 척; Mexico, 멕시코
-  Travis Scott, 트래비스 스캇, 트스; Peaceminusone, 피스마이너스원, 피마원; Chicago, 시카고; Bred, 브레드; Retro, 레트로
+  Travis Scott, 트래비스 스캇, 트스; Peaceminusone, 피스마이너스원, 피마원; Chicago, 시카고; Bred, 브레드; Panda, 판다; Retro, 레트로
   Low, 로우; Mid, 미드; High, 하이; Gore-Tex, 고어텍스, GTX; Premium, 프리미엄, PRM; Vintage, 빈티지; Classic, 클래식
   Made in, 메이드 인; Triple, 트리플; Pro, 프로; Golf, 골프; Suede, 스웨이드; Leather, 레더, 가죽; G-Shock, 지샥
   PlayStation, 플레이스테이션, 플스; PlayStation 5, 플레이스테이션 5, 플스5, PS5

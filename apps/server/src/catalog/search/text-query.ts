@@ -68,9 +68,11 @@ function stretchesOf(words: string[], aliases: Aliases, longest = MAX_ALIAS_WORD
 
 /** The `tsquery` that finds every word, or an alias of it, in any order. */
 export function textQuery(words: string[], aliases: Aliases, strictness: Strictness): string {
-  // One syllable is found inside too many words to stand for another word anywhere but at a start.
+  // An alias as short as 백 or AF is found inside too many words and model numbers to count anywhere but at a start.
   const aliasTerm = (word: string) =>
-    hasHangul(word) ? hangulTerm(word, word.length === 1 ? 'A' : '') : word;
+    strictness !== 'whole' && hasHangul(word) && word.length > 1
+      ? hangulTerm(word)
+      : wordTerm([word], 0, 'whole');
   const termsOf = (part: string[], offset: number, longest?: number): string[] =>
     stretchesOf(part, aliases, longest).map(({ from, own, phrases }) => {
       const typed =

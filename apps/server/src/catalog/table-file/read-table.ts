@@ -2,6 +2,7 @@ import type { ImportOptions } from '@hanjeong/contract';
 import { IMPORT_LIMITS, type Bilingual } from '@hanjeong/rules';
 import { invalidInput, Refusal } from '../../platform/refusal.ts';
 import { FOREIGN_MONEY, labelKey } from './cells.ts';
+import { inTurns } from './in-turns.ts';
 import { HEADER_SEARCH_ROWS, readGrid, tooManyRows, type Grid } from './read-grid.ts';
 
 export interface FieldSpec {
@@ -106,7 +107,7 @@ export async function readTable<Field extends string>(
 
   const defaults = Object.fromEntries([...set].filter(([, value]) => value)) as Cells<Field>;
   const rows: Table<Field>['rows'] = [];
-  grid.forEach((line, index) => {
+  await inTurns(grid, (line, index) => {
     const repeatsHeader = () => headers.every((header, at) => header === tidy(line[at] ?? ''));
     if (index <= headerIndex || !line.some((cell) => cell.trim()) || repeatsHeader()) return;
     const cells = { ...defaults };

@@ -3,6 +3,7 @@ import type { Bilingual, DateOrder, Language } from '@hanjeong/rules';
 import type { Context } from '../../platform/context.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import { RowProblem } from './cells.ts';
+import { inTurns } from './in-turns.ts';
 import { readTable, type Cells, type FieldSpec } from './read-table.ts';
 import type { PackedFile } from './zip.ts';
 
@@ -15,7 +16,7 @@ export interface ImportJob<Field extends string> {
   dateOrder?: DateOrder;
   photos: PackedFile[];
   /** Reads every row. One whose reader throws a RowProblem is refused and left out. */
-  readRows: <T>(read: (cells: Cells<Field>) => T) => { row: number; value: T }[];
+  readRows: <T>(read: (cells: Cells<Field>) => T) => Promise<{ row: number; value: T }[]>;
   refuse: (row: number, cause: Bilingual) => void;
   note: (note: Bilingual) => void;
   onProgress?: (done: number, total: number) => void;
@@ -63,8 +64,9 @@ export async function runImport<Field extends string>(
     onProgress,
     refuse,
     note: (note) => void (notes.size < NOTES_LISTED && notes.add(note[language])),
-    readRows: (read) =>
-      rows.flatMap(({ row, cells, overflows }) => {
+    async readRows<T>(read: (cells: Cells<Field>) => T) {
+      const values: { row: number; value: T }[] = [];
+      await inTurns(rows, ({ row, cells, overflows }) => {
         try {
           if (overflows)
             throw new RowProblem(
@@ -76,13 +78,14 @@ export async function runImport<Field extends string>(
               '깨진 글자가 있어요. UTF-8로 다시 저장해 주세요',
               'It has broken characters. Save it again as UTF-8',
             );
-          return [{ row, value: read(cells) }];
+          values.push({ row, value: read(cells) });
         } catch (error) {
           if (!(error instanceof RowProblem)) throw error;
           refuse(row, error.wording);
-          return [];
         }
-      }),
+      });
+      return values;
+    },
   };
   const counts =
     missingFields.length > 0 ? { added: 0, updated: 0, unchanged: 0 } : await importer.apply(ctx, job);
