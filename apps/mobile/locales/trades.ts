@@ -145,7 +145,7 @@ export const useTradeText = texts('trades', {
   pass: ['합격', 'Pass'],
   fail: ['불합격', 'Fail'],
   met: ['정상', 'met'],
-  notMet: ['문제 있음', 'not met'],
+  notMet: ['문제 있음', 'Not met'],
   inspectionPhoto: ['검수 사진 {{number}}', 'Inspection photo {{number}}'],
 
   payment: ['결제 내역', 'Payment'],

@@ -64,7 +64,7 @@ function Filters({ counts, filter, onChange }: FiltersProps) {
           <Chip
             key={status}
             label={`${TRADE_STATUS_NAMES[status][format.language]} ${count([status])}`}
-            chosen={statusesOf(filter)?.includes(status) ?? false}
+            chosen={status === filter}
             onPress={() => onChange(status)}
           />
         ))}

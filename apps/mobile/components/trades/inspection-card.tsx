@@ -62,6 +62,11 @@ export function InspectionCard({ inspection }: { inspection: Inspection }) {
               >
                 {name}
               </Text>
+              {!met && (
+                <Text variant="chip" colour="danger" aria-hidden>
+                  {t('notMet')}
+                </Text>
+              )}
             </Inline>
           );
         })}
