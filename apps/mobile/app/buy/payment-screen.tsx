@@ -1,4 +1,5 @@
 import { buyerTotal } from '@hanjeong/rules';
+import { useIsFocused } from '@react-navigation/native';
 import {
   Button,
   Card,
@@ -102,6 +103,7 @@ export default function PaymentScreen() {
   const format = useFormat();
   const navigation = useAppNavigation();
   const online = useOnline();
+  const isFocused = useIsFocused();
   const { card } = useChosenCard();
   const prepared = useCheckout(({ purchase }) => purchase);
   const paying = useKeyedSend<Paying>({
@@ -136,7 +138,7 @@ export default function PaymentScreen() {
     const openPurchases = () => navigation.replace('Trades', { side: 'buy' });
     return (
       <Screen title={t('payment')}>
-        {!paying.busy && navigation.isFocused() && (
+        {!paying.busy && isFocused && (
           <EmptyState
             icon="card-outline"
             title={t('nothingToPay')}

@@ -1,4 +1,4 @@
-import { DAY } from '@hanjeong/rules';
+import { allChecksMet, DAY } from '@hanjeong/rules';
 import { cardRecords, payWith, stallFor, type Member, type ProductOptions } from '@hanjeong/testing';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { openLink } from '../../services/open-link';
@@ -202,7 +202,52 @@ test('a single size skips the picker, and an ask far from the last sale is confi
   });
 });
 
-// Last, because it moves the server's clock.
+async function storeUnit(seller: Member, productId: string) {
+  const { api } = await server().staff();
+  const params = await seller.api.call('POST /storage-requests', {
+    body: { items: [{ productId, size: '270', quantity: 1 }] },
+  });
+  await api.call('POST /staff/storage-requests/:id/receive', { params });
+  for (const { id } of (await api.call('GET /staff/storage-requests/:id', { params })).units)
+    await api.call('POST /staff/storage-units/:id/inspection', {
+      params: { id },
+      body: { result: 'pass', checklist: allChecksMet('sneakers'), location: 'A-01' },
+    });
+}
+
+test('a stored unit is listed from Sell, and its buyer picks it over a cheaper ask and sees the date before paying', async () => {
+  await server().setClock('2031-06-11T14:00:00+09:00');
+  const { buyer, seller, productId, ask } = await openMarket();
+  await ask(await server().member(), 140_000);
+  await openApp({ as: seller, path: `/sell/${productId}?size=270` });
+  await press(/^From storage/, 'radio');
+  expect(await screen.findByRole('button', { name: 'Request storage', disabled: false })).toBeOnTheScreen();
+
+  await storeUnit(seller, productId);
+  await restart(`/sell/${productId}?size=270&source=storage&price=150000`);
+  await see('Seller fee (3.5%)');
+  await see('₩144,800');
+  await see(/예시로/);
+  await press('Place ask');
+  await see('Active 1');
+
+  closeApp();
+  await openApp({ as: buyer, path: `/products/${productId}` });
+  await press('Buy, ₩140,000');
+  await press('270, ₩140,000, Fast delivery ₩150,000', 'radio');
+  await press('Continue, 270 · ₩140,000');
+  await screen.findByRole('radio', { name: /^Standard delivery, ₩140,000/, checked: true });
+  await press(/^Fast delivery, ₩150,000, Arrives tomorrow, Thu, Jun 12/, 'radio');
+  await goToPayment();
+  await see('Charged now');
+  await see('Arrives tomorrow, Thu, Jun 12');
+  await press('Pay ₩153,000');
+  await see('Shipping to buyer');
+  expect(await tradesOf(buyer)).toMatchObject([
+    { price: 150_000, fastDelivery: true, promisedDate: '2031-06-12' },
+  ]);
+});
+
 test('acceptance check 9: a bid expires, its hold is voided, a notification arrives, and it can be relisted', async () => {
   const { buyer, productId } = await openMarket();
   await openApp({ as: buyer, path: `/buy/${productId}?size=270` });
