@@ -7,7 +7,7 @@ export const useHomeText = texts('home', {
   demoSpoken: ['데모: 상품과 거래는 모두 가상이에요', 'Demo: every product and trade is simulated'],
   brands: ['브랜드', 'Brands'],
   fast: ['빠른배송', 'Fast delivery'],
-  fastHint: ['검수를 마치고 창고에서 바로 출발해요', 'Inspected and ready to leave our warehouse'],
+  fastHint: ['검수를 마치고 창고에서 바로 출발해요', 'Inspected and ready to ship'],
   movers: ['이번 주 시세', 'Movers this week'],
   moversHint: ['최근 7일 거래가를 이전 4주와 비교했어요', 'The last 7 days against the 4 weeks before'],
   rising: ['상승', 'Rising'],

@@ -25,7 +25,9 @@ import { forgetViewed, useRecentlyViewed } from '../../stores/recently-viewed';
 import { BrandRail } from './brand-parts';
 import { useFilters } from './filters';
 
-const TILE_PHOTO_SHARE = 0.38;
+/** The tile's padding and the longest category name take this much, and the picture the rest. */
+const TILE_WORDS_WIDTH = 98;
+const MAX_TILE_PHOTO = 68;
 
 function CategoryTile({ category, count }: { category: Category; count?: number }) {
   const styles = useStyles();
@@ -36,7 +38,7 @@ function CategoryTile({ category, count }: { category: Category; count?: number 
     <Touchable style={[styles.tile, { width }]} onPress={() => navigation.navigate('Category', { category })}>
       <Photo
         url={`/drawings/${category}`}
-        width={Math.round(width * TILE_PHOTO_SHARE)}
+        width={Math.min(MAX_TILE_PHOTO, width - TILE_WORDS_WIDTH)}
         radius={RADIUS.field}
       />
       <Column grow>
