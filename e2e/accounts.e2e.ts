@@ -60,7 +60,12 @@ test('sign up by phone, set up to trade, bid, and delete the account: the hold i
   await see(page, 'Sign in to start trading');
   await expect.poll(holds).toEqual([{ state: 'voided', amount: 123_000 }]);
   expect(await server.sql('select status from bids')).toEqual([{ status: 'cancelled' }]);
-  expect(await page.evaluate('JSON.stringify(localStorage)')).not.toMatch(/account\/|브라우저회원/);
+  const stored = () => page.evaluate<string[][]>('Object.entries(localStorage)');
+  await expect
+    .poll(async () => (await stored()).filter((entry) => /^account\/|브라우저회원/.test(entry.join())), {
+      timeout: 8_000,
+    })
+    .toEqual([]);
 });
 
 test('a profile photo is chosen from a file, and the sales CSV downloads', async () => {

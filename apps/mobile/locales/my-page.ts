@@ -37,7 +37,7 @@ export const useMyPageText = texts('my-page', {
   mySizes: ['내 사이즈', 'My sizes'],
   releaseSettings: ['발매 알림과 캘린더', 'Release alerts and calendar'],
   owes: ['미납 {{amount}}', '{{amount}} owed'],
-  support: ['고객센터', 'Support'],
+  support: ['고객센터 연락처 복사', 'Copy support contact'],
   signOut: ['로그아웃', 'Sign out'],
   signOutQuestion: ['로그아웃할까요?', 'Sign out?'],
   signOutHint: [

@@ -22,7 +22,7 @@ export const useSignInText = texts('sign-in', {
   badPhone: ['휴대폰 번호를 확인해 주세요.', 'Enter a Korean mobile number.'],
   sendCode: ['인증번호 받기', 'Send code'],
   code: ['인증번호', 'Code'],
-  codeSent: ['{{to}}(으)로 보냈어요.', 'Sent to {{to}}.'],
+  codeSent: ['{{to}}에 보냈어요.', 'Sent to {{to}}.'],
   badCode: ['인증번호 {{digits}}자리를 입력해 주세요.', 'Enter the {{digits}} digits.'],
   codeExpired: ['만료됨', 'Expired'],
   resend: ['인증번호 다시 받기', 'Send a new code'],

@@ -1,5 +1,5 @@
 import { BANKS } from '@hanjeong/rules';
-import { Icon, Panel, Row } from '../../components/kit';
+import { Panel, Row } from '../../components/kit';
 import { useDetailsText } from '../../locales/checkout-details';
 import { useFormat } from '../../locales/format';
 import { useMyPageText } from '../../locales/my-page';
@@ -88,7 +88,7 @@ export function SettingsMenu({ isMember }: { isMember: boolean }) {
           tone="neutral"
           label={t('support')}
           detail={support}
-          trailing={<Icon name="copy-outline" colour="secondary" />}
+          trailing={false}
           onPress={() => copyText(support)}
         />
       )}

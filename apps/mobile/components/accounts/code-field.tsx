@@ -1,5 +1,6 @@
 import { isOneTimeCode, ONE_TIME_CODE, SECOND } from '@hanjeong/rules';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
+import { TOUCH_TARGET } from '../../constants/theme';
 import { useFormat } from '../../locales/format';
 import { useSignInText } from '../../locales/sign-in';
 import { useSite } from '../../services/api';
@@ -48,11 +49,15 @@ export function CodeField<Values extends FieldValues>({
         }
       />
       {mode && mode !== 'live' && <Notice text={t('codeInLog')} />}
-      <TextButton
-        label={seconds > 0 ? t('resendIn', { seconds }) : t('resend')}
-        disabled={seconds > 0}
-        onPress={onResend}
-      />
+      {seconds > 0 ? (
+        <Column justify="center" style={{ minHeight: TOUCH_TARGET }}>
+          <Text colour="secondary" align="center" figures>
+            {t('resendIn', { seconds })}
+          </Text>
+        </Column>
+      ) : (
+        <TextButton label={t('resend')} onPress={onResend} />
+      )}
     </Column>
   );
 }
