@@ -14,5 +14,5 @@ test('the offline banner follows the connection', async () => {
   server.disconnect();
   expect(await screen.findByText(BANNER)).toBeOnTheScreen();
   server.reconnect();
-  await waitFor(() => expect(screen.queryByText(BANNER)).toBeNull());
+  await waitFor(() => expect(screen.queryAllByText(BANNER).length).toBe(0));
 });

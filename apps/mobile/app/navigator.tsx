@@ -1,13 +1,16 @@
 import {
   DefaultTheme,
+  findFocusedRoute,
   getPathFromState,
   getStateFromPath,
   NavigationContainer,
+  useIsFocused,
   type LinkingOptions,
 } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { createURL } from 'expo-linking';
-import { Platform } from 'react-native';
+import type { ReactNode } from 'react';
+import { Platform, View } from 'react-native';
 import { useColours } from '../components/kit';
 import { navigationRef, type Params, type Routes } from '../services/navigation';
 import { linksAreReady } from '../services/open-link';
@@ -31,18 +34,32 @@ const tabs = entriesOf('tabs').sort(
 const pathsOf = (entries: typeof screens) =>
   Object.fromEntries(entries.map(({ name, path }) => [name, path]));
 
+const IS_WEB = Platform.OS === 'web';
+
 /** Where the server mounts the web build. */
-const WEB_BASE = Platform.OS === 'web' && !__DEV__ ? '/app' : '';
+const WEB_BASE = IS_WEB && !__DEV__ ? '/app' : '';
 
 const linking: LinkingOptions<Params<Routes>> = {
   prefixes: [createURL('/'), 'hanjeong://'],
   // A link opens on top of the tabs, so Back always leads somewhere.
   config: { initialRouteName: 'Tabs', screens: { Tabs: { screens: pathsOf(tabs) }, ...pathsOf(screens) } },
-  getStateFromPath: (path, config) => getStateFromPath(path.replace(/^\/?app(?=\/|\?|$)/, ''), config),
+  getStateFromPath(path, config) {
+    const state = getStateFromPath(path.replace(/^\/?app(?=\/|\?|$)/, ''), config);
+    // The address bar is rewritten from the path that the route remembers.
+    const route = state && findFocusedRoute(state);
+    if (route?.path) Object.assign(route, { path: `${WEB_BASE}/${route.path.replace(/^\//, '')}` });
+    return state;
+  },
   getPathFromState: (state, config) => WEB_BASE + getPathFromState(state, config),
 };
 
 const Stack = createStackNavigator();
+
+/** On the web the stack would hide a covered screen with `display: none`, and its list would lose its place. */
+function HiddenWhenCovered({ children }: { children: ReactNode }) {
+  const style = { flex: 1, visibility: useIsFocused() ? 'visible' : 'hidden' };
+  return <View style={style}>{children}</View>;
+}
 
 function TabsScreen() {
   return (
@@ -64,10 +81,11 @@ export function Navigator() {
       theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }}
       documentTitle={{ formatter: () => '한정 Hanjeong' }}
     >
-      {/* On the web a detached screen gets display: none, and its lists lose their place. */}
       <Stack.Navigator
-        detachInactiveScreens={Platform.OS !== 'web'}
-        screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}
+        screenOptions={{ headerShown: false, cardStyle: { flex: 1 }, detachPreviousScreen: !IS_WEB }}
+        screenLayout={
+          IS_WEB ? ({ children }) => <HiddenWhenCovered>{children}</HiddenWhenCovered> : undefined
+        }
       >
         <Stack.Screen name="Tabs" component={TabsScreen} />
         {screens.map(({ name, component }) => (

@@ -54,7 +54,7 @@ export function connect(): () => void {
     useConnection.subscribe(({ online }, before) => {
       onlineManager.setOnline(online);
       // A socket notices a dead network late, and a new one brings fresh snapshots.
-      if (!online && before.online) socket.io.engine.close();
+      if (!online && before.online && socket.connected) socket.io.engine.close();
     }),
     () => appState.remove(),
   ];

@@ -1,6 +1,6 @@
 import type { Language } from '@hanjeong/rules';
 import { launchServer, type LaunchedServer, type Member } from '@hanjeong/testing';
-import { act, cleanup, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { App } from '../app/app';
 import { queryClient } from '../services/api';
 import { navigationRef } from '../services/navigation';
@@ -39,9 +39,12 @@ export function serverForTests(settings?: Record<string, string>) {
   });
 }
 
+let unmount: (() => void) | undefined;
+
 /** Ends the app as a kill would: what is stored on the device stays. */
 export function closeApp(): void {
-  cleanup();
+  unmount?.();
+  unmount = undefined;
   queryClient.clear();
   useAccessToken.setState({ accessToken: null });
   useConnection.setState(useConnection.getInitialState());
@@ -62,7 +65,7 @@ export async function openApp({
     mutations: { networkMode: 'always', gcTime: Infinity },
   });
   if (as) await saveTokens(as.deviceTokens);
-  render(<App />);
+  ({ unmount } = render(<App />));
   await waitFor(() => expect(navigationRef.isReady()).toBe(true));
   if (path) await act(() => openLink(path));
 }
