@@ -69,10 +69,11 @@ function stretchesOf(words: string[], aliases: Aliases, longest = MAX_ALIAS_WORD
 /** The `tsquery` that finds every word, or an alias of it, in any order. */
 export function textQuery(words: string[], aliases: Aliases, strictness: Strictness): string {
   // An alias as short as 백 or AF is found inside too many words and model numbers to count anywhere but at a start.
-  const aliasTerm = (word: string) =>
-    strictness !== 'whole' && hasHangul(word) && word.length > 1
-      ? hangulTerm(word)
-      : wordTerm([word], 0, 'whole');
+  const aliasTerm = (word: string) => {
+    if (strictness === 'whole' || (!isNumber(word) && word.length <= (hasHangul(word) ? 1 : 2)))
+      return wordTerm([word], 0, 'whole');
+    return hasHangul(word) ? hangulTerm(word) : word;
+  };
   const termsOf = (part: string[], offset: number, longest?: number): string[] =>
     stretchesOf(part, aliases, longest).map(({ from, own, phrases }) => {
       const typed =
