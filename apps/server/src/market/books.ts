@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../platform/context.ts';
 import { asJson } from '../platform/database/tables.ts';
 import { signal } from '../platform/live/sockets.ts';
@@ -48,26 +48,30 @@ export const withBook = <T>(ctx: Context, bookId: number, work: (ctx: Context) =
   });
 
 /** Selects what the quote columns of the row in `books` should hold. */
-export function trueQuotes(now: Date) {
+export function trueQuotes(now: Date, counted: RawBuilder<boolean> = sql`true`) {
   const book = sql`books.id`;
   return sql`
     select ask.price as lowest_ask, fast.price as fast_ask, bid.price as highest_bid,
       least(ask.expires_at, fast.expires_at, bid.expires_at) as quotes_expire_at
     from (select) one
-    left join lateral (${bestOrder('ask', book, now)}) ask on true
-    left join lateral (${bestOrder('ask', book, now, IS_STORED)}) fast on true
-    left join lateral (${bestOrder('bid', book, now)}) bid on true`;
+    left join lateral (${bestOrder('ask', book, now, counted)}) ask on true
+    left join lateral (${bestOrder('ask', book, now, sql`${IS_STORED} and ${counted}`)}) fast on true
+    left join lateral (${bestOrder('bid', book, now, counted)}) bid on true`;
 }
 
 export function tellWatchers(ctx: Context, changed: { productId: string }[]): void {
   for (const productId of new Set(changed.map((row) => row.productId))) signal(ctx, 'quotes', productId);
 }
 
+/** The update alone, for a statement that also takes an order out and so must not count it. */
+export const quotesUpdate = (ctx: Context, which: RawBuilder<unknown>, counted?: RawBuilder<boolean>) => sql<{
+  productId: string;
+}>`
+  update books set version = version + 1,
+    (lowest_ask, fast_ask, highest_bid, quotes_expire_at) = (${trueQuotes(ctx.clock.now(), counted)})
+  where ${which} returning product_id`;
+
 /** Brings locked books' quotes in line with their orders. */
 export async function requote(ctx: Context, bookIds: number[]): Promise<void> {
-  const { rows } = await sql<{ productId: string }>`
-    update books
-    set version = version + 1, (lowest_ask, fast_ask, highest_bid, quotes_expire_at) = (${trueQuotes(ctx.clock.now())})
-    where ${among(bookIds)} returning product_id`.execute(ctx.db);
-  tellWatchers(ctx, rows);
+  tellWatchers(ctx, (await quotesUpdate(ctx, among(bookIds)).execute(ctx.db)).rows);
 }

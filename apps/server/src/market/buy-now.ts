@@ -58,9 +58,7 @@ export async function buyNow(ctx: Context, request: KeyedRequest, terms: Terms &
   const ask = await underKeyAndBook(ctx, request, bookId, async (ctx) => {
     await holdAccount(ctx, userId);
     const taker = { userId, bookId, side: 'ask', price: terms.price, fast: terms.fast } as const;
-    const claim = await claimBest(ctx, taker, records);
-    await requote(ctx, [bookId]);
-    return claim;
+    return claimBest(ctx, taker, records);
   });
   return completeCheckout(
     ctx,

@@ -16,7 +16,9 @@ import {
   passTime,
   reprice,
 } from '../testing/market.ts';
+import { settleCheckout } from './checkout.ts';
 import * as matching from './matching.ts';
+import { finishBid } from './place-bid.ts';
 
 const server = await startTestServer();
 const gateway = SandboxGateway.prototype;
@@ -130,6 +132,30 @@ test('a stalled card holds up nobody, and settles once even if a sweep gets ther
   stall.resume();
 
   expect(await tradesOf(buyer)).toMatchObject([{ id: (await slow).id }]);
+});
+
+test('a request that is late to settle its hold leaves the capture of that hold alone', async () => {
+  const holding = pauseGateway('authorize', 'after');
+  const bid = market.bid(buyer, 150_000);
+  await holding.reached;
+  await passTime(server, 20 * SECOND);
+  const capturing = pauseGateway('capture');
+  const sale = market.sell(seller, 150_000);
+  await capturing.reached;
+  // The outcome as a slow sweep or request read it, before the capture began.
+  const checkout = await server.ctx.db
+    .selectFrom('checkouts')
+    .selectAll()
+    .where('userId', '=', seller.id)
+    .executeTakeFirstOrThrow();
+  const intent = { kind: 'bid', address: {} as never, price: 150_000, expiresInDays: 30 } as const;
+  const approved = { state: 'approved', lapsesAt: null } as const;
+  expect(await settleCheckout(server.ctx, { ...checkout, intent }, approved, finishBid)).toBeNull();
+
+  holding.resume();
+  const { id } = await bid;
+  capturing.resume();
+  expect(await sale).toMatchObject({ bidId: id });
 });
 
 test('an ask that expires while claimed is still sold if the charge succeeds', async () => {

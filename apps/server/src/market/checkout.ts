@@ -79,7 +79,9 @@ function settleOnce<Kind, Answer>(
   const { paymentId, bookId, userId, requestKey: key, intent } = checkout;
   const opensTrade = outcome.state === 'approved' && (intent.kind === 'buy' || intent.kind === 'sell');
   return (opensTrade ? inSalesQueue : inBookQueue)(ctx, bookId, async (ctx) => {
-    const { numAffectedRows } = await sql`delete from checkouts where payment_id = ${paymentId}`.execute(
+    // A hold is checked out twice, when placed and when captured. A latecomer to the first must leave the second alone.
+    const { numAffectedRows } = await sql`
+      delete from checkouts where payment_id = ${paymentId} and intent ->> 'kind' = ${intent.kind}`.execute(
       ctx.db,
     );
     if (!numAffectedRows) return null;

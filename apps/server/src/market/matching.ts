@@ -5,6 +5,7 @@ import { readHolidays } from '../holidays/index.ts';
 import type { Context } from '../platform/context.ts';
 import { Refusal } from '../platform/refusal.ts';
 import { sellUnit } from '../storage/index.ts';
+import { quotesUpdate, tellWatchers } from './books.ts';
 import { bestOrder, IS_STORED, rankOf } from './open-orders.ts';
 import { isTraded } from './read-terms.ts';
 import type { OrderRow } from './tables.ts';
@@ -26,8 +27,8 @@ export interface Claim {
 }
 
 /**
- * Claims the first order in line that is not the taker's own, or refuses with its price. Call it under the book's lock.
- * `alongside` is further CTEs, which may read `claim`.
+ * Claims the first order in line that is not the taker's own and requotes the book, or refuses with that order's price.
+ * Call it under the book's lock. `alongside` is further CTEs, which may read `claim`.
  */
 export async function claimBest(
   ctx: Context,
@@ -35,15 +36,18 @@ export async function claimBest(
   alongside: RawBuilder<unknown> = sql``,
 ): Promise<Claim> {
   const eligible = sql<boolean>`orders.user_id <> ${userId} and ${isTraded(bookId)} and ${fast ? IS_STORED : sql`true`}`;
-  const { rows } = await sql<Claim & { claimed: boolean }>`
+  const ifClaimed = sql`books.id = ${bookId} and exists (select from claim)`;
+  const { rows } = await sql<Claim & { productId: string | null }>`
     with best as materialized (${bestOrder(side, bookId, ctx.clock.now(), eligible)}),
     claim as (
       update orders set claimed = true where id = (select id from best where rank <= ${rankOf(side, price)})
-      returning id, price)
+      returning id, price),
+    requoted as (${quotesUpdate(ctx, ifClaimed, sql`orders.id <> (select id from claim)`)})
     ${alongside}
-    select id, price, payment_id, exists (select from claim) as claimed from best`.execute(ctx.db);
+    select id, price, payment_id, (select product_id from requoted) from best`.execute(ctx.db);
   const [best] = rows;
-  if (!best?.claimed) throw new Refusal('price_changed', { price: best?.price ?? null });
+  if (!best?.productId) throw new Refusal('price_changed', { price: best?.price ?? null });
+  tellWatchers(ctx, [{ productId: best.productId }]);
   return best;
 }
 

@@ -38,6 +38,7 @@ describe.runIf(onPostgres)('on PostgreSQL', () => {
   afterAll(() => server.stop());
   afterEach(async () => {
     await server.sweep();
+    expect(server.logLines.filter((line) => line.includes('"level":50'))).toEqual([]);
     expect([...(await marketProblems(server)), ...(await auditBooks(server.ctx))]).toEqual([]);
   });
 

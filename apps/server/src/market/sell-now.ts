@@ -25,7 +25,6 @@ async function startSale(ctx: Context, sale: Sale): Promise<Started<'sell'>> {
   await assertMaySell(ctx, userId);
   const bid = await claimBest(ctx, { userId, bookId, side: 'bid', price: intent.price });
   const attempt = await recordCapture(ctx, found(bid.paymentId), buyerTotal(bid.price));
-  await requote(ctx, [bookId]);
   return recordCheckout(ctx, attempt, { ...sale, orderId: bid.id });
 }
 
