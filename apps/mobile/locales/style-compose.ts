@@ -37,7 +37,7 @@ export const useComposeText = texts('style-compose', {
   ],
   caption: ['내용', 'Caption'],
   captionPrompt: [
-    '오늘의 착장을 소개해 주세요. #해시태그도 쓸 수 있어요.',
+    '오늘의 착장을 #해시태그와 함께 소개해 주세요',
     'Say something about the outfit. #hashtags work too.',
   ],
   tags: ['상품 태그', 'Product tags'],

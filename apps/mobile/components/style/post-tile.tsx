@@ -41,12 +41,12 @@ export function PostTile({
           />
         )}
         {post.photos.length > 1 && (
-          <View style={[styles.mark, styles.top]}>
+          <View style={[styles.mark, styles.several]}>
             <Icon name="copy" size={12} colour="onScrim" />
           </View>
         )}
         {price ? (
-          <Inline gap="xs" style={[styles.mark, styles.bottom]}>
+          <Inline gap="xs" style={[styles.mark, styles.price]}>
             <Icon name="pricetag" size={11} colour="onScrim" />
             <Text variant="badge" colour="onScrim" figures>
               {format.won(price)}
@@ -73,6 +73,7 @@ const useStyles = themedStyles((colours) => ({
     paddingHorizontal: 6,
     paddingVertical: SPACE.xs,
   },
-  top: { top: SPACE.s, right: SPACE.s },
-  bottom: { bottom: SPACE.s, left: SPACE.s },
+  several: { top: SPACE.s, right: SPACE.s },
+  // At the top, since the shoes are at the bottom.
+  price: { top: SPACE.s, left: SPACE.s },
 }));

@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import { api, refetch, showFailure } from '../../services/api';
+import { api, queryClient, refetch, showFailure } from '../../services/api';
 import { haptics } from '../../services/haptics';
 import { navigationRef } from '../../services/navigation';
 import { onAccountCleared } from '../../stores/device-store';
@@ -13,6 +13,11 @@ const SEND = {
   async follow(id: string, on: boolean) {
     await api.call(on ? 'PUT /users/:id/follow' : 'DELETE /users/:id/follow', { params: { id } });
     void refetch('GET /users/:id/profile', 'GET /users/:id/followers');
+    // It reloads when it next comes into view.
+    void queryClient.invalidateQueries({
+      queryKey: ['GET /posts', { query: { feed: 'following' } }],
+      refetchType: 'none',
+    });
   },
 };
 

@@ -43,9 +43,9 @@ export function FeedTab({ feed, layout, shown, rewinds }: FeedTabProps) {
   const t = useStyleText();
   const list = useRef<FlashListRef<StylePost>>(null);
   const canRead = useUserId() !== null || feed !== 'following';
-  const pages = useFeed({ feed }, canRead);
-  const isFocused = useIsFocused();
-  const hasNewer = useHasNewer(feed, pages.items[0], feed !== 'popular' && canRead && shown && isFocused);
+  const isInView = useIsFocused() && shown && canRead;
+  const pages = useFeed({ feed }, isInView);
+  const hasNewer = useHasNewer(feed, pages.items[0], feed !== 'popular' && isInView);
   const toTop = () => list.current?.scrollToOffset({ offset: 0, animated: false });
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [rewinds]);
   const people = <PeopleToFollow onDone={() => void pages.refetch()} />;

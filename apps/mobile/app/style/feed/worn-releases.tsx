@@ -15,7 +15,7 @@ export function WornReleases() {
   if (items.length === 0) return null;
   return (
     <Band title={t('wornReleases')} bleed>
-      <Rail>
+      <Rail gap="m">
         {items.map(({ product, photo }) => (
           <Touchable
             key={product.id}

@@ -144,6 +144,6 @@ const useStyles = themedStyles((colours) => ({
   },
   author: { flex: 1, gap: 10 },
   first: { marginLeft: -SPACE.s },
-  priceTag: { left: SPACE.m, bottom: SPACE.m, maxWidth: 150 },
+  priceTag: { left: SPACE.m, bottom: SPACE.m, maxWidth: 124 },
   caption: { paddingHorizontal: GUTTER, marginBottom: SPACE.m },
 }));

@@ -27,6 +27,12 @@ function PostWithComments({ post }: { post: StylePost }) {
   const t = useStyleText();
   const navigation = useAppNavigation();
   const isGuest = useUserId() === null;
+  // Renewed from here, so that a post that is gone is not asked for again and again.
+  useRead(
+    'GET /posts/:id',
+    { params: { id: post.id } },
+    { refetchInterval: useIsFocused() ? PRICES_RENEWED_EVERY : undefined },
+  );
   const comments = usePages('GET /posts/:id/comments', { params: { id: post.id } });
   const list = useRef<FlashListRef<PostComment>>(null);
   const input = useRef<TextInput>(null);
@@ -115,13 +121,8 @@ export default function PostScreen({
   },
 }: ScreenProps<'Post'>) {
   const t = useStyleText();
-  const isFocused = useIsFocused();
   const [placeholder] = useState(() => listedPost(postId));
-  const query = useRead(
-    'GET /posts/:id',
-    { params: { id: postId } },
-    { placeholder, refetchInterval: isFocused ? PRICES_RENEWED_EVERY : undefined },
-  );
+  const query = useRead('GET /posts/:id', { params: { id: postId } }, { placeholder });
   const isGone = isRefusal(query.error, 'not_found') || isRefusal(query.error, 'invalid_input');
   // Offline, the copy from the feed stays on screen.
   const post = isGone ? null : (query.data ?? placeholder);

@@ -7,7 +7,7 @@ import { useFormat } from '../../../locales/format';
 import { useOpenProduct } from '../../../components/shop/product-card';
 
 const DOT = 14;
-const PINNED_WIDTH = 124;
+const PINNED_WIDTH = 116;
 /** Between a pin and its tag, so that the tag does not cover what it names. */
 const REACH = 44;
 
@@ -52,14 +52,15 @@ interface PinnedTagsProps {
   height: number;
 }
 
-/** Tags beside their spots, on alternating sides where there is room. */
+/** Tags beside their spots, away from the middle where there is room. */
 export function PinnedTags({ pinned, width, height }: PinnedTagsProps) {
   const styles = useStyles();
   return [...pinned]
     .sort((one, other) => one.pin.y - other.pin.y)
     .map(({ tag, pin }, index) => {
       const [x, y] = [pin.x * width, pin.y * height];
-      const onRight = Math.abs(pin.x - 0.5) > 0.12 ? pin.x < 0.5 : index % 2 === 0;
+      const fitsOutward = Math.min(x, width - x) > PINNED_WIDTH + DOT;
+      const onRight = Math.abs(pin.x - 0.5) < 0.02 ? index % 2 === 0 : pin.x > 0.5 === fitsOutward;
       const wanted = onRight ? x + REACH : x - REACH - PINNED_WIDTH;
       const left = Math.max(SPACE.xs, Math.min(width - PINNED_WIDTH - SPACE.xs, wanted));
       const top = Math.max(SPACE.xs, Math.min(height - TOUCH_TARGET - SPACE.xs, y - TOUCH_TARGET / 2));
