@@ -20,7 +20,7 @@ export function Facts({ rows, align }: { rows: [label: string, value: ReactNode]
     <Table>
       <Table.Tbody>
         {rows
-          .filter(([, value]) => value)
+          .filter(([, value]) => Boolean(value))
           .map(([label, value]) => (
             <Table.Tr key={label}>
               <Table.Th scope="row" fw={400} c="dimmed" w={align ? undefined : 130}>

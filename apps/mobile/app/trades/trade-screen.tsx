@@ -1,5 +1,5 @@
 import type { Trade } from '@hanjeong/contract';
-import { canMove, MINUTE } from '@hanjeong/rules';
+import { canMove, MINUTE, writtenPhone } from '@hanjeong/rules';
 import {
   Button,
   Card,
@@ -62,7 +62,7 @@ function DeliveryCard({
     <Card>
       <SectionHeading title={t('delivery')} />
       <Column>
-        <Text variant="cardTitle">{`${address.recipient} · ${address.phone}`}</Text>
+        <Text variant="cardTitle">{`${address.recipient} · ${writtenPhone(address.phone) ?? address.phone}`}</Text>
         <Text colour="secondary">{`(${address.postcode}) ${address.line1} ${address.line2}`}</Text>
       </Column>
       {carrier && number ? <TrackingRow carrier={carrier} number={number} /> : null}

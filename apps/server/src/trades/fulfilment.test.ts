@@ -420,7 +420,8 @@ describe('sales and the chart', () => {
       await market.ask(seller, price, { size });
       return handle(await market.buy(buyer, price, { size }), { buyer, seller, staff: seller });
     }
-    await (await sell('2028-01-10T12:00:00+09:00', '270', 90_000)).track();
+    const oldest = await sell('2028-01-10T12:00:00+09:00', '270', 90_000);
+    await oldest.track();
     await (await sell('2029-03-01T23:59:00+09:00', '270', 100_000)).track();
     await (await sell('2029-03-02T00:00:00+09:00', '270', 110_000)).track();
     await (await sell('2029-03-02T09:00:00+09:00', '260', 125_000)).track();
@@ -453,5 +454,13 @@ describe('sales and the chart', () => {
     expect(
       await refusalOf(server.guest.call('GET /products/:id/chart', { params: { id: randomUUID() } })),
     ).toMatchObject({ code: 'not_found' });
+
+    const staff = await server.staff();
+    await handle(oldest, { ...oldest, staff }).cancelAsStaff();
+    await sell('2029-03-02T11:00:00+09:00', '250', 140_000);
+    expect((await chart({ period: 'all' })).points).toEqual([
+      { day: '2029-03-01', price: 100_000, sales: 1 },
+      { day: '2029-03-02', price: 125_000, sales: 3 },
+    ]);
   });
 });

@@ -194,17 +194,7 @@ export async function announce(
   trade: TradeRow & { product: ProductBrief },
   to: { buyer?: NoticeName; seller?: NoticeName } = {},
 ): Promise<void> {
-  const {
-    id,
-    status,
-    product,
-    size,
-    price,
-    refund,
-    promisedDate,
-    penalized,
-    sellerShipDeadline: due,
-  } = trade;
+  const { id, product, size, price, refund, promisedDate, penalized, sellerShipDeadline: due } = trade;
   const deadline = due && `${kstDay(due)} ${kstTime(due)}`;
   const data = {
     nameKo: product.nameKo,

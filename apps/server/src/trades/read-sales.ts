@@ -13,6 +13,7 @@ import { z } from 'zod';
 import type { Context } from '../platform/context.ts';
 import { decodeCursor, toPage } from '../platform/paging.ts';
 import { found } from '../platform/refusal.ts';
+import { daysOfSales, type DayOfSales } from './days-of-sales.ts';
 import type { Paging } from './list-trades.ts';
 
 const Position = z.tuple([MomentInput, z.int()]);
@@ -43,12 +44,6 @@ export async function listSales(
   return toPage(rows, limit, ({ tradedAt, id }) => [tradedAt, id]);
 }
 
-interface DayOfSales {
-  day: KstDay;
-  sales: number;
-  turnover: number;
-}
-
 const daysBetween = (from: KstDay, to: KstDay) => (Date.parse(to) - Date.parse(from)) / DAY;
 
 /** Joins days into equal spans, counted from the first sale. A span is dated by its first day. */
@@ -68,12 +63,8 @@ export async function readChart(
   { period, size }: { period: ChartPeriod; size?: string },
 ): Promise<Chart> {
   const length = CHART_DAYS[period];
-  const { rows: days } = await sql<DayOfSales>`
-    select day, sum(sales) as sales, sum(turnover) as turnover from price_days
-    where product_id = ${productId} and sales > 0
-      ${length ? sql`and day > ${addDays(kstDay(ctx.clock.now()), -length)}` : sql``}
-      ${size ? sql`and size = ${size}` : sql``}
-    group by day order by day`.execute(ctx.db);
+  const from = length ? addDays(kstDay(ctx.clock.now()), 1 - length) : undefined;
+  const days = await daysOfSales(ctx, productId, { from, size });
   const [first, last] = [days[0]?.day, days.at(-1)?.day];
   if (!first || !last) {
     await assertProduct(ctx, productId);

@@ -3,6 +3,7 @@ import { postEntries } from '../ledger/index.ts';
 import { refundPayment } from '../payments/index.ts';
 import { addDebt } from '../payouts/index.ts';
 import type { Context } from '../platform/context.ts';
+import { forgetPastDays } from './days-of-sales.ts';
 import { moveTrade, updateTrade, type LockedTrade, type TradeChanges } from './move-trade.ts';
 
 interface Terms extends TradeChanges {
@@ -35,6 +36,7 @@ export async function undoSale(
     .where((eb) => eb.and({ productId, size, tradedAt: createdAt, tradeId: id }))
     .where((eb) => eb.not(eb.ref('voided')))
     .execute();
+  forgetPastDays(ctx, productId);
   return ended;
 }
 
