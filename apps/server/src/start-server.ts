@@ -5,7 +5,7 @@ import { migrations } from './migrations/index.ts';
 import { modules } from './modules.ts';
 import type { Context, Mode } from './platform/context.ts';
 import { createHttp } from './platform/http/create-http.ts';
-import { serveSockets } from './platform/live/sockets.ts';
+import { serveSockets, type LiveServer } from './platform/live/sockets.ts';
 import { openContext, type StoreOptions } from './platform/open-context.ts';
 import { OperatorError } from './platform/operator-error.ts';
 import { runSweeps } from './platform/run-sweeps.ts';
@@ -21,6 +21,7 @@ export interface ServerOptions extends StoreOptions {
 export interface RunningServer {
   ctx: Context;
   url: string;
+  sockets: LiveServer['sockets'];
   /** Runs every sweep once, or those with these names. */
   sweep: (...names: string[]) => Promise<void>;
   /** Finishes the requests and sweeps under way, then closes the store. */
@@ -53,6 +54,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     return {
       ctx,
       url: `http://127.0.0.1:${ctx.settings.PORT}`,
+      sockets: io.sockets,
       async sweep(...names) {
         for (const sweep of sweeps)
           if (names.length === 0 || names.includes(sweep.name)) await sweep.run(ctx);
