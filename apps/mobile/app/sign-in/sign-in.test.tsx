@@ -181,7 +181,7 @@ describe('notifications', () => {
     expect(await screen.findByRole('button', { name: /^읽지 않음, .*48시간/ })).toBeOnTheScreen();
     await see('전체 1');
     await press('모두 읽음');
-    await waitFor(() => expect(screen.queryByLabelText(/^읽지 않음/)).not.toBeOnTheScreen());
+    await waitFor(() => expect(screen.queryAllByLabelText(/^읽지 않음/).length).toBe(0));
 
     await press('알림 설정');
     await press('스타일', 'switch');

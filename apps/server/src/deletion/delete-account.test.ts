@@ -213,6 +213,16 @@ test('whatever is still open is listed, blocks the deletion and stays as it was'
   await leave(buyer);
 });
 
+/** What a match is told after a deletion, by which of the account's parts it misses first. */
+const TOO_LATE = [
+  'price_changed',
+  'unauthenticated',
+  'account_deleted',
+  'address_needed',
+  'card_needed',
+  'payout_account_required',
+];
+
 test.each([
   { leaver: 'the asker', side: 'ask', leaves: 'maker' },
   { leaver: 'the bidder', side: 'bid', leaves: 'maker' },
@@ -242,7 +252,7 @@ test.each([
       result.status === 'rejected' ? result.reason.code : [],
     );
     expect(more).toEqual([]);
-    expect(['deletion_blocked', 'price_changed', 'account_deleted', 'unauthenticated']).toContain(refused);
+    expect(rows[0].deleted ? TOO_LATE : ['deletion_blocked']).toContain(refused);
     outcomes.add(rows[0].deleted ? 'deleted' : 'traded');
   }
   expect(outcomes).toEqual(new Set(['deleted', 'traded']));
