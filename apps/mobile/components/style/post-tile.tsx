@@ -74,6 +74,5 @@ const useStyles = themedStyles((colours) => ({
     paddingVertical: SPACE.xs,
   },
   several: { top: SPACE.s, right: SPACE.s },
-  // At the top, since the shoes are at the bottom.
-  price: { top: SPACE.s, left: SPACE.s },
+  price: { bottom: SPACE.xs, left: SPACE.xs },
 }));

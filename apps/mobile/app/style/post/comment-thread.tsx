@@ -71,7 +71,7 @@ function Bubble({ comment, postAuthorId, onReply }: CommentProps) {
           </Inline>
           <Text>{comment.text}</Text>
         </View>
-        <Inline gap="xs" style={styles.actions}>
+        <Inline gap="m" style={styles.actions}>
           <TextButton label={t('reply')} colour="secondary" onPress={() => onReply(comment)} />
           {(userId === author.id || userId === postAuthorId) && (
             <TextButton label={common('delete')} colour="secondary" onPress={() => void askToDelete()} />
