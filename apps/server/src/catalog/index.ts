@@ -6,7 +6,6 @@ import { addImportCommand } from './table-file/import-command.ts';
 import { addStarterAliases } from './upkeep/aliases.ts';
 
 export { addProducts, type NewProduct } from './add-products.ts';
-export { brandNamed } from './brand-book.ts';
 export { findByModelNumber } from './find-by-model-number.ts';
 export { PRODUCT_FIELDS, readProductRow } from './import/product-fields.ts';
 export { BRIEF_FIELDS, productBrief } from './product-brief.ts';
