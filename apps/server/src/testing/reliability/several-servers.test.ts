@@ -71,7 +71,7 @@ describe.skipIf(!onPostgres)('three server processes on one PostgreSQL', () => {
     expect(outcomes.filter((outcome) => outcome !== 'price_changed')).toEqual(Array(10).fill('bought'));
 
     for (let count = 0; count < 2; count += 1) await market.ask(seller, 200_000);
-    await Promise.all(Array.from({ length: 21 }, (_, index) => buy(via(index, buyers[0]), 'one key')));
+    await Promise.all(Array.from({ length: 21 }, (_, index) => buy(via(index, buyers[0]), 'one-key')));
     expect(await rows('select from trades where product_id = $1', market.productId)).toHaveLength(11);
     expect(await rows(`select from sandbox_payments where state = 'charged'`)).toHaveLength(11);
     expect(await auditBooks(fixtures.ctx)).toEqual([]);
