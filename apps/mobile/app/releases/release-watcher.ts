@@ -2,7 +2,6 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { reloadReleases } from '../../components/releases/release-cache';
 import { onEveryConnect, socket, useLiveEvent } from '../../services/live';
-import { navigationRef } from '../../services/navigation';
 import { openLink } from '../../services/open-link';
 import { pushGateway } from '../../services/push-gateway';
 import { useUserId } from '../../stores/session';
@@ -15,15 +14,6 @@ function catchUp() {
   reconcile();
 }
 
-/** Android can restart the app's screens and keep its JavaScript, so a navigator that was ready once may not be now. */
-function openWhenReady(link: string) {
-  if (navigationRef.isReady()) return void openLink(link);
-  const stop = navigationRef.addListener('ready', () => {
-    stop();
-    void openLink(link);
-  });
-}
-
 /** Keeps every release on screen, and the phone's reminders, true to the server. */
 export function ReleaseWatcher(): null {
   const userId = useUserId();
@@ -33,7 +23,7 @@ export function ReleaseWatcher(): null {
     const foreground = AppState.addEventListener('change', (state) => state === 'active' && reconcile());
     const stops = [
       pushGateway.onMessage((message) => {
-        if (message.type === 'opened') openWhenReady(message.link);
+        if (message.type === 'opened') void openLink(message.link);
         // The one that went off leaves room for the next in line.
         if (message.type === 'reminder') reconcile();
       }),
