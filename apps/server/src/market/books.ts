@@ -36,9 +36,12 @@ export async function openBooks(ctx: Context, names: BookName[]): Promise<(BookN
   return rows;
 }
 
+export const booksLock = (which: RawBuilder<unknown>) =>
+  sql`select from books where ${which} order by id for no key update`;
+
 /** Read orders in a later statement: this one's snapshot is from before its wait. */
 export async function lockBooks(ctx: Context, bookIds: number[]): Promise<void> {
-  await sql`select from books where ${among(bookIds)} order by id for no key update`.execute(ctx.db);
+  await booksLock(among(bookIds)).execute(ctx.db);
 }
 
 export const withBook = <T>(ctx: Context, bookId: number, work: (ctx: Context) => Promise<T>): Promise<T> =>

@@ -1,7 +1,6 @@
 import { buyerTotal } from '@hanjeong/rules';
 import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
-import { holdAccount } from '../accounts/index.ts';
 import { paymentInsert } from '../payments/index.ts';
 import type { Context } from '../platform/context.ts';
 import { asJson } from '../platform/database/tables.ts';
@@ -55,11 +54,8 @@ export async function buyNow(ctx: Context, request: KeyedRequest, terms: Terms &
     checkout as (
       insert into checkouts (payment_id, book_id, order_id, user_id, request_key, intent)
       select ${paymentId}, ${bookId}, id, ${userId}, ${key}, ${asJson(intent)} from claim)`;
-  const ask = await underKeyAndBook(ctx, request, bookId, async (ctx) => {
-    await holdAccount(ctx, userId);
-    const taker = { userId, bookId, side: 'ask', price: terms.price, fast: terms.fast } as const;
-    return claimBest(ctx, taker, records);
-  });
+  const taker = { userId, bookId, side: 'ask', price: terms.price, fast: terms.fast } as const;
+  const ask = await underKeyAndBook(ctx, request, bookId, (ctx) => claimBest(ctx, taker, records));
   return completeCheckout(
     ctx,
     request,

@@ -12,7 +12,6 @@ import { refuseClosed } from './read-terms.ts';
 import { holdFields, moveOrder, type NewPrice } from './write-orders.ts';
 
 async function checkMove(ctx: Context, own: OwnOrder, price: number) {
-  await holdAccount(ctx, own.userId);
   if (own.side === 'ask') await assertMaySell(ctx, own.userId);
   const order = await findChangeable(ctx, own);
   await refuseClosed(ctx, order.bookId);
@@ -25,7 +24,10 @@ export const finishRaise: Finish<'raise', ShownOrder> = async (ctx, checkout, ou
     return { answer: new Refusal('payment_declined', { reason: outcome.reason }) };
   const { orderId: id, userId, paymentId, intent } = checkout;
   const own = { id, userId, side: 'bid' } as const;
-  const refusal = await refusalFrom(() => checkMove(ctx, own, intent.price));
+  const refusal = await refusalFrom(async () => {
+    await holdAccount(ctx, userId);
+    await checkMove(ctx, own, intent.price);
+  });
   if (refusal) {
     await voidHolds(ctx, [paymentId]);
     return { answer: refusal };

@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { DAY, HOUR, MINUTE, SECOND } from '@hanjeong/rules';
 import type { Member } from '@hanjeong/testing';
+import { sql } from 'kysely';
 import { afterAll, afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { followUpPayments } from '../payments/follow-up-payments.ts';
 import { SandboxGateway } from '../payments/sandbox-gateway.ts';
 import { refusalOf, startTestServer } from '../testing/index.ts';
 import {
@@ -106,6 +108,38 @@ test('a charge that lands after its attempt was abandoned is refunded', async ()
   expect(await tradesOf(payer)).toEqual([]);
 });
 
+test('an approval that arrives after its attempt was abandoned makes no trade, and is refunded', async () => {
+  await market.ask(seller, 200_000);
+  const stall = pauseGateway('authorize');
+  const slow = refusalOf(market.buy(buyer, 200_000, { key }));
+  await stall.reached;
+  server.clock.advance(3 * MINUTE);
+  // The payment is given up, and its checkout is still there when the approval comes.
+  await followUpPayments.run(server.ctx);
+  stall.resume();
+  expect(await slow).toMatchObject({ code: 'in_progress' });
+
+  await passTime(server, MINUTE);
+
+  expect(await refusalOf(market.buy(buyer, 200_000, { key }))).toMatchObject({ reason: 'no_answer' });
+  expect(await cardStatement(server, buyer)).toEqual(['charged 203000 refunded 203000']);
+  expect(await market.quote()).toMatchObject({ lowestAsk: 200_000 });
+});
+
+test('a book whose orders cannot be ended holds up no other book’s expiry', async () => {
+  const other = await openMarket(server);
+  const stuck = await market.bid(rival, 150_000, { expiresInDays: 1 });
+  const bid = await other.bid(buyer, 150_000, { expiresInDays: 1 });
+  const alterOrders = (change: string) => sql.raw(`alter table orders ${change}`).execute(server.ctx.db);
+  await alterOrders(`add constraint as_this_test_wishes check (id <> '${stuck.id}' or status = 'active')`);
+
+  await passTime(server, DAY).finally(() => alterOrders('drop constraint as_this_test_wishes'));
+
+  expect(await orderNow(buyer, bid)).toMatchObject({ status: 'expired' });
+  await server.sweep();
+  expect(await orderNow(rival, stuck)).toMatchObject({ status: 'expired' });
+});
+
 test('a failure between the charge and the trade is mended by a sweep', async () => {
   await market.ask(seller, 200_000);
   vi.spyOn(matching, 'matchOrder').mockRejectedValueOnce(
@@ -114,7 +148,7 @@ test('a failure between the charge and the trade is mended by a sweep', async ()
   expect(await codeOf(market.buy(buyer, 200_000, { key }))).toBe('unavailable');
   expect(await tradesOf(buyer)).toEqual([]);
 
-  await server.sweep();
+  await passTime(server, 15 * SECOND);
 
   expect(await market.buy(buyer, 200_000, { key })).toMatchObject({ price: 200_000 });
   expect(await cardStatement(server, buyer)).toEqual(['charged 203000']);

@@ -1,18 +1,19 @@
 import { isFinalAnswer } from '@hanjeong/rules';
-import { sql } from 'kysely';
-import { attemptPayment, type Attempt, type FinalOutcome } from '../payments/index.ts';
+import { sql, type RawBuilder } from 'kysely';
+import { accountHold } from '../accounts/index.ts';
+import { askGateway, type Attempt, type FinalOutcome } from '../payments/index.ts';
 import type { Context } from '../platform/context.ts';
 import { asJson } from '../platform/database/tables.ts';
 import {
   answerRequest,
-  beginRequest,
   forgetRequest,
+  keyInsert,
   replayRequest,
   type KeyedRequest,
 } from '../platform/idempotency.ts';
 import { Refusal } from '../platform/refusal.ts';
 import { inBookQueue, inSalesQueue } from './book-queue.ts';
-import { lockBooks } from './books.ts';
+import { among, booksLock, lockBooks } from './books.ts';
 import type { Checkout, Intent } from './tables.ts';
 
 /** A committed checkout, and the card call that it waits for. */
@@ -33,7 +34,10 @@ export type Finish<Kind, Answer> = (
   outcome: FinalOutcome,
 ) => Promise<Step<Kind, Answer>>;
 
-/** Runs keyed work under a book's lock. The key is taken first, so that a repeat never waits for the book. */
+/**
+ * Runs keyed work under a book's lock, with the user's account held.
+ * Each step of the statement reads the one before, which sets the order: a repeat never waits for the book.
+ */
 export const underKeyAndBook = <T>(
   ctx: Context,
   request: KeyedRequest,
@@ -41,8 +45,12 @@ export const underKeyAndBook = <T>(
   work: (ctx: Context) => Promise<T>,
 ): Promise<T> =>
   inBookQueue(ctx, bookId, async (ctx) => {
-    await beginRequest(ctx, request);
-    await lockBooks(ctx, [bookId]);
+    const { rows } = await sql<{ accountLives: boolean }>`
+      with new_key as (${keyInsert(ctx, request)}),
+      book as materialized (${booksLock(sql`${among([bookId])} and exists (select from new_key)`)})
+      select exists ${accountHold(ctx, request.userId)} as account_lives from book`.execute(ctx.db);
+    if (!rows[0]) return replayRequest(ctx, request);
+    if (!rows[0].accountLives) throw new Refusal('account_deleted');
     return work(ctx);
   });
 
@@ -69,11 +77,14 @@ export const refusalFrom = (checks: () => Promise<unknown>): Promise<Refusal | n
     },
   );
 
-/** Gives null if someone else has settled it. */
+/** An outcome that is fresh from the gateway comes with the update that stores it, so that both take one commit. */
+type Heard = FinalOutcome & { store?: RawBuilder<unknown> };
+
+/** Gives null if someone else has settled it, or has stored its payment's outcome first. */
 function settleOnce<Kind, Answer>(
   ctx: Context,
   checkout: Checkout<Kind>,
-  outcome: FinalOutcome,
+  outcome: Heard,
   finish: Finish<Kind, Answer>,
 ): Promise<Step<Kind, Answer> | null> {
   const { paymentId, bookId, userId, requestKey: key, intent } = checkout;
@@ -81,7 +92,9 @@ function settleOnce<Kind, Answer>(
   return (opensTrade ? inSalesQueue : inBookQueue)(ctx, bookId, async (ctx) => {
     // A hold is checked out twice, when placed and when captured. A latecomer to the first must leave the second alone.
     const { numAffectedRows } = await sql`
-      delete from checkouts where payment_id = ${paymentId} and intent ->> 'kind' = ${intent.kind}`.execute(
+      with stored as (${outcome.store ?? sql`select`})
+      delete from checkouts
+      where payment_id = ${paymentId} and intent ->> 'kind' = ${intent.kind} and exists (select from stored)`.execute(
       ctx.db,
     );
     if (!numAffectedRows) return null;
@@ -100,7 +113,7 @@ function settleOnce<Kind, Answer>(
 export async function settleCheckout<Kind, Answer>(
   ctx: Context,
   checkout: Checkout<Kind>,
-  outcome: FinalOutcome,
+  outcome: Heard,
   finish: Finish<Kind, Answer>,
 ): Promise<{ answer: Answer | Refusal } | null> {
   const step = await settleOnce(ctx, checkout, outcome, finish);
@@ -112,8 +125,8 @@ export async function callCard<Kind, Answer>(
   { checkout, attempt }: Started<Kind>,
   finish: Finish<Kind, Answer>,
 ): Promise<{ answer: Answer | Refusal } | null> {
-  const outcome = await attemptPayment(ctx, attempt);
-  return outcome.state === 'pending' ? null : settleCheckout(ctx, checkout, outcome, finish);
+  const outcome = await askGateway(ctx, attempt);
+  return outcome && settleCheckout(ctx, checkout, outcome, finish);
 }
 
 /** Takes a request from its committed checkout to its answer. */

@@ -3,6 +3,7 @@ import { sql, type RawBuilder } from 'kysely';
 import { notify } from '../notifications/index.ts';
 import { voidHolds } from '../payments/index.ts';
 import { inTransaction, type Context } from '../platform/context.ts';
+import { eachAlone } from '../platform/each-alone.ts';
 import { unlistUnits } from '../storage/index.ts';
 import { lockBooks, requote, withBook } from './books.ts';
 import { endedNotice, PRODUCT_NAMES } from './notices.ts';
@@ -61,12 +62,16 @@ export async function cancelOrder(ctx: Context, own: OwnOrder) {
 async function sweepOrders(ctx: Context, which: RawBuilder<boolean>, why: Ending) {
   const { rows } = await sql<{ bookId: number }>`
       /* replan */ select book_id from orders where ${CAN_END} and ${which} group by book_id`.execute(ctx.db);
-  for (let from = 0; from < rows.length; from += BOOKS_PER_BATCH) {
-    const bookIds = rows.slice(from, from + BOOKS_PER_BATCH).map(({ bookId }) => bookId);
-    await inTransaction(ctx, async (ctx) => {
+  const endIn = (bookIds: number[]) =>
+    inTransaction(ctx, async (ctx) => {
       await lockBooks(ctx, bookIds);
       await endOrders(ctx, bookIds, which, why);
     });
+  for (let from = 0; from < rows.length; from += BOOKS_PER_BATCH) {
+    const bookIds = rows.slice(from, from + BOOKS_PER_BATCH).map(({ bookId }) => bookId);
+    await endIn(bookIds).catch(() =>
+      eachAlone(ctx, bookIds, 'a book’s orders could not be ended', (bookId) => endIn([bookId])),
+    );
   }
 }
 

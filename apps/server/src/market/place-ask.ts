@@ -1,5 +1,4 @@
 import { v7 as newId } from 'uuid';
-import { holdAccount } from '../accounts/index.ts';
 import { assertPayoutAccount } from '../payouts/index.ts';
 import type { Context } from '../platform/context.ts';
 import { answerRequest, type KeyedRequest } from '../platform/idempotency.ts';
@@ -21,7 +20,6 @@ export async function placeAsk(
   const { bookId, address } = await readTerms(ctx, userId, terms);
   await assertPayoutAccount(ctx, userId);
   return underKeyAndBook(ctx, request, bookId, async (ctx) => {
-    await holdAccount(ctx, userId);
     await assertMaySell(ctx, userId);
     const proposal = { side: 'ask', userId, bookId, price } as const;
     await refuseCrossing(ctx, proposal);

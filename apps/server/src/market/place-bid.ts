@@ -39,7 +39,6 @@ export async function placeBid(
   const { price, expiresInDays } = terms;
   const { bookId, address, card } = await readBuyerTerms(ctx, userId, terms);
   const started = await underKeyAndBook(ctx, request, bookId, async (ctx) => {
-    await holdAccount(ctx, userId);
     await refuseCrossing(ctx, { side: 'bid', userId, bookId, price });
     const amount = buyerTotal(price);
     const attempt = await recordPayment(ctx, { userId, card, amount, purpose: 'bid', status: 'holding' });

@@ -1,7 +1,6 @@
 import { buyerTotal } from '@hanjeong/rules';
 import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
-import { holdAccount } from '../accounts/index.ts';
 import { recordCapture, voidHolds } from '../payments/index.ts';
 import { assertPayoutAccount } from '../payouts/index.ts';
 import type { Context } from '../platform/context.ts';
@@ -100,7 +99,6 @@ export async function sellNow(
   const { bookId, address } = await readTerms(ctx, userId, terms);
   await assertPayoutAccount(ctx, userId);
   const started = await underKeyAndBook(ctx, request, bookId, async (ctx) => {
-    await holdAccount(ctx, userId);
     const unit = storageUnitId ? await holdUnit(ctx, userId, bookId, terms, storageUnitId) : undefined;
     return startSale(ctx, {
       userId,

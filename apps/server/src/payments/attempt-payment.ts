@@ -1,10 +1,20 @@
 import type { Context } from '../platform/context.ts';
 import { callGateway, logGatewayFailure } from './choose-gateway.ts';
-import { isPending, readOutcomes, settlePayment, standingAfter, type Outcome } from './outcomes.ts';
+import {
+  finalOutcomeOf,
+  isPending,
+  paymentSettlement,
+  readOutcomes,
+  standingAfter,
+  type Outcome,
+} from './outcomes.ts';
 import type { Attempt } from './record-payment.ts';
 
-/** Makes a recorded call and stores its answer. A call can take a minute, so hold no lock or transaction. */
-export async function attemptPayment(ctx: Context, attempt: Attempt): Promise<Outcome> {
+/**
+ * Makes a recorded call, which can take a minute, so hold no lock or transaction. Gives null if there is no answer yet.
+ * The outcome counts only if its `store` statement returns a row. If that is never run, a lookup finds the outcome again.
+ */
+export async function askGateway(ctx: Context, attempt: Attempt) {
   const { id: key, status, amount, cardToken: token } = attempt;
   const answer = await callGateway(ctx, (gateway) =>
     status === 'capturing'
@@ -12,14 +22,14 @@ export async function attemptPayment(ctx: Context, attempt: Attempt): Promise<Ou
       : gateway.authorize({ key, token, amount, capture: status === 'charging' }),
   ).catch((error: unknown) => logGatewayFailure(ctx, error, key));
   const standing = answer && standingAfter(status, answer);
-  if (standing) return settlePayment(ctx, attempt, standing);
+  if (standing) return { ...finalOutcomeOf(standing), store: paymentSettlement(ctx, attempt, standing) };
   await ctx.db
     .updateTable('payments')
     .set({ checkAt: ctx.clock.now() })
     .where('id', '=', key)
     .where('status', '=', status)
     .execute();
-  return { state: 'pending' };
+  return null;
 }
 
 /** Makes a charge that `recordCharge` recorded. After `pending` or a crash, `readOutcomes` tells what became of it. */
@@ -29,6 +39,6 @@ export async function attemptCharge(ctx: Context, id: string): Promise<Outcome> 
     .select(['id', 'status', 'amount', 'cardToken'])
     .where('id', '=', id)
     .executeTakeFirstOrThrow();
-  if (isPending(status)) return attemptPayment(ctx, { ...charge, status });
+  if (isPending(status)) await (await askGateway(ctx, { ...charge, status }))?.store.execute(ctx.db);
   return (await readOutcomes(ctx, [id])).get(id) ?? { state: 'pending' };
 }

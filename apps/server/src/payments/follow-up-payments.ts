@@ -4,12 +4,13 @@ import type { Context } from '../platform/context.ts';
 import type { Tables } from '../platform/database/tables.ts';
 import { callGateway, logGatewayFailure } from './choose-gateway.ts';
 import { eagerSweep } from './eager-sweep.ts';
-import { isPending, settlePayment, standingAfter } from './outcomes.ts';
+import { isPending, paymentSettlement, standingAfter } from './outcomes.ts';
 import type { PendingStatus } from './tables.ts';
 
 const ABANDON_AFTER = 3 * MINUTE;
 const WATCH_ABANDONED_FOR = 7 * DAY;
 const BATCH = 20;
+const ABANDONED = { status: 'voiding', declineReason: 'no_answer', lapsesAt: null } as const;
 
 type Payment = Selectable<Tables['payments']>;
 
@@ -17,14 +18,9 @@ async function resolvePending(ctx: Context, { id, attemptedAt }: Payment, status
   const answer = await callGateway(ctx, (gateway) => gateway.lookUp(id)).catch((error: unknown) =>
     logGatewayFailure(ctx, error, id),
   );
-  const standing = answer && standingAfter(status, answer);
-  if (standing) await settlePayment(ctx, { id, status }, standing);
-  else if (ctx.clock.now() >= after(attemptedAt, ABANDON_AFTER))
-    await settlePayment(
-      ctx,
-      { id, status },
-      { status: 'voiding', declineReason: 'no_answer', lapsesAt: null },
-    );
+  const isAbandoned = ctx.clock.now() >= after(attemptedAt, ABANDON_AFTER);
+  const standing = (answer && standingAfter(status, answer)) ?? (isAbandoned ? ABANDONED : null);
+  if (standing) await paymentSettlement(ctx, { id, status }, standing).execute(ctx.db);
 }
 
 async function giveBack(ctx: Context, { id: key, attemptedAt }: Payment) {

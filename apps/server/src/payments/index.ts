@@ -4,7 +4,7 @@ import { followUpPayments } from './follow-up-payments.ts';
 import { sendRefunds } from './refund-payment.ts';
 import { routes } from './routes.ts';
 
-export { attemptCharge, attemptPayment } from './attempt-payment.ts';
+export { askGateway, attemptCharge } from './attempt-payment.ts';
 export { auditPayments } from './audit-payments.ts';
 export { addSandboxCard, type SavedCard } from './cards.ts';
 export { erasePaymentsData, paymentsDeletionBlockers } from './erase-payments.ts';

@@ -21,11 +21,13 @@ interface Standing {
 export const isPending = (status: PaymentStatus): status is PendingStatus =>
   (PENDING_STATUSES as readonly PaymentStatus[]).includes(status);
 
-function outcomeOf({ status, declineReason, lapsesAt }: Standing): Outcome {
-  if (isPending(status)) return { state: 'pending' };
-  if (status === 'charged' || status === 'held') return { state: 'approved', lapsesAt };
-  return { state: 'declined', reason: declineReason ?? 'hold_lapsed' };
-}
+export const finalOutcomeOf = ({ status, declineReason, lapsesAt }: Standing): FinalOutcome =>
+  status === 'charged' || status === 'held'
+    ? { state: 'approved', lapsesAt }
+    : { state: 'declined', reason: declineReason ?? 'hold_lapsed' };
+
+const outcomeOf = (standing: Standing): Outcome =>
+  isPending(standing.status) ? { state: 'pending' } : finalOutcomeOf(standing);
 
 /** What became of each payment. One that stays pending is declined with `no_answer` after three minutes. */
 export async function readOutcomes(ctx: Context, paymentIds: string[]): Promise<Map<string, Outcome>> {
@@ -60,17 +62,13 @@ export function standingAfter(pending: PendingStatus, answer: GatewayPayment): S
   }
 }
 
-/** The first to settle a payment decides it. Anyone later gets that outcome. */
-export async function settlePayment(
+/** The first to settle a payment decides it, and gets a row from this update. */
+export const paymentSettlement = (
   ctx: Context,
   payment: { id: string; status: PendingStatus },
   standing: Standing,
-): Promise<Outcome> {
-  const { numAffectedRows } = await sql`
-    update payments
-    set status = ${standing.status}, decline_reason = ${standing.declineReason}, lapses_at = ${standing.lapsesAt},
-      check_at = ${standing.status === 'voiding' ? ctx.clock.now() : null}
-    where id = ${payment.id} and status = ${payment.status}`.execute(ctx.db);
-  if (numAffectedRows) return outcomeOf(standing);
-  return (await readOutcomes(ctx, [payment.id])).get(payment.id) ?? { state: 'pending' };
-}
+) => sql`
+  update payments
+  set status = ${standing.status}, decline_reason = ${standing.declineReason}, lapses_at = ${standing.lapsesAt},
+    check_at = ${standing.status === 'voiding' ? ctx.clock.now() : null}
+  where id = ${payment.id} and status = ${payment.status} returning id`;

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { inTransaction, type Context } from './context.ts';
 import { asJson } from './database/tables.ts';
 import { Refusal } from './refusal.ts';
@@ -44,18 +45,22 @@ export async function replayRequest(ctx: Context, request: KeyedRequest): Promis
   throw new Replay(first.status, first.body);
 }
 
+/** Takes the key and returns a row, unless it is a repeat. For a larger statement, in place of `beginRequest`. */
+export function keyInsert(ctx: Context, { userId, key, fingerprint }: KeyedRequest, refusal?: Refusal) {
+  const answer = refusal && toAnswer(refusal);
+  return sql`
+    insert into request_keys (user_id, key, fingerprint, created_at, status, body)
+    values (${userId}, ${key}, ${fingerprint}, ${ctx.clock.now()}, ${answer?.status ?? null}, ${answer?.body ?? null})
+    on conflict do nothing returning key`;
+}
+
 /**
  * Takes the request's key, or throws the answer for a repeat. With a `refusal`, that becomes its answer.
  * Whoever commits a key without an answer must see to `answerRequest` or `forgetRequest`, also after a crash.
  */
 export async function beginRequest(ctx: Context, request: KeyedRequest, refusal?: Refusal): Promise<void> {
-  const { userId, key, fingerprint } = request;
-  const { numInsertedOrUpdatedRows } = await ctx.db
-    .insertInto('requestKeys')
-    .values({ userId, key, fingerprint, createdAt: ctx.clock.now(), ...(refusal && toAnswer(refusal)) })
-    .onConflict((conflict) => conflict.doNothing())
-    .executeTakeFirstOrThrow();
-  if (!numInsertedOrUpdatedRows) await replayRequest(ctx, request);
+  const { rows } = await keyInsert(ctx, request, refusal).execute(ctx.db);
+  if (rows.length === 0) await replayRequest(ctx, request);
 }
 
 /** Stores the final answer: a response body or a Refusal. Call it in the transaction that makes it true. */

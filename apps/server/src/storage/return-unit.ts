@@ -4,6 +4,7 @@ import { postEntries } from '../ledger/index.ts';
 import { attemptCharge, readOutcomes, recordCharge, type FinalOutcome } from '../payments/index.ts';
 import { inTransaction, type Context } from '../platform/context.ts';
 import { asJson } from '../platform/database/tables.ts';
+import { eachAlone } from '../platform/each-alone.ts';
 import { answerRequest, beginRequest, replayRequest, type KeyedRequest } from '../platform/idempotency.ts';
 import { Refusal } from '../platform/refusal.ts';
 import { claimUnit, feeOf, moveUnits, releaseUnit } from './move-units.ts';
@@ -96,10 +97,11 @@ export async function settlePendingReturns(ctx: Context): Promise<void> {
     .orderBy('requestedAt')
     .limit(200)
     .execute();
-  for (const [paymentId, outcome] of await readOutcomes(
+  const outcomes = await readOutcomes(
     ctx,
     pending.map(({ paymentId }) => paymentId),
-  )) {
+  );
+  await eachAlone(ctx, outcomes, 'storage return could not be settled', async ([paymentId, outcome]) => {
     if (outcome.state !== 'pending') await settleReturn(ctx, paymentId, outcome);
-  }
+  });
 }
