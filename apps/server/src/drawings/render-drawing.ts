@@ -1,5 +1,5 @@
 import { LRUCache } from 'lru-cache';
-import sharp from 'sharp';
+import { loadSharp } from '../media/index.ts';
 import { perServer, type Context } from '../platform/context.ts';
 import type { Download } from '../platform/http/route.ts';
 import { CANVAS, DRAWING_DEFS } from './brush.ts';
@@ -14,8 +14,8 @@ const rendered = perServer(
       maxSize: CACHE_BYTES,
       sizeCalculation: (bytes) => bytes.length,
       ignoreFetchAbort: true,
-      fetchMethod: (_key, _stale, { context: { elements, width } }) =>
-        sharp(
+      fetchMethod: async (_key, _stale, { context: { elements, width } }) =>
+        (await loadSharp())(
           Buffer.from(
             `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${width}" viewBox="0 0 ${CANVAS} ${CANVAS}">${DRAWING_DEFS}${elements}</svg>`,
           ),

@@ -9,6 +9,7 @@ import { storePhoto } from './store-photo.ts';
 
 export { fileName as photoFileName, signedPhotoUrl } from './addresses.ts';
 export { attachPhotos, discardUnusedUploads, setPhotoVisibility } from './attach-photos.ts';
+export { loadSharp } from './load-sharp.ts';
 export { encodePhoto, savePhoto, storePhoto } from './store-photo.ts';
 
 const UPLOADS_PER_HOUR = 200;

@@ -1,14 +1,15 @@
-import sharp from 'sharp';
 import type { Context } from '../platform/context.ts';
 import type { Download } from '../platform/http/route.ts';
 import { found, Refusal } from '../platform/refusal.ts';
 import { sameSecret } from '../platform/secrets.ts';
 import { fileName, signatureOf } from './addresses.ts';
+import { loadSharp } from './load-sharp.ts';
 import { WEBP } from './store-photo.ts';
 
 async function readAtWidth(ctx: Context, id: string, width: number): Promise<Buffer> {
   const kept = await ctx.files.get(fileName(id, width));
   if (kept) return kept;
+  const sharp = await loadSharp();
   const made = await sharp(found(await ctx.files.get(fileName(id))))
     .resize(width)
     .webp(WEBP)

@@ -1,11 +1,11 @@
 import type { Photo } from '@hanjeong/contract';
 import { MAX_PHOTO_EDGE } from '@hanjeong/rules';
-import { fileTypeFromBuffer } from 'file-type';
-import sharp, { type Sharp } from 'sharp';
+import type { Sharp } from 'sharp';
 import { v7 as newId } from 'uuid';
 import type { Context } from '../platform/context.ts';
 import { Refusal } from '../platform/refusal.ts';
 import { fileName, photoUrl } from './addresses.ts';
+import { loadSharp } from './load-sharp.ts';
 import type { Visibility } from './tables.ts';
 
 const MAX_MEGAPIXELS = 50;
@@ -19,6 +19,7 @@ const damaged = (): never => {
 
 /** Refuses by type and pixel count before any decoder reads the picture. */
 async function checkPhoto(bytes: Buffer) {
+  const [{ fileTypeFromBuffer }, sharp] = await Promise.all([import('file-type'), loadSharp()]);
   const type = await fileTypeFromBuffer(bytes).catch(damaged);
   if (!type || !ACCEPTED_TYPES.includes(type.mime)) {
     // SVG is text, so it has no signature to be known by.
@@ -32,6 +33,7 @@ async function checkPhoto(bytes: Buffer) {
 
 /** The stored form of a picture, and the average colour that stands in for it while it loads. */
 export async function encodePhoto(picture: Sharp, webp = WEBP) {
+  const sharp = await loadSharp();
   const { data: pixels, info } = await picture
     .resize(MAX_PHOTO_EDGE, MAX_PHOTO_EDGE, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: '#fff' })
@@ -70,6 +72,7 @@ export async function storePhoto(
   visibility: Visibility = 'unattached',
 ): Promise<Photo> {
   await checkPhoto(bytes);
+  const sharp = await loadSharp();
   const encoded = await encodePhoto(sharp(bytes, { autoOrient: true, failOn: 'error' })).catch(damaged);
   return savePhoto(ctx, encoded, ownerId, visibility);
 }
