@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { Modal, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -19,6 +20,7 @@ export function PhotoViewer({ urls, startAt = 0, onClose }: PhotoViewerProps) {
   const common = useCommonText();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
+  const isFocused = useIsFocused();
   const pager = useRef<ScrollView>(null);
   const [current, setCurrent] = useState(startAt);
   const [zoomed, setZoomed] = useState(false);
@@ -31,6 +33,7 @@ export function PhotoViewer({ urls, startAt = 0, onClose }: PhotoViewerProps) {
 
   return (
     <Modal
+      visible={isFocused}
       transparent
       statusBarTranslucent
       animationType="fade"

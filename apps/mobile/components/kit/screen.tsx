@@ -8,6 +8,7 @@ import { useCommonText } from '../../locales/common';
 import { useAppNavigation } from '../../services/navigation';
 import { useOnline } from '../../stores/connection';
 import { IconButton } from './button';
+import { useFocusedFieldInView } from './focused-field';
 import { Icon } from './icon';
 import { Inline } from './layout';
 import { usePullToRefresh } from './pull-to-refresh';
@@ -60,6 +61,7 @@ export function Screen({ title, tab, actions, layout = 'padded', footer, onRefre
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const refreshControl = usePullToRefresh(onRefresh);
+  const followField = useFocusedFieldInView();
   const bottom = tab ? 0 : insets.bottom;
   return (
     // Android draws edge to edge, so it no longer resizes the window for the keyboard either.
@@ -85,6 +87,7 @@ export function Screen({ title, tab, actions, layout = 'padded', footer, onRefre
         <View style={[styles.fill, !footer && { paddingBottom: bottom }]}>{children}</View>
       ) : (
         <ScrollView
+          {...followField}
           style={styles.fill}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { lazy, Suspense } from 'react';
 import type { SheetProps } from './sheet-panel';
 
@@ -10,6 +11,8 @@ export const preloadSheets = (): void => void loadPanel().catch(() => undefined)
 
 /** A bottom sheet that is open for as long as it is mounted: `{open && <Sheet … />}`. Its content scrolls. */
 export function Sheet(props: SheetProps) {
+  // A modal would stay on top of the screen that a link or a notification opens.
+  if (!useIsFocused()) return null;
   return (
     <Suspense>
       <SheetPanel {...props} />
