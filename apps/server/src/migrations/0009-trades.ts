@@ -1,3 +1,9 @@
+const addToPriceDays = (ticks: string) => `insert into price_days as known
+    select product_id, (traded_at at time zone interval '9 hours')::date, size, count(*), sum(price)
+    from ${ticks} ticks where not voided group by 1, 2, 3
+    on conflict (product_id, day, size) do update
+      set sales = known.sales + excluded.sales, turnover = known.turnover + excluded.turnover`;
+
 export const trades = `
 create sequence trade_numbers start 10000001;
 
@@ -89,17 +95,22 @@ create table price_days (
   primary key (product_id, day, size)
 ) with (fillfactor = 85);
 
-create function add_to_price_days() returns trigger language plpgsql as $$
+create function add_loaded_to_price_days() returns trigger language plpgsql as $$
 begin
-  insert into price_days as known
-    select product_id, (traded_at at time zone interval '9 hours')::date, size, count(*), sum(price)
-    from added where not voided group by 1, 2, 3
-    on conflict (product_id, day, size) do update
-      set sales = known.sales + excluded.sales, turnover = known.turnover + excluded.turnover;
+  ${addToPriceDays('(select * from added where trade_id is null)')};
   return null;
 end $$;
-create trigger add_to_price_days after insert on price_ticks
-  referencing new table as added for each statement execute function add_to_price_days();
+create trigger add_loaded_to_price_days after insert on price_ticks
+  referencing new table as added for each statement execute function add_loaded_to_price_days();
+
+-- A book's sales all meet at one row of sums. Changing it at commit makes it their last lock, and a short one.
+create function add_to_price_days() returns trigger language plpgsql as $$
+begin
+  ${addToPriceDays('(select new.*)')};
+  return null;
+end $$;
+create constraint trigger add_to_price_days after insert on price_ticks initially deferred
+  for each row when (new.trade_id is not null) execute function add_to_price_days();
 
 create function take_from_price_days() returns trigger language plpgsql as $$
 begin
@@ -107,7 +118,7 @@ begin
     where (product_id, day, size) = (new.product_id, (new.traded_at at time zone interval '9 hours')::date, new.size);
   return null;
 end $$;
-create trigger take_from_price_days after update of voided on price_ticks
+create constraint trigger take_from_price_days after update of voided on price_ticks initially deferred
   for each row when (new.voided and not old.voided) execute function take_from_price_days();
 
 create table payouts (

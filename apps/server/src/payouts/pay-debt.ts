@@ -7,6 +7,7 @@ import {
   type FinalOutcome,
 } from '../payments/index.ts';
 import { inTransaction, type Context } from '../platform/context.ts';
+import { eachAlone } from '../platform/each-alone.ts';
 import { answerRequest, beginRequest, replayRequest, type KeyedRequest } from '../platform/idempotency.ts';
 import { Refusal } from '../platform/refusal.ts';
 import { changeOwed, lockOwed } from './debts.ts';
@@ -81,8 +82,8 @@ export async function settleDebtPayments(ctx: Context): Promise<void> {
     ctx,
     payments.map(({ paymentId }) => paymentId),
   );
-  for (const { paymentId, sellerId } of payments) {
+  await eachAlone(ctx, payments, 'debt payment could not be settled', async ({ paymentId, sellerId }) => {
     const outcome = outcomes.get(paymentId);
     if (outcome && outcome.state !== 'pending') await settle(ctx, sellerId, paymentId, outcome);
-  }
+  });
 }

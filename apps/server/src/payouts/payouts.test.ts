@@ -169,6 +169,37 @@ describe('a batch', () => {
   });
 });
 
+describe('a transfer that fails after its trade was cancelled', () => {
+  async function cancelAtTheBank() {
+    const trade = await passedTrade();
+    const { id } = await exportDue();
+    const { items } = await finance.api.call('GET /staff/payout-batches/:id/transfers', { params: { id } });
+    await trade.cancelAsStaff();
+    expect(await trade.standing()).toMatchObject({ owed: 193_000 });
+    const fail = () =>
+      finance.api.call('POST /staff/transfers/:id/failed', {
+        params: { id: items[0]?.id ?? '' },
+        body: { reason: 'Closed account' },
+      });
+    return { trade, fail };
+  }
+
+  test('is not sent again, and no longer owed', async () => {
+    const { trade, fail } = await cancelAtTheBank();
+    await fail();
+    expect((await trade.asSeller()).payout).toMatchObject({ status: 'reversed' });
+    expect(await trade.standing()).toMatchObject({ owed: 3_000, pendingPayout: 0 });
+  });
+
+  test('stays the seller’s if they have paid it back', async () => {
+    const { trade, fail } = await cancelAtTheBank();
+    await trade.seller.api.call('POST /me/debts/payment', { key: randomUUID(), body: { amount: 193_000 } });
+    await fail();
+    expect((await trade.asSeller()).payout).toMatchObject({ status: 'failed', amount: 190_000 });
+    expect(await trade.standing()).toMatchObject({ owed: 0 });
+  });
+});
+
 describe('what a seller owes', () => {
   const pay = ({ api }: Member, amount: number, key = randomUUID()) =>
     api.call('POST /me/debts/payment', { key, body: { amount } });

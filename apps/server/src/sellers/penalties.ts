@@ -1,6 +1,7 @@
 import { addPoints, BAN_DAYS, BAN_POINTS, kstDay, standingAt, type Standing } from '@hanjeong/rules';
 import { notice, notificationKind, notify } from '../notifications/index.ts';
 import { inTransaction, type Context } from '../platform/context.ts';
+import { eachAlone } from '../platform/each-alone.ts';
 
 const banned = notificationKind<{ until: string }>({
   kind: 'selling_banned',
@@ -57,11 +58,12 @@ export const waivePoint = (ctx: Context, userId: string): Promise<void> =>
 
 export async function endServedBans(ctx: Context): Promise<void> {
   const now = ctx.clock.now();
-  for (const { userId } of await ctx.db
+  const served = await ctx.db
     .selectFrom('sellers')
     .select('userId')
     .where('bannedUntil', '<=', now)
-    .execute()) {
-    await inTransaction(ctx, (ctx) => changeStanding(ctx, userId, (standing) => standingAt(standing, now)));
-  }
+    .execute();
+  await eachAlone(ctx, served, 'ban could not be ended', ({ userId }) =>
+    inTransaction(ctx, (ctx) => changeStanding(ctx, userId, (standing) => standingAt(standing, now))),
+  );
 }

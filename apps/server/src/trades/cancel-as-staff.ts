@@ -26,7 +26,7 @@ export function cancelAsStaff(
     assertMove(trade, 'staffCancel');
     if (ourFault && trade.status === 'awaiting_shipment') throw new Refusal('not_shipped');
     const wasPaidOut = await hasPayout(ctx, tradeId);
-    // Locks go unit, then sale, then seller, as they do when a trade opens.
+    // Locks go unit, then seller, as they do when a trade opens.
     if (!ourFault && trade.storageUnitId && !trade.shippedAt) await restoreUnit(ctx, trade.storageUnitId);
     let cancelled = await undoSale(ctx, trade, 'staffCancel', {
       cancelCause: 'staff',
