@@ -1,5 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
-import { openApp, serverForTests } from '../testing';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { openLink } from '../services/open-link';
+import { openApp, press, serverForTests } from '../testing';
 
 const server = serverForTests();
 const BANNER = 'Offline — prices may be out of date';
@@ -15,4 +16,19 @@ test('the offline banner follows the connection', async () => {
   expect(await screen.findByText(BANNER)).toBeOnTheScreen();
   server.reconnect();
   await waitFor(() => expect(screen.queryAllByText(BANNER).length).toBe(0));
+});
+
+test('a link that was cut short says so, and leads to Home', async () => {
+  await openApp({ path: '/products/01a2e9eb' });
+  expect(await screen.findByText('This could not be found')).toBeOnTheScreen();
+  await press('Go to Home');
+  expect(await screen.findByRole('tab', { name: 'Home', selected: true })).toBeOnTheScreen();
+});
+
+test('a sheet does not cover the screen that a notification opens', async () => {
+  await openApp({ as: await server().member(), path: `/buy/${await server().product()}` });
+  const sheetTitle = () => screen.queryByRole('heading', { name: 'Choose a size', hidden: true });
+  await waitFor(() => expect(sheetTitle()).toBeOnTheScreen());
+  await act(() => openLink('/notifications'));
+  await waitFor(() => expect(Boolean(sheetTitle())).toBe(false));
 });

@@ -1,4 +1,5 @@
 import type { Feature } from '../../services/navigation';
+import { FollowStorage } from './follow-storage';
 
 declare module '../../services/navigation' {
   interface Routes {
@@ -26,4 +27,5 @@ export const storage: Feature = {
     },
     StoragePricing: { path: 'storage/prices', membersOnly: true, load: () => import('./pricing-screen') },
   },
+  Background: FollowStorage,
 };

@@ -18,7 +18,6 @@ import { useCommonText } from '../../locales/common';
 import { useFormat } from '../../locales/format';
 import { useStorageText } from '../../locales/storage';
 import { usePages } from '../../services/api';
-import { useLiveEvent } from '../../services/live';
 import { useAppNavigation } from '../../services/navigation';
 import { BenefitsNotice } from './benefits-notice';
 import { useUnitsToPrice } from './selection';
@@ -43,7 +42,6 @@ export default function InventoryScreen() {
     { query: { status, limit: 50 } },
     { keepPrevious: true, staleTime: 0 },
   );
-  useLiveEvent('inbox', () => void pages.refetch());
   const { counts = {}, accruedFee } = pages.first ?? {};
   const { stored = 0, listed = 0 } = counts;
 

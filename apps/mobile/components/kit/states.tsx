@@ -1,8 +1,10 @@
+import { isRefusal } from '@hanjeong/client';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type DimensionValue } from 'react-native';
 import { RADIUS, SPACE } from '../../constants/theme';
 import { useCommonText } from '../../locales/common';
 import { useFormat } from '../../locales/format';
+import { openLink } from '../../services/open-link';
 import { Button } from './button';
 import { Icon, type IconName } from './icon';
 import { Column, Inline } from './layout';
@@ -46,6 +48,22 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => 
   );
 }
 
+/** A link to something that was removed, or one cut short. Trying again would not help. */
+export const isDeadLink = (error: unknown): boolean =>
+  isRefusal(error, 'not_found') || isRefusal(error, 'invalid_input');
+
+function DeadLink() {
+  const t = useCommonText();
+  return (
+    <EmptyState
+      icon="search-outline"
+      title={t('deadLink')}
+      hint={t('deadLinkHint')}
+      action={{ label: t('goHome'), onPress: () => void openLink('/') }}
+    />
+  );
+}
+
 export function Skeleton({ width = '100%', height = 14 }: { width?: DimensionValue; height?: number }) {
   return (
     <View style={{ width, height, borderRadius: RADIUS.field, backgroundColor: useColours().divider }} />
@@ -78,6 +96,7 @@ interface LoadedProps<Data> {
 /** Shows what a read has, even if old; otherwise its error with a retry, or a skeleton. */
 export function Loaded<Data>({ query, skeleton = <SkeletonRows />, children }: LoadedProps<Data>) {
   if (query.data !== undefined) return children(query.data);
+  if (isDeadLink(query.error)) return <DeadLink />;
   return query.error ? <ErrorState error={query.error} onRetry={query.refetch} /> : skeleton;
 }
 

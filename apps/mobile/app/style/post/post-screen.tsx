@@ -1,11 +1,19 @@
-import { isRefusal } from '@hanjeong/client';
 import type { PostComment, StylePost } from '@hanjeong/contract';
 import { SECOND } from '@hanjeong/rules';
 import { useIsFocused } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
-import { Band, Button, Column, Loaded, Screen, SectionHeading, Text } from '../../../components/kit';
+import {
+  Band,
+  Button,
+  Column,
+  isDeadLink,
+  Loaded,
+  Screen,
+  SectionHeading,
+  Text,
+} from '../../../components/kit';
 import { PagedList } from '../../../components/kit/paged-list';
 import { PhotoViewer } from '../../../components/photo-viewer';
 import { changeListedPosts, listedPost } from '../../../components/style/post-cache';
@@ -123,7 +131,7 @@ export default function PostScreen({
   const t = useStyleText();
   const [placeholder] = useState(() => listedPost(postId));
   const query = useRead('GET /posts/:id', { params: { id: postId } }, { placeholder });
-  const isGone = isRefusal(query.error, 'not_found') || isRefusal(query.error, 'invalid_input');
+  const isGone = isDeadLink(query.error);
   // Offline, the copy from the feed stays on screen.
   const post = isGone ? null : (query.data ?? placeholder);
 
