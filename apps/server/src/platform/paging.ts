@@ -22,3 +22,11 @@ export function toPage<Row>(rows: Row[], limit: number, positionOf: (row: Row) =
   const last = items.at(-1);
   return { items, nextCursor: rows.length > limit && last ? encodeCursor(positionOf(last)) : null };
 }
+
+const FETCH_SIZES = [21, 51, 101];
+
+/**
+ * How many rows to fetch for a page, where the number is written into the SQL. PostgreSQL then keeps the plan,
+ * and with few sizes the statements stay few.
+ */
+export const fetchSize = (limit: number): number => FETCH_SIZES.find((size) => size > limit) ?? limit + 1;

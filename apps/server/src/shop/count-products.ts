@@ -1,6 +1,7 @@
 import type { Brand } from '@hanjeong/contract';
 import { compareSizes, type Category } from '@hanjeong/rules';
 import { sql } from 'kysely';
+import { catalogMemo } from '../catalog/index.ts';
 import type { Context } from '../platform/context.ts';
 import {
   dependsOnPrices,
@@ -10,6 +11,7 @@ import {
   type Filters,
   type Search,
 } from './selection.ts';
+import { readVersions } from './versions.ts';
 
 const BRANDS_IN_SHEET = 300;
 const SIZES_IN_SHEET = 200;
@@ -17,13 +19,23 @@ const SIZES_IN_SHEET = 200;
 interface Counts {
   total: number;
   categories: { category: Category; count: number }[];
-  brands: (Brand & { count: number })[];
+  brands: { brand: Brand; count: number }[];
 }
 
+const rememberedBrands = catalogMemo<Map<string, Brand>>(1);
+
+/** Remembered counts share these objects, which keeps each of them small. */
+const brandsById = (ctx: Context, version: number) =>
+  rememberedBrands(ctx, version, '', async () => {
+    const { rows } = await sql<Brand>`
+      select id, coalesce(name_ko, name_en) name, name_ko, name_en, logo_url from brands`.execute(ctx.db);
+    return new Map(rows.map((brand) => [brand.id, brand]));
+  });
+
 /** One pass groups the matches, and each facet then leaves out its own filter. A chosen brand is always listed. */
-async function count({ db }: Context, search: Search, brandLimit: number): Promise<Counts> {
+async function count(ctx: Context, search: Search, brandLimit: number): Promise<Counts> {
   const { from, inCategory, ofBrand, isPriced } = selection(search);
-  const { rows } = await sql<Counts>`
+  const { rows } = await sql<Omit<Counts, 'brands'> & { brands: [id: string, count: number][] }>`
     with groups as materialized (
       select category, brand_ids, count(*) count
       from (select listing.category, listing.brand_ids from ${from} where ${isPriced}) matches group by 1, 2)
@@ -31,19 +43,29 @@ async function count({ db }: Context, search: Search, brandLimit: number): Promi
       (select coalesce(sum(count), 0) from groups listing where ${inCategory} and ${ofBrand}) total,
       (select coalesce(json_agg(facet order by count desc, category), '[]') from (
         select category, sum(count) count from groups listing where ${ofBrand} group by 1) facet) categories,
-      (select coalesce(json_agg(json_build_object(
-          'id', id, 'name', coalesce(name_ko, name_en), 'nameKo', name_ko, 'nameEn', name_en, 'logoUrl', logo_url,
-          'count', count) order by count desc, id), '[]')
-        from brands join (
-          select id, sum(count) count from groups listing, unnest(brand_ids) id where ${inCategory} group by 1
-          order by id = any(${search.filters.brandId ?? []}::uuid[]) desc, 2 desc, 1 limit ${brandLimit}) facet using (id)) brands`.execute(
-    db,
+      (select coalesce(json_agg(json_build_array(id, count) order by count desc, id), '[]') from (
+        select id, sum(count) count from groups listing, unnest(brand_ids) id where ${inCategory} group by 1
+        order by id = any(${search.filters.brandId ?? []}::uuid[]) desc, 2 desc, 1 limit ${brandLimit}) facet) brands`.execute(
+    ctx.db,
   );
-  return rows[0] as Counts;
+  const counts = rows[0] as (typeof rows)[number];
+  const known = await brandsById(ctx, search.version);
+  return {
+    ...counts,
+    // A brand is unknown only if it was added during this request.
+    brands: counts.brands.flatMap(([id, count]) => {
+      const brand = known.get(id);
+      return brand ? [{ brand, count }] : [];
+    }),
+  };
 }
 
-export const countProducts = (ctx: Context, search: Search, brandLimit: number): Promise<Counts> =>
-  unlessPriced(ctx, search, `brands ${brandLimit}`, () => count(ctx, search, brandLimit));
+export async function countProducts(ctx: Context, search: Search, brandLimit: number) {
+  const { total, categories, brands } = await unlessPriced(ctx, search, `brands ${brandLimit}`, () =>
+    count(ctx, search, brandLimit),
+  );
+  return { total, categories, brands: brands.map(({ brand, count }) => ({ count, ...brand })) };
+}
 
 async function countWith({ db }: Context, search: Search, added: Filters): Promise<number> {
   const { from, inCategory, ofBrand, isPriced } = selection({
@@ -74,7 +96,7 @@ async function countSizes({ db }: Context, search: Search) {
 }
 
 export async function countFacets(ctx: Context, filters: Filters) {
-  const search = await startSearch(ctx, filters);
+  const search = await startSearch(ctx, await readVersions(ctx), filters);
   return {
     ...(await countProducts(ctx, search, BRANDS_IN_SHEET)),
     sizes: await unlessPriced(ctx, search, 'sizes', () => countSizes(ctx, search)),

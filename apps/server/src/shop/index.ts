@@ -14,7 +14,7 @@ export { listingCard } from './listing-card.ts';
 export const shopModule: ServerModule = {
   sweeps: [
     { name: 'refresh listings', everyMs: 500, run: refreshListings },
-    { name: 'refresh popularity', everyMs: MINUTE, run: refreshPopularity },
+    { name: 'refresh popularity', everyMs: 10 * MINUTE, run: refreshPopularity },
     { name: 'forget old searches', everyMs: HOUR, run: forgetOldSearches },
   ],
   routes: [

@@ -1,89 +1,86 @@
-import { Id, type ListingCard, type ProductQuery } from '@hanjeong/contract';
-import type { ProductSort } from '@hanjeong/rules';
-import { sql, type RawBuilder } from 'kysely';
-import { z } from 'zod';
+import type { ListingCard, ProductQuery } from '@hanjeong/contract';
+import { sql, type CompiledQuery, type Expression } from 'kysely';
+import { LRUCache } from 'lru-cache';
+import type { z } from 'zod';
+import { productFacts } from '../catalog/index.ts';
 import type { Context } from '../platform/context.ts';
-import { asJson } from '../platform/database/tables.ts';
-import { decodeCursor, toPage } from '../platform/paging.ts';
+import { compileOnce } from '../platform/database/compile-once.ts';
+import { fetchSize, toPage } from '../platform/paging.ts';
 import { countProducts } from './count-products.ts';
 import { recordDemand } from './demand.ts';
-import { listingCard } from './listing-card.ts';
-import { selection, startSearch, unlessPriced, type Search } from './selection.ts';
+import { joinQuote } from './listing-card.ts';
+import { ranking, sortName, type Paging } from './rank-products.ts';
+import { startSearch, unlessPriced, type Filters, type Search } from './selection.ts';
+import { onCurrentVersions, VERSION_COLUMNS, type Versions } from './versions.ts';
 
 const BRANDS_IN_LIST = 20;
-const FETCH_SIZES = [21, 51, 101];
+const STATEMENTS_KEPT = 200;
 
-type SortKey = [expression: RawBuilder<unknown>, type: 'int' | 'float8'];
-
-const KEY_SHAPES = {
-  int: z.int32(),
-  float8: z.number().refine((value) => value === 0 || Math.abs(value) > 1e-9),
+type Price = number | null;
+type Quoted = Versions & {
+  rows: [place: [id: string, keys: number[]], lowestAsk: Price, fastAsk: Price, highestBid: Price][];
 };
 
-/** Each sort runs descending, with what has no price or date last. The expressions are those of the indexes. */
-function sortKeys(search: Search, sort?: ProductSort): SortKey[] {
-  const { ask, bid } = selection(search);
-  const popularity: SortKey = [sql`listing.popularity`, 'float8'];
-  if (!sort && search.reading)
-    return [
-      [search.reading.closeness, 'int'],
-      popularity,
-      [sql`-coalesce(search.ko_length, search.en_length, 0)`, 'int'],
-    ];
-  const keys: Record<ProductSort, SortKey> = {
-    popular: popularity,
-    lowest_ask: [sql`-coalesce(${ask}, 2000000000)`, 'int'],
-    highest_bid: [sql`coalesce(${bid}, 0)`, 'int'],
-    newest: [sql`coalesce(listing.release_date - date '1900-01-01', -1)`, 'int'],
-  };
-  return [keys[sort ?? 'popular']];
+/** Adds the present prices to the places of a ranking. One JSON value is cheaper to read than a row for each. */
+const quoted = (places: Expression<unknown>, size?: string | Expression<string>) => sql<Quoted>`
+  select ${VERSION_COLUMNS},
+    coalesce(json_agg(json_build_array(place, lowest_ask, fast_ask, highest_bid) order by position), '[]') "rows"
+  from json_array_elements((${places})::json) with ordinality page (place, position), lateral (
+    select lowest_ask, fast_ask, highest_bid from cast(place ->> 0 as uuid) ranked (id) ${joinQuote('ranked.id', size)}
+    limit 1) prices`;
+
+const quotePlaces = compileOnce<{ places: string }, Quoted>((slot) => quoted(slot('places')));
+
+/** The SQL of the lists that are opened most. It depends on the request alone, and holds no data. */
+const statements = new LRUCache<string, CompiledQuery<Quoted>>({ max: STATEMENTS_KEPT });
+
+async function quotedRows(ctx: Context, search: Search, paging: Paging): Promise<Quoted[]> {
+  const { filters, reading, popularityVersion } = search;
+  if (reading && !paging.sort) {
+    // No index holds the order by closeness, and a big brand's name matches a third of the catalog.
+    const name = `ranking ${popularityVersion} ${fetchSize(paging.limit)} ${paging.cursor}`;
+    const places = await unlessPriced(ctx, search, name, async () => {
+      const { rows } = await ranking(search, paging).execute(ctx.db);
+      return rows[0]?.places ?? '[]';
+    });
+    if (!filters.size) return quotePlaces(ctx, { places });
+    return (await quoted(sql.val(places), filters.size).execute(ctx.db)).rows;
+  }
+  const key = JSON.stringify([filters, paging]);
+  const statement = statements.get(key) ?? quoted(ranking(search, paging), filters.size).compile(ctx.db);
+  if (!reading) statements.set(key, statement);
+  return (await ctx.db.executeQuery(statement)).rows;
 }
 
-export async function pageOfProducts(
-  ctx: Context,
-  search: Search,
-  { sort, limit, cursor }: { sort?: ProductSort; limit: number; cursor?: string },
-) {
-  const { from, inCategory, ofBrand, isPriced } = selection(search);
-  const keys = sortKeys(search, sort);
-  const names = keys.map((_, index) => sql.raw(`key${index}`));
-  const order = sql.join([...names, sql`product_id`].map((name) => sql`${name} desc`));
-  const sortName = sort ?? 'default';
-  const last = decodeCursor(
-    cursor,
-    z.tuple([z.literal(sortName), z.tuple(keys.map(([, type]) => KEY_SHAPES[type]) as [z.ZodNumber]), Id]),
+/** A page of cards, and the search that it came from, for counting or suggesting on the same terms. */
+export async function pageOfProducts(ctx: Context, filters: Filters, paging: Paging) {
+  const { search, versions, rows } = await onCurrentVersions(ctx, async (assumed) => {
+    const search = await startSearch(ctx, assumed, filters);
+    const { rows, ...versions } = (await quotedRows(ctx, search, paging))[0] as Quoted;
+    return { search, versions, rows };
+  });
+  const page = toPage(rows, paging.limit, ([[id, keys]]) => [sortName(paging.sort), keys, id]);
+  const factsOf = await productFacts(
+    ctx,
+    versions.version,
+    page.items.map(([[id]]) => id),
   );
-  const isAfterCursor = last
-    ? sql`(${sql.join(keys.map(([key]) => key))}, listing.product_id)
-        < (${sql.join(keys.map(([, type], index) => sql`${last[1][index]}::${sql.raw(type)}`))}, ${last[2]}::uuid)`
-    : sql`true`;
-  // A literal limit lets the prepared plan stop early in the index, and few sizes keep the statements few.
-  const fetched = FETCH_SIZES.find((size) => size > limit) ?? limit + 1;
-  const ranking = sql<{ places: unknown }>`
-    select json_agg(json_build_object('id', product_id, 'place', json_build_array(${sql.join(names)})) order by ${order}) places
-    from (
-      select listing.product_id, ${sql.join(keys.map(([key], index) => sql`${key} ${names[index]}`))}
-      from ${from} where ${inCategory} and ${ofBrand} and ${isPriced} and ${isAfterCursor}
-      order by ${order} limit ${sql.lit(fetched)}) ranked`;
-  // No index holds the order by closeness, and a big brand's name matches a third of the catalog.
-  const rankOnce = () =>
-    unlessPriced(ctx, search, `ranking ${search.popularityVersion} ${fetched} ${cursor}`, async () =>
-      asJson((await ranking.execute(ctx.db)).rows[0]?.places ?? []),
-    );
-  const places = !sort && search.reading ? sql`${await rankOnce()}::json` : sql`(${ranking})`;
-  const { rows } = await sql<{ card: ListingCard; place: number[] }>`
-    select ${listingCard('page.id', search.filters.size)} card, place
-    from rows from (json_to_recordset(${places}) as (id uuid, place json)) with ordinality page (id, place, position)
-    order by position limit ${limit + 1}`.execute(ctx.db);
-  const { items, nextCursor } = toPage(rows, limit, ({ card, place }) => [sortName, place, card.id]);
-  return { items: items.map(({ card }) => card), nextCursor };
+  const items = page.items.map(([[id], lowestAsk, fastAsk, highestBid]): ListingCard => ({
+    lowestAsk,
+    fastAsk,
+    highestBid,
+    ...factsOf(id),
+  }));
+  return { search, items, nextCursor: page.nextCursor };
 }
 
-export async function listProducts(ctx: Context, query: z.output<typeof ProductQuery>) {
-  const search = await startSearch(ctx, query);
-  const page = await pageOfProducts(ctx, search, query);
+export async function listProducts(
+  ctx: Context,
+  { sort, limit, cursor, ...filters }: z.output<typeof ProductQuery>,
+) {
+  const { search, items, nextCursor } = await pageOfProducts(ctx, filters, { sort, limit, cursor });
   const { total, ...facets } = await countProducts(ctx, search, BRANDS_IN_LIST);
-  if (query.q && !query.verbatim && !query.cursor && search.reading?.isMiss)
-    await recordDemand(ctx, 'search', query.q);
-  return { ...page, total, facets, correctedQuery: search.reading?.correctedQuery ?? null };
+  if (filters.q && !filters.verbatim && !cursor && search.reading?.isMiss)
+    await recordDemand(ctx, 'search', filters.q);
+  return { items, nextCursor, total, facets, correctedQuery: search.reading?.correctedQuery ?? null };
 }

@@ -1,31 +1,27 @@
 import type { ProductFilters } from '@hanjeong/contract';
 import { sql, type RawBuilder } from 'kysely';
 import type { z } from 'zod';
-import { catalogMemo, readQuery, type QueryReading } from '../catalog/index.ts';
+import { catalogMemo, QUERIES_KEPT, readQuery, type QueryReading } from '../catalog/index.ts';
 import type { Context } from '../platform/context.ts';
+import type { Versions } from './versions.ts';
 
 export type Filters = z.output<typeof ProductFilters>;
 
-export interface Search {
-  version: number;
-  popularityVersion: number;
+export interface Search extends Versions {
   filters: Filters;
   reading?: QueryReading;
 }
 
-export async function startSearch(ctx: Context, filters: Filters): Promise<Search> {
-  const { rows } = await sql<Pick<Search, 'version' | 'popularityVersion'>>`
-    select catalog.version, popularity.version popularity_version
-    from catalog_version catalog, popularity_version popularity`.execute(ctx.db);
-  const { version, popularityVersion } = rows[0] as Search;
-  const reading = filters.q ? await readQuery(ctx, version, filters.q, filters.verbatim) : undefined;
-  return { version, popularityVersion, filters, reading };
+export async function startSearch(ctx: Context, versions: Versions, filters: Filters): Promise<Search> {
+  const reading = filters.q ? await readQuery(ctx, versions.version, filters.q, filters.verbatim) : undefined;
+  return { ...versions, filters, reading };
 }
 
 export const dependsOnPrices = ({ minPrice, maxPrice, fast, belowRelease }: Filters): boolean =>
   !!(fast || belowRelease) || minPrice !== undefined || maxPrice !== undefined;
 
-const remembered = catalogMemo<unknown>(2000);
+// A query has its counts and its order.
+const remembered = catalogMemo<unknown>(2 * QUERIES_KEPT);
 
 /** Work that no price affects holds until the catalog changes. `name` tells apart the kinds of work on one search. */
 export function unlessPriced<T>(
@@ -51,7 +47,7 @@ export function selection({ filters, reading }: Search) {
   const ask = sql`${quote}.${sql.raw(fast ? 'fast_ask' : 'lowest_ask')}`;
   const when = (applies: unknown, condition: RawBuilder<unknown>) => (applies ? condition : sql`true`);
   const from = sql`product_listings listing
-    ${reading ? sql`join product_search search on search.product_id = listing.product_id and ${reading.matches}` : sql``}
+    ${reading ? sql`join product_search search on search.product_id = listing.product_id and ${reading.matches()}` : sql``}
     ${
       size
         ? sql`join products sized on sized.id = listing.product_id and sized.sizes @> array[${size}::text]

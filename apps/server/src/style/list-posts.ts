@@ -2,7 +2,8 @@ import { hashtagKey } from '@hanjeong/rules';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Context } from '../platform/context.ts';
-import { decodeCursor, toPage } from '../platform/paging.ts';
+import { compileOnce } from '../platform/database/compile-once.ts';
+import { decodeCursor, fetchSize, toPage } from '../platform/paging.ts';
 import { Refusal } from '../platform/refusal.ts';
 import { findEdition } from './rank-popular.ts';
 import { readPosts } from './read-posts.ts';
@@ -47,13 +48,29 @@ function newestBefore(ctx: Context, viewerId: ViewerId, query: FeedQuery, before
   return postsInScope(ctx, viewerId, query)
     .where(seq, '<', before)
     .orderBy(seq, 'desc')
-    .limit(query.limit + 1);
+    .limit(sql.lit(fetchSize(query.limit)));
 }
 
 const bySeq = (rows: { seq: number }[]) => rows.map(({ seq }) => ({ seq, position: seq }));
 
 const newest: Feed = async (ctx, viewerId, query) =>
   bySeq(await newestBefore(ctx, viewerId, query, seqBefore(query.cursor)).execute());
+
+const latestOfFollowed = compileOnce<{ viewerId: ViewerId; before: number; count: number }, { seq: number }>(
+  (slot) => {
+    // Ordering by the whole index key keeps the planner from walking all posts in search of a quiet author.
+    const latestOf = (author: string, count: unknown) => sql`(
+    select seq from posts where author_id = any(array[${sql.ref(author)}]) and seq < ${slot('before')} and not hidden
+    order by author_id desc, seq desc limit ${count})`;
+    // A page of n posts comes from the n authors who posted last. A block ends follows, so none is checked here.
+    return sql`
+    select post.seq from (
+      select followee_id from follows, lateral ${latestOf('follows.followeeId', sql.lit(1))} latest
+      where follower_id = ${slot('viewerId')} order by latest.seq desc limit ${slot('count')}
+    ) recent, lateral ${latestOf('recent.followeeId', slot('count'))} post
+    order by post.seq desc limit ${slot('count')}`;
+  },
+);
 
 const following: Feed = async (ctx, viewerId, query) => {
   const before = seqBefore(query.cursor);
@@ -63,19 +80,7 @@ const following: Feed = async (ctx, viewerId, query) => {
         .where(followedBy(viewerId, 'posts.authorId'))
         .execute(),
     );
-  // Ordering by the whole index key keeps the planner from walking all posts in search of a quiet author.
-  const latestOf = (author: string, count: unknown) => sql`(
-    select seq from posts where author_id = any(array[${sql.ref(author)}]) and seq < ${before} and not hidden
-    order by author_id desc, seq desc limit ${count})`;
-  const count = query.limit + 1;
-  // A page of n posts comes from the n authors who posted last. A block ends follows, so none is checked here.
-  const { rows } = await sql<{ seq: number }>`
-    select post.seq from (
-      select followee_id from follows, lateral ${latestOf('follows.followeeId', sql.lit(1))} latest
-      where follower_id = ${viewerId} order by latest.seq desc limit ${count}
-    ) recent, lateral ${latestOf('recent.followeeId', count)} post
-    order by post.seq desc limit ${count}`.execute(ctx.db);
-  return bySeq(rows);
+  return bySeq(await latestOfFollowed(ctx, { viewerId, before, count: query.limit + 1 }));
 };
 
 const saved: Feed = (ctx, viewerId, query) =>

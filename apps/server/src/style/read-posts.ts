@@ -1,13 +1,32 @@
-import type { PostTag } from '@hanjeong/contract';
-import { sql } from 'kysely';
-import { productBrief } from '../catalog/index.ts';
+import type { Photo, PostTag, StyleAuthor } from '@hanjeong/contract';
+import { sql, type Expression } from 'kysely';
+import { productFacts } from '../catalog/index.ts';
 import type { Context } from '../platform/context.ts';
+import { compileOnce } from '../platform/database/compile-once.ts';
 import { found } from '../platform/refusal.ts';
 import { authorBrief, findPost, followedBy, type ViewerId } from './visibility.ts';
 
-const tagsOfPost = sql<PostTag[]>`(
+interface PostRow {
+  id: string;
+  authorId: string;
+  author: StyleAuthor;
+  photos: Photo[];
+  caption: string;
+  likeCount: number;
+  commentCount: number;
+  edited: boolean;
+  hidden: boolean;
+  createdAt: Date;
+  tags: (Omit<PostTag, 'product'> & { productId: string })[];
+  followed: boolean;
+  liked: boolean;
+  saved: boolean;
+  catalogVersion: number;
+}
+
+const tagsOfPost = sql`(
   select coalesce(json_agg(json_build_object(
-    'product', ${productBrief('tag.productId')},
+    'productId', tag.product_id,
     'lowestAsk', (select lowest_ask from product_listings where product_id = tag.product_id),
     'pin', tag.pin,
     'purchase', case when tag.purchased_size is not null then json_build_object('size', tag.purchased_size, 'fit', tag.fit) end
@@ -15,42 +34,32 @@ const tagsOfPost = sql<PostTag[]>`(
   from post_tags tag where tag.post_seq = posts.seq)`;
 
 // A scalar subquery stays one index probe. `exists` may be planned as a hash of all the viewer's rows.
-const markedBy = (viewerId: ViewerId, table: 'post_likes' | 'post_saves') =>
+const markedBy = (viewerId: Expression<ViewerId>, table: 'post_likes' | 'post_saves') =>
   sql<boolean>`coalesce((select true from ${sql.table(table)} where post_seq = posts.seq and user_id = ${viewerId}), false)`;
 
-/** Whole posts, in the order given, in one statement. The caller has checked that the viewer may see them. */
+const selectPosts = compileOnce<{ viewerId: ViewerId; seqs: number[] }, PostRow>(
+  (slot) => sql`
+    select id, author_id, photos, caption, like_count, comment_count, edited, hidden, created_at,
+      ${authorBrief('posts.authorId')} author, ${tagsOfPost} tags,
+      ${followedBy(slot('viewerId'), 'posts.authorId')} followed,
+      ${markedBy(slot('viewerId'), 'post_likes')} liked, ${markedBy(slot('viewerId'), 'post_saves')} saved,
+      (select version from catalog_version) catalog_version
+    from posts where seq = any(${slot('seqs')}::bigint[]) order by array_position(${slot('seqs')}::bigint[], seq)`,
+);
+
+/** Whole posts, in the order given. The caller has checked that the viewer may see them. */
 export async function readPosts(ctx: Context, viewerId: ViewerId, seqs: number[]) {
-  const rows = await ctx.db
-    .selectFrom('posts')
-    .select([
-      'seq',
-      'id',
-      'authorId',
-      'photos',
-      'caption',
-      'likeCount',
-      'commentCount',
-      'edited',
-      'hidden',
-      'createdAt',
-    ])
-    .select([
-      authorBrief('posts.authorId').as('author'),
-      followedBy(viewerId, 'posts.authorId').as('followed'),
-      tagsOfPost.as('tags'),
-      markedBy(viewerId, 'post_likes').as('liked'),
-      markedBy(viewerId, 'post_saves').as('saved'),
-    ])
-    .where(sql<boolean>`seq = any(${seqs}::bigint[])`)
-    .execute();
-  return rows
-    .sort((one, other) => seqs.indexOf(one.seq) - seqs.indexOf(other.seq))
-    .map(({ seq: _, followed, ...post }) => ({
-      ...post,
-      author: { ...post.author, followed },
+  const rows = await selectPosts(ctx, { viewerId, seqs });
+  const productIdsOf = ({ tags }: PostRow) => tags.map(({ productId }) => productId);
+  const factsOf = await productFacts(ctx, rows[0]?.catalogVersion ?? 0, rows.flatMap(productIdsOf));
+  return rows.map((post) =>
+    Object.assign(post, {
+      author: { followed: post.followed, ...post.author },
       photoUrls: post.photos.map(({ url }) => url),
-      productIds: post.tags.map(({ product }) => product.id),
-    }));
+      productIds: productIdsOf(post),
+      tags: post.tags.map((tag) => ({ product: factsOf(tag.productId), ...tag })),
+    }),
+  );
 }
 
 export async function readPost(ctx: Context, viewerId: ViewerId, postId: string) {

@@ -1,5 +1,5 @@
 import type { StyleAuthor } from '@hanjeong/contract';
-import { sql } from 'kysely';
+import { sql, type Expression } from 'kysely';
 import { z } from 'zod';
 import type { Context } from '../platform/context.ts';
 import { decodeCursor } from '../platform/paging.ts';
@@ -22,7 +22,7 @@ export const notBlocked = (
   select blocked_id from blocks where blocker_id = ${viewerId}
   union all select blocker_id from blocks where blocked_id = ${viewerId}))`;
 
-export const followedBy = (viewerId: ViewerId, column: string) =>
+export const followedBy = (viewerId: ViewerId | Expression<ViewerId>, column: string) =>
   sql<boolean>`coalesce((select true from follows own
     where own.follower_id = ${viewerId} and own.followee_id = ${sql.ref(column)}), false)`;
 

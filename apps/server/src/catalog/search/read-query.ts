@@ -6,14 +6,15 @@ import { mendQuery } from './mend-query.ts';
 import { formsOf, textQuery, type Strictness } from './text-query.ts';
 import { hasHangul, typedWordsOf } from './words.ts';
 
+export const QUERIES_KEPT = 4000;
 const MAX_WORDS = 30;
 const MAX_MENDED_WORDS = 16;
 
-/** SQL over `product_search search`. */
+/** Its SQL is over `product_search search`, and built on demand, since thousands of readings are remembered. */
 export interface QueryReading {
-  matches: RawBuilder<boolean>;
+  matches: () => RawBuilder<boolean>;
   /** A whole number that is higher for a closer match. */
-  closeness: RawBuilder<number>;
+  closeness: () => RawBuilder<number>;
   /** No product has all of its words, in any reading. */
   isMiss: boolean;
   correctedQuery: string | null;
@@ -91,11 +92,20 @@ async function interpret(
     const lastResort = shortened ? [{ ...candidate(shortened), isShortened: true as const }] : [];
     return firstToFind(ctx, [...guesses.map((words) => candidate(words)), ...unfinished, ...lastResort]);
   };
-  const chosen = await find();
-  if (!chosen) return { matches: sql`false`, closeness: sql`0::int`, isMiss: true, correctedQuery: null };
+  return readingOf(await find(), aliases, text, typed);
+}
+
+function readingOf(
+  chosen: Candidate | undefined,
+  aliases: Aliases,
+  text: string,
+  typed: string[],
+): QueryReading {
+  if (!chosen)
+    return { matches: () => sql`false`, closeness: () => sql`0::int`, isMiss: true, correctedQuery: null };
   return {
-    matches: sql`search.tokens @@ ${chosen.query}::tsquery`,
-    closeness: closenessTo(chosen.words, aliases),
+    matches: () => sql`search.tokens @@ ${chosen.query}::tsquery`,
+    closeness: () => closenessTo(chosen.words, aliases),
     isMiss: chosen.isShortened === true,
     correctedQuery: chosen.words.join('') === typed.join('') ? null : rewrite(text, chosen.words),
   };
@@ -113,7 +123,7 @@ function rewrite(typed: string, words: string[]): string {
     .join('');
 }
 
-const remembered = catalogMemo<QueryReading>(1000);
+const remembered = catalogMemo<QueryReading>(QUERIES_KEPT);
 
 /** Works out what a typed query means. It is corrected only when it finds nothing as typed. */
 export const readQuery = (

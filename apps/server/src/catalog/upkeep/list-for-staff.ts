@@ -33,7 +33,7 @@ export async function listProductsForStaff(
   if (q && !archived) {
     const { matches } = await readQuery(ctx, await catalogVersion(ctx), q);
     products = products.where(
-      sql<boolean>`id in (select product_id from product_search search where ${matches}) /* replan */`,
+      sql<boolean>`id in (select product_id from product_search search where ${matches()}) /* replan */`,
     );
   }
   const rows = await products
