@@ -34,8 +34,9 @@ export async function requireCard(ctx: Context, userId: string, cardId?: string)
 
 export function listCards(ctx: Context, userId: string) {
   const activeBids = sql<number>`(
-    select count(*) from bids join payments on payments.id = bids.payment_id
-    where bids.buyer_id = cards.user_id and bids.status = 'active' and payments.card_id = cards.id)`;
+    select count(*) from bids
+    where bids.buyer_id = cards.user_id and bids.status = 'active'
+      and (select card_id from payments where payments.id = bids.payment_id) = cards.id)`;
   return ctx.db
     .selectFrom('cards')
     .select(['id', 'brand', 'last4', 'isDefault', activeBids.as('activeBids')])

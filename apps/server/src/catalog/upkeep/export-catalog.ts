@@ -7,7 +7,8 @@ import { selectRecords, type ProductRecord } from '../product-record.ts';
 import { LEAST_UNMARKED_WON } from '../table-file/cells.ts';
 import { BYTE_ORDER_MARK, csvLines, listCell } from '../table-file/write-csv.ts';
 
-const BATCH = 5000;
+/** Small, since other requests wait while a batch is written out. */
+const BATCH = 1000;
 
 type Column = [
   header: ProductField | 'archived',

@@ -43,9 +43,10 @@ export async function saveBrand(ctx: Context, staffId: string, input: BrandInput
 
 export async function setBrandArchived(ctx: Context, id: string, archived: boolean): Promise<void> {
   await lockCatalog(ctx);
-  const { rows: onSale } =
-    await sql`select from product_listings where brand_ids @> array[${id}::uuid] limit 1`.execute(ctx.db);
-  if (archived && onSale.length > 0) throw new Refusal('brand_in_use');
+  // Counted, because with a limit PostgreSQL expects an early match and scans the table instead of the index.
+  const { rows } = await sql<{ onSale: number }>`
+    select count(*) on_sale from product_listings where brand_ids @> array[${id}::uuid]`.execute(ctx.db);
+  if (archived && rows[0]?.onSale) throw new Refusal('brand_in_use');
   found(
     await ctx.db
       .updateTable('brands')

@@ -40,12 +40,15 @@ pg.defaults.parseInputDatesAsUTC = true;
 const MAX_PREPARED_STATEMENTS = 1000;
 const MAX_PREPARED_PARAMETERS = 100;
 const PLAN_EACH_TIME = '/* replan */';
+const ONE_SELECT = /^\s*select\b[^;]*$/;
 const statementNames = new Map<string, string>();
 
 /** Statements are prepared once per connection, except those whose SQL holds the replan comment. */
 function statementName(text: string, parameterCount: number): string | undefined {
   const known = statementNames.get(text);
-  if (known || parameterCount === 0 || parameterCount > MAX_PREPARED_PARAMETERS) return known;
+  if (known || parameterCount > MAX_PREPARED_PARAMETERS) return known;
+  // Without parameters it may be a script, such as a migration, which cannot be prepared.
+  if (parameterCount === 0 && !ONE_SELECT.test(text)) return undefined;
   if (statementNames.size >= MAX_PREPARED_STATEMENTS || text.includes(PLAN_EACH_TIME)) return undefined;
   const name = `s${statementNames.size}`;
   statementNames.set(text, name);

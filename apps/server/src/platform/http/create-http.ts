@@ -4,7 +4,7 @@ import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
 import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, jsonSchemaTransformObject, validatorCompiler } from 'fastify-type-provider-zod';
-import type { z } from 'zod';
+import { z } from 'zod';
 import manifest from '../../../../../package.json' with { type: 'json' };
 import type { Context } from '../context.ts';
 import { invalidInput, Refusal } from '../refusal.ts';
@@ -44,11 +44,10 @@ export async function createHttp(
   app.decorateRequest('caller', null);
   app.setValidatorCompiler(validatorCompiler);
   // Parsing drops every field that the contract does not name, so a wide row cannot leak.
-  app.setSerializerCompiler<z.ZodType>(
-    ({ schema }) =>
-      (data) =>
-        JSON.stringify(schema.parse(data)),
-  );
+  app.setSerializerCompiler<z.ZodType>(({ schema }) => {
+    let compiled: z.ZodType | undefined;
+    return (data) => JSON.stringify((compiled ??= z.compile(schema)).parse(data));
+  });
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(() => {
     throw new Refusal('not_found');
@@ -60,11 +59,15 @@ export async function createHttp(
   if (ctx.log.isLevelEnabled('debug')) {
     // The route's pattern is logged and not its URL, which may hold a token or a search.
     app.addHook('onResponse', ({ log, method, routeOptions }, { statusCode, elapsedTime }, done) => {
-      log.debug({ method, route: routeOptions.url, status: statusCode, ms: Math.round(elapsedTime) }, 'answered');
+      log.debug(
+        { method, route: routeOptions.url, status: statusCode, ms: Math.round(elapsedTime) },
+        'answered',
+      );
       done();
     });
   }
-  if (ctx.settings.METRICS_TOKEN) (await import('./metrics.ts')).serveMetrics(app, ctx.settings.METRICS_TOKEN);
+  if (ctx.settings.METRICS_TOKEN)
+    (await import('./metrics.ts')).serveMetrics(app, ctx.settings.METRICS_TOKEN);
   app.addHook('preValidation', ({ params, query, body }, _, done) => {
     done(
       isStorable([params, query, body])
