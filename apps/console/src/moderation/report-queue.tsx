@@ -104,7 +104,12 @@ export function ReportQueue() {
   const cases = usePages('GET /staff/moderation', { query: { status } });
   return (
     <Stack>
-      <SegmentedControl w={320} data={STATUSES} value={status} onChange={setStatus} />
+      <SegmentedControl
+        w={320}
+        data={STATUSES}
+        value={status}
+        onChange={(value) => setStatus(value as Status)}
+      />
       <PagedTable
         pages={cases}
         empty={status === 'open' ? say('처리할 신고가 없습니다.', 'No reports are waiting.') : undefined}

@@ -14,8 +14,13 @@ export async function openStore(settings: Settings, mode?: Mode, logTo: Destinat
   const { DATABASE_URL } = settings;
   const dataDir = resolve(settings.DATA_DIR ?? join('.hanjeong', mode === 'demo' ? 'demo' : 'data'));
   // A database error's detail quotes the row, which may hold personal data.
-  const log = pino({ level: settings.LOG_LEVEL, redact: { paths: ['err.detail', 'err.where', 'err.client'], remove: true } }, logTo);
-  const files = settings.S3_URL ? await (await import('./files/s3-store.ts')).s3Store(settings) : diskStore(join(dataDir, 'media'));
+  const log = pino(
+    { level: settings.LOG_LEVEL, redact: { paths: ['err.detail', 'err.where', 'err.client'], remove: true } },
+    logTo,
+  );
+  const files = settings.S3_URL
+    ? await (await import('./files/s3-store.ts')).s3Store(settings)
+    : diskStore(join(dataDir, 'media'));
   if (DATABASE_URL) {
     const db = createDatabase(openPostgres(DATABASE_URL, settings.DATABASE_POOL_SIZE, log));
     await sql`select 1`.execute(db).catch(async (error: NodeJS.ErrnoException) => {

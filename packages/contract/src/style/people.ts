@@ -7,7 +7,6 @@ export type StyleAuthor = Wire<typeof StyleAuthor>;
 
 /** `followed` says whether the caller follows them. */
 const StylePerson = StyleAuthor.extend({ bio: z.string(), followed: z.boolean() });
-export type StylePerson = Wire<typeof StylePerson>;
 
 const StyleProfile = StylePerson.extend({
   postCount: z.int(),

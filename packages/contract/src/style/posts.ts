@@ -46,7 +46,6 @@ const PostTagDetail = z.object({
   pin: PostPin.nullish(),
   purchase: z.object({ size: text(1, 40), fit: Fit.nullish() }).nullish(),
 });
-export type PostTagDetail = Wire<typeof PostTagDetail>;
 
 const PostWords = z.object({
   caption: text(0, MAX_CAPTION_LENGTH).default(''),
