@@ -1,4 +1,5 @@
 import { randomInt } from 'node:crypto';
+import { refusalStatus } from '@hanjeong/rules';
 import type { Page } from 'playwright-core';
 import { press, shown, typeInto } from '../support/browser.ts';
 import type { Shot } from './shot.ts';
@@ -20,6 +21,22 @@ async function requestCode(page: Page, say: Say) {
 const shots: Shot[] = [
   { name: 'sign-in', path: '/sign-in' },
   { name: 'sign-in-code', path: '/sign-in', prepare: requestCode },
+  {
+    name: 'sign-in-nickname',
+    path: '/sign-in',
+    async prepare(page, say) {
+      await page.route('**/auth/otp/verify', (route) =>
+        route.fulfill({
+          status: refusalStatus('nickname_needed'),
+          json: { code: 'nickname_needed', ticket: 'unused' },
+        }),
+      );
+      await requestCode(page, say);
+      await page.locator('[autocomplete=one-time-code]').fill('123456');
+      await page.keyboard.press('Enter');
+      await typeInto(page, say('닉네임', 'Nickname'), '한정수집가');
+    },
+  },
   {
     name: 'sign-up',
     path: '/sign-up',
@@ -68,6 +85,15 @@ const shots: Shot[] = [
   { name: 'security', as: 'buyer', path: '/my/security' },
   { name: 'change-password', as: 'buyer', path: '/my/password' },
   { name: 'delete-account', as: 'seller', path: '/my/delete-account' },
+  {
+    name: 'delete-account-unblocked',
+    as: 'buyer',
+    path: '/my/delete-account',
+    async prepare(page) {
+      await page.route('**/me/deletion', (route) => route.fulfill({ json: { blockers: [] } }));
+      await page.reload();
+    },
+  },
   { name: 'console-members', as: 'staff', path: '/members' },
   {
     name: 'console-member',

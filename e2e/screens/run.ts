@@ -1,11 +1,14 @@
 import { mkdirSync, readdirSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
-import type { Language } from '@hanjeong/rules';
 import { AS_BUILT, clientOf, spawnServer } from '@hanjeong/testing';
-import type { Page } from 'playwright-core';
+import { Semaphore } from 'async-mutex';
+import type { BrowserContext, Page } from 'playwright-core';
 import sharp from 'sharp';
 import { launchBrowser, openApp, openConsole } from '../support/browser.ts';
+import { findingsOn } from './checks.ts';
+import { readLook, scaleText, type Look } from './look.ts';
 import type { Shot } from './shot.ts';
 
 const OUT = 'screenshots';
@@ -14,6 +17,7 @@ const PER_SHEET = 5;
 const { values, positionals: filters } = parseArgs({
   allowPositionals: true,
   options: {
+    check: { type: 'boolean' },
     look: {
       type: 'string',
       multiple: true,
@@ -21,6 +25,8 @@ const { values, positionals: filters } = parseArgs({
     },
   },
 });
+
+const looks = values.look.map(readLook);
 
 const server = await spawnServer(
   [...AS_BUILT, 'demo', '--still'],
@@ -31,6 +37,7 @@ const password = /password (\S+)/.exec(server.output())?.[1] ?? '';
 const signIn = (who: string) =>
   clientOf(server.url).call('POST /auth/login', { body: { email: `${who}@hanjeong.example`, password } });
 const browser = await launchBrowser();
+const openPages = new Semaphore(Math.min(4, availableParallelism()));
 
 /** Waits for screens and sheets to slide in, skeletons to go and photos to load. A state that never ends is pictured as it is. */
 async function settled(page: Page) {
@@ -51,26 +58,56 @@ async function settled(page: Page) {
   }
 }
 
-async function take(shot: Shot, look: string): Promise<string> {
-  const [theme, language, width] = look.split('-') as ['light' | 'dark', Language, string];
+/** Starting a device costs more than most pictures do, so each is kept for the next one in its look. */
+const idleDevices = new Map<string, BrowserContext[]>();
+
+async function closeDevices() {
+  idleDevices.clear();
+  await Promise.all(browser.contexts().map((context) => context.close()));
+}
+
+function report(shot: Shot, look: Look, problem: unknown) {
+  console.error(`${shot.name} (${look.name}):`, problem);
+  process.exitCode = 1;
+}
+
+async function take(shot: Shot, look: Look): Promise<string> {
+  const { theme, language, width, textScale } = look;
+  const isApp = shot.as !== 'staff';
   const as = shot.as && { deviceTokens: await signIn(shot.as) };
   const path =
     typeof shot.path === 'string' ? shot.path : await shot.path(clientOf(server.url, as?.deviceTokens));
-  const page = await (shot.as === 'staff' ? openConsole : openApp)(browser, server.url, {
+  const kind = isApp ? 'phone' : 'desk';
+  const device = idleDevices.get(kind)?.pop();
+  const page = await (isApp ? openApp : openConsole)(browser, server.url, {
     as,
     path,
     theme,
     language,
-    width: Number(width),
+    width,
+    device,
   });
-  const file = join(OUT, look, `${shot.name}.png`);
+  const file = join(OUT, look.name, `${shot.name}.png`);
   try {
     await settled(page);
-    await shot.prepare?.(page, (ko, en) => (language === 'ko' ? ko : en));
-    await settled(page);
-  } finally {
+    if (shot.prepare) {
+      await shot.prepare(page, (ko, en) => (language === 'ko' ? ko : en));
+      if (!shot.loading) await settled(page);
+    }
+    if (isApp && textScale !== 1) {
+      await scaleText(page, textScale);
+      await settled(page);
+    }
     await page.screenshot({ path: file });
-    await page.context().close();
+    if (values.check) for (const finding of await findingsOn(page, { isApp })) report(shot, look, finding);
+  } catch (error) {
+    report(shot, look, error);
+    await page.screenshot({ path: file });
+  } finally {
+    // A blank tab keeps the device's window open.
+    if (!device) await page.context().newPage();
+    await page.close();
+    idleDevices.set(kind, [...(idleDevices.get(kind) ?? []), page.context()]);
   }
   return file;
 }
@@ -87,25 +124,36 @@ async function makeSheets(files: string[], name: string) {
   }
 }
 
+async function chosenGroups() {
+  const lists = readdirSync(import.meta.dirname).filter((name) => name.endsWith('.shots.ts'));
+  return Promise.all(
+    lists.map(async (list) => {
+      const group = list.replace('.shots.ts', '');
+      const { default: all } = (await import(`./${list}`)) as { default: Shot[] };
+      const shots = all.filter(
+        ({ name }) => filters.length === 0 || filters.includes(group) || filters.includes(name),
+      );
+      return { group, shots };
+    }),
+  );
+}
+
+async function takeGroup(group: string, shots: Shot[], look: Look) {
+  const files = await Promise.all(
+    shots.map((shot) =>
+      openPages.runExclusive(() => take(shot, look)).catch((error: unknown) => report(shot, look, error)),
+    ),
+  );
+  const phones = files.flatMap((file, index) => (file && shots[index]?.as !== 'staff' ? [file] : []));
+  await makeSheets(phones, `${group}-${look.name}`);
+}
+
 try {
-  for (const list of readdirSync(import.meta.dirname).filter((name) => name.endsWith('.shots.ts'))) {
-    const group = list.replace('.shots.ts', '');
-    const { default: all } = (await import(`./${list}`)) as { default: Shot[] };
-    const shots = all.filter(
-      ({ name }) => filters.length === 0 || filters.includes(group) || filters.includes(name),
-    );
-    for (const look of values.look) {
-      mkdirSync(join(OUT, look), { recursive: true });
-      const phones: string[] = [];
-      for (const shot of shots) {
-        const file = await take(shot, look).catch((error: unknown) => {
-          console.error(`${shot.name} (${look}):`, error);
-          process.exitCode = 1;
-        });
-        if (file && shot.as !== 'staff') phones.push(file);
-      }
-      await makeSheets(phones, `${group}-${look}`);
-    }
+  const groups = await chosenGroups();
+  for (const look of looks) {
+    mkdirSync(join(OUT, look.name), { recursive: true });
+    await Promise.all(groups.map(({ group, shots }) => takeGroup(group, shots, look)));
+    await closeDevices();
   }
   console.log(`Pictures are in ${OUT}/`);
 } finally {

@@ -9,6 +9,8 @@ export interface Shot {
   /** Staff see the console; everyone else sees the app. */
   as?: DemoUser;
   path: string | ((api: Client) => Promise<string>);
+  /** The picture is of a skeleton, so the runner does not wait for it to go. */
+  loading?: boolean;
   /** Brings the screen into the state to picture. `say` picks a label in the page's language. */
   prepare?: (page: Page, say: (ko: string, en: string) => string) => Promise<unknown>;
 }

@@ -76,6 +76,21 @@ export default [
       await press(page, say('태그 위치', 'Tag position'));
     },
   },
+  {
+    name: 'edit-post',
+    as: 'seller',
+    async path(api) {
+      const { id } = await api.call('GET /me');
+      const { items } = await api.call('GET /posts', { query: { authorId: id } });
+      return `/posts/${items[0]?.id}/edit`;
+    },
+  },
+  {
+    name: 'product-picker',
+    as: 'buyer',
+    path: '/compose',
+    prepare: (page, say) => press(page, say('상품 검색', 'Find a product')),
+  },
   { name: 'product-posts', path: async (api) => `/products/${(await livelyPost(api)).productIds[0]}/posts` },
   { name: 'style-search', path: '/style/search' },
   { name: 'hashtag', path: `/hashtags/${encodeURIComponent('성수')}` },

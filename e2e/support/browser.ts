@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 import type { Tokens } from '@hanjeong/contract';
 import type { Language } from '@hanjeong/rules';
-import { chromium, type Browser, type Locator, type Page } from 'playwright-core';
+import { chromium, type Browser, type BrowserContext, type Locator, type Page } from 'playwright-core';
 
 function findChromium(): string {
   const folders = process.env.PATH?.split(delimiter) ?? [];
@@ -28,6 +28,16 @@ export interface Visit {
   timeZone?: string;
   /** The app has never been opened on this device, so it starts with its sign-in. */
   firstLaunch?: boolean;
+  /** The device of an earlier visit in the same look, whose warm cache makes this one quicker. Its storage is replaced. */
+  device?: BrowserContext;
+}
+
+/** Runs in the page before each load. A reload keeps what the app has stored since. */
+function replaceStorageOnce(stored: Record<string, string>) {
+  if (sessionStorage.getItem('replaced')) return;
+  sessionStorage.setItem('replaced', 'yes');
+  localStorage.clear();
+  for (const [name, value] of Object.entries(stored)) localStorage.setItem(name, value);
 }
 
 async function openPage(
@@ -38,24 +48,27 @@ async function openPage(
   stored: Record<string, string>,
 ) {
   const { language = 'en', theme = 'light', timeZone = 'Asia/Seoul' } = visit;
-  const context = await browser.newContext({
-    viewport,
-    locale: language === 'ko' ? 'ko-KR' : 'en-US',
-    colorScheme: theme,
-    timezoneId: timeZone,
-    permissions: ['clipboard-read', 'clipboard-write'],
-    storageState: {
-      cookies: [],
-      origins: [
-        {
-          origin: new URL(url).origin,
-          localStorage: Object.entries(stored).map(([name, value]) => ({ name, value })),
-        },
-      ],
-    },
-  });
+  const context =
+    visit.device ??
+    (await browser.newContext({
+      viewport,
+      locale: language === 'ko' ? 'ko-KR' : 'en-US',
+      colorScheme: theme,
+      timezoneId: timeZone,
+      permissions: ['clipboard-read', 'clipboard-write'],
+      storageState: {
+        cookies: [],
+        origins: [
+          {
+            origin: new URL(url).origin,
+            localStorage: Object.entries(stored).map(([name, value]) => ({ name, value })),
+          },
+        ],
+      },
+    }));
   context.setDefaultTimeout(30_000);
   const page = await context.newPage();
+  if (visit.device) await page.addInitScript(replaceStorageOnce, stored);
   page.on('pageerror', (error) => console.error(`Uncaught in ${page.url()}:`, error));
   await page.goto(url);
   return page;

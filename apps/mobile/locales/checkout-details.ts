@@ -6,7 +6,7 @@ export const useDetailsText = texts('checkout-details', {
   removeNamed: ['{{what}} 삭제', 'Remove {{what}}'],
   editNamed: ['{{what}} 수정', 'Edit {{what}}'],
   makeDefault: ['기본으로 설정', 'Make default'],
-  makeNamedDefault: ['{{what}} 기본으로 설정', 'Make {{what}} the default'],
+  makeNamedDefault: ['{{what}} 기본으로 설정', 'Make default: {{what}}'],
 
   addresses: ['주소록', 'Addresses'],
   pickAddress: ['주소 선택', 'Choose an address'],

@@ -13,7 +13,6 @@ export const useStorageText = texts('storage', {
   ],
   chooseSizes: ['보낼 사이즈를 골라 주세요.', 'Choose the sizes to send.'],
   remove: ['{{name}} 빼기', 'Remove {{name}}'],
-  size: ['사이즈 {{size}}', 'Size {{size}}'],
   sizeAndCount: ['{{size}} · {{count}}개', '{{size}} × {{count}}'],
   units: ['{{count}}개', '{{count}} items'],
   units_one: ['{{count}}개', '{{count}} item'],

@@ -35,6 +35,7 @@ export const useStyleText = texts('style', {
   postCount: ['게시물 {{count}}개', '{{count}} posts'],
   postCount_one: ['게시물 {{count}}개', '{{count}} post'],
   follow: ['팔로우', 'Follow'],
+  followingWhom: ['{{nickname}} 팔로잉', 'Following {{nickname}}'],
   followWhom: ['{{nickname}} 팔로우', 'Follow {{nickname}}'],
   edited: ['수정됨', 'edited'],
   taggedProducts: ['태그한 상품', 'Tagged products'],

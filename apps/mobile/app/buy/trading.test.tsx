@@ -234,7 +234,7 @@ test('a stored unit is listed from Sell, and its buyer picks it over a cheaper a
   closeApp();
   await openApp({ as: buyer, path: `/products/${productId}` });
   await press('Buy, ₩140,000');
-  await press('270, ₩140,000, Fast delivery ₩150,000', 'radio');
+  await press('270, ₩140,000, ₩150,000 (Fast delivery)', 'radio');
   await press('Continue, 270 · ₩140,000');
   await screen.findByRole('radio', { name: /^Standard delivery, ₩140,000/, checked: true });
   await press(/^Fast delivery, ₩150,000, Arrives tomorrow, Thu, Jun 12/, 'radio');

@@ -17,7 +17,7 @@ function AddressForm({ address, isFirst }: { address?: Address; isFirst: boolean
   const { control, handleSubmit, setFocus, formState } = useForm<Omit<Address, 'id'>>({
     defaultValues: address ?? { recipient: '', phone, postcode: '', line1: '', line2: '', isDefault: false },
   });
-  const leave = useDiscardGuard(formState.isDirty);
+  const { leave } = useDiscardGuard(formState.isDirty);
   const onSuccess = () => refetch('GET /addresses').then(leave);
   const add = useWrite('POST /addresses', { onSuccess });
   const change = useWrite('PUT /addresses/:id', { onSuccess });

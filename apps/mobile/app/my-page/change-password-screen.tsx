@@ -14,7 +14,7 @@ export default function ChangePasswordScreen() {
   const { control, handleSubmit, setError, setFocus, formState } = useForm({
     defaultValues: { currentPassword: '', password: '' },
   });
-  const leave = useDiscardGuard(formState.isDirty);
+  const { leave } = useDiscardGuard(formState.isDirty);
   const change = useWrite('PUT /me/password', {
     onError: refusalsBeside(setError, { wrong_password: 'currentPassword', rate_limited: 'currentPassword' }),
     onSuccess() {

@@ -19,7 +19,7 @@ function ProfileForm({ me }: { me: User }) {
     defaultValues: { nickname: me.nickname, bio: me.bio },
   });
   const bio = useWatch({ control, name: 'bio' });
-  const leave = useDiscardGuard(formState.isDirty);
+  const { leave } = useDiscardGuard(formState.isDirty);
   const save = useWrite('PATCH /me', {
     onError: refusalsBeside(setError, { nickname_taken: 'nickname' }),
     onSuccess() {

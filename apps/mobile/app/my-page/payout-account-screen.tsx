@@ -36,7 +36,7 @@ function AccountForm({ replacing }: { replacing: boolean }) {
   const { control, handleSubmit, formState } = useForm<Values>({
     defaultValues: { bankCode: undefined, accountNumber: '', holderName: '' },
   });
-  const leave = useDiscardGuard(formState.isDirty);
+  const { leave } = useDiscardGuard(formState.isDirty);
   const save = useWrite('PUT /me/payout-account', {
     onError: identity.onError,
     onSuccess({ verified }) {

@@ -30,7 +30,14 @@ function Profile({ me }: { me?: User }) {
   const navigation = useAppNavigation();
   return (
     <Touchable
-      aria-label={[me?.nickname, t('editProfile')].filter(Boolean).join(', ')}
+      aria-label={[
+        me?.nickname,
+        me && contactOf(me),
+        me?.isStorageSeller && t('storageSeller'),
+        t('editProfile'),
+      ]
+        .filter(Boolean)
+        .join(', ')}
       onPress={() => navigation.navigate('EditProfile')}
       style={styles.profile}
     >

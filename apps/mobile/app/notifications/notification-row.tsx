@@ -16,7 +16,7 @@ export function NotificationRow({ notification }: { notification: Notification }
   return (
     <Inline gap="xs" align="flex-start" style={[styles.row, !read && styles.unread]}>
       <Touchable
-        aria-label={[!read && t('unread'), title, body, ago].filter(Boolean).join(', ')}
+        aria-label={[!read && t('unread'), title, body, t(type), ago].filter(Boolean).join(', ')}
         onPress={() => openNotification(notification)}
         style={styles.main}
       >

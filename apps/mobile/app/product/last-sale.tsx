@@ -28,7 +28,7 @@ export function LastSale({ product, size, trailing }: LastSaleProps) {
   return (
     <Column>
       <Inline>
-        <Text colour="secondary" figures grow>
+        <Text variant="caption" colour="secondary" figures grow>
           {caption.filter(Boolean).join(' · ')}
         </Text>
         {trailing}

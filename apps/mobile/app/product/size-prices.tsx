@@ -26,7 +26,7 @@ function SizeRow({ productId, size, chosen, onPress }: RowProps) {
     <Touchable
       role="checkbox"
       aria-checked={chosen}
-      aria-label={`${size}, ${t('lowestAsk')} ${ask}, ${t('highestBid')} ${bid}`}
+      aria-label={`${size}, ${ask} / ${bid} (${t('lowestAsk')} / ${t('highestBid')})`}
       onPress={onPress}
       style={[styles.row, chosen && styles.chosen]}
     >

@@ -20,7 +20,7 @@ export default function SignInScreen() {
     <SignInFrame
       title={t('name')}
       hint={t('tagline')}
-      mark={<Image source={MARK} alt="" style={styles.mark} />}
+      mark={<Image source={MARK} alt="" accessibilityLabel="" style={styles.mark} />}
     >
       {methods?.phone && (
         <Segmented

@@ -14,6 +14,7 @@ import {
   TextButton,
 } from '../../components/kit';
 import { PagedList } from '../../components/kit/paged-list';
+import { SPACE } from '../../constants/theme';
 import { useCommonText } from '../../locales/common';
 import { useFormat } from '../../locales/format';
 import { useStorageText } from '../../locales/storage';
@@ -78,7 +79,11 @@ export default function InventoryScreen() {
       layout="fixed"
       actions={
         stored + listed > 0 && (
-          <TextButton label={chosen ? common('cancel') : t('bulk')} onPress={chosen ? stop : start} />
+          <TextButton
+            label={chosen ? common('cancel') : t('bulk')}
+            onPress={chosen ? stop : start}
+            style={{ paddingHorizontal: SPACE.s }}
+          />
         )
       }
       footer={

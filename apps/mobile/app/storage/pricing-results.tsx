@@ -2,6 +2,7 @@ import { isRefusal } from '@hanjeong/client';
 import type { BulkAskResult, StorageUnit } from '@hanjeong/contract';
 import { useState } from 'react';
 import { Badge, Button, Card, confirm, ProductLine, Screen } from '../../components/kit';
+import { useSizeText } from '../../components/trading/size-text';
 import { UnsettledRequest } from '../../components/unsettled-request';
 import { useCommonText } from '../../locales/common';
 import { useFormat } from '../../locales/format';
@@ -57,6 +58,7 @@ function SellNow({ unit, bidPrice }: { unit: StorageUnit; bidPrice: number }) {
 
 export function PricingResults({ units, results }: { units: StorageUnit[]; results: BulkAskResult[] }) {
   const t = useStorageText();
+  const sizeText = useSizeText();
   const common = useCommonText();
   const navigation = useAppNavigation();
   const rows = results
@@ -75,7 +77,7 @@ export function PricingResults({ units, results }: { units: StorageUnit[]; resul
         ({ unit, outcome, bidPrice, isFine }) =>
           unit && (
             <Card key={unit.id}>
-              <ProductLine product={unit.product} photoSize={48} detail={t('size', { size: unit.size })} />
+              <ProductLine product={unit.product} photoSize={48} detail={sizeText(unit.size)} />
               {outcome === 'crosses_book' && bidPrice !== null ? (
                 <SellNow unit={unit} bidPrice={bidPrice} />
               ) : (

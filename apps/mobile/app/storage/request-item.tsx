@@ -10,6 +10,7 @@ import {
   Stepper,
   Text,
 } from '../../components/kit';
+import { useSizeText } from '../../components/trading/size-text';
 import { useFormat } from '../../locales/format';
 import { useStorageText } from '../../locales/storage';
 import { useRead } from '../../services/api';
@@ -26,6 +27,7 @@ interface RequestItemProps {
 
 export function RequestItem({ productId, quantities, onChange, onRemove }: RequestItemProps) {
   const t = useStorageText();
+  const sizeText = useSizeText();
   const format = useFormat();
   const query = useRead('GET /products/:id', { params: { id: productId } });
   return (
@@ -60,7 +62,7 @@ export function RequestItem({ productId, quantities, onChange, onRemove }: Reque
               .map((size) => (
                 <Inline key={size}>
                   <Text variant="cardTitle" grow>
-                    {t('size', { size })}
+                    {sizeText(size)}
                   </Text>
                   <Stepper
                     label={size}

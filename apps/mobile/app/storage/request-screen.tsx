@@ -31,10 +31,10 @@ export default function RequestScreen({ route: { params } }: ScreenProps<'Storag
   const count = items.reduce((sum, { quantity }) => sum + quantity, 0);
   const isTooMuch = count > MAX_REQUEST_UNITS || items.length > MAX_REQUEST_LINES;
 
-  const leave = useDiscardGuard(count > 0);
+  const { leaveBy } = useDiscardGuard(count > 0);
   const request = useWrite('POST /storage-requests', {
     refetches: ['GET /storage-units'],
-    onSuccess: ({ id }) => leave.by(() => navigation.replace('StorageShipment', { requestId: id })),
+    onSuccess: ({ id }) => leaveBy(() => navigation.replace('StorageShipment', { requestId: id })),
   });
 
   if (step === 'stepTerms') {

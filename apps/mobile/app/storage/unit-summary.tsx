@@ -2,6 +2,7 @@ import type { StorageUnit } from '@hanjeong/contract';
 import { FREE_STORAGE_DAYS, UNIT_STATUS_NAMES, type UnitStatus } from '@hanjeong/rules';
 import type { ReactNode } from 'react';
 import { Badge, Column, Inline, ProductLine, ProgressBar, Text } from '../../components/kit';
+import { useSizeText } from '../../components/trading/size-text';
 import type { Tone } from '../../constants/theme';
 import { useFormat } from '../../locales/format';
 import { useStorageText } from '../../locales/storage';
@@ -39,15 +40,11 @@ export function UnitSummary({
   onPress?: () => void;
 }) {
   const t = useStorageText();
+  const sizeText = useSizeText();
   const format = useFormat();
   return (
     <>
-      <ProductLine
-        product={unit.product}
-        detail={t('size', { size: unit.size })}
-        trailing={trailing}
-        onPress={onPress}
-      >
+      <ProductLine product={unit.product} detail={sizeText(unit.size)} trailing={trailing} onPress={onPress}>
         <Inline wrap>
           <Badge label={UNIT_STATUS_NAMES[unit.status][format.language]} tone={TONES[unit.status]} />
           {unit.ask && (

@@ -96,7 +96,7 @@ export function TextButton({
 }: TouchableProps & { label: string; colour?: keyof Palette }) {
   return (
     <Touchable {...rest} style={[styles.target, style]}>
-      <Text variant="cardTitle" colour={colour}>
+      <Text variant="cardTitle" colour={colour} align="center">
         {label}
       </Text>
     </Touchable>

@@ -40,8 +40,8 @@ export function FormField<Values extends FieldValues>({
   );
 }
 
-/** Asks before leaving a screen with unsaved input. Call the returned function to leave after saving: back, or another way with its `by`. */
-export function useDiscardGuard(isDirty: boolean): (() => void) & { by: (leave: () => void) => void } {
+/** Asks before leaving a screen with unsaved input. After saving, `leave` goes back without asking, and `leaveBy` goes another way. */
+export function useDiscardGuard(isDirty: boolean) {
   const t = useCommonText();
   const navigation = useAppNavigation();
   const saved = useRef(false);
@@ -56,9 +56,9 @@ export function useDiscardGuard(isDirty: boolean): (() => void) & { by: (leave: 
         });
     void asked.then((leave) => leave && navigation.dispatch(data.action));
   });
-  const by = (leave: () => void) => {
+  const leaveBy = (navigate: () => void) => {
     saved.current = true;
-    leave();
+    navigate();
   };
-  return Object.assign(() => by(() => navigation.goBack()), { by });
+  return { leave: () => leaveBy(() => navigation.goBack()), leaveBy };
 }

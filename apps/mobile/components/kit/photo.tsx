@@ -1,8 +1,9 @@
 import { photoAtWidth } from '@hanjeong/rules';
 import { Image } from 'expo-image';
-import { PixelRatio } from 'react-native';
+import { useState } from 'react';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { absoluteUrl } from '../../services/api';
-import { IconCircle } from './icon';
+import { Icon, IconCircle } from './icon';
 import { useColours } from './theme';
 
 interface PhotoProps {
@@ -23,16 +24,27 @@ export function Photo({ url, width, height = width, label = '', radius, fit = 'c
   const uri = url.startsWith('/')
     ? absoluteUrl(photoAtWidth(url, PixelRatio.getPixelSizeForLayoutSize(width)))
     : url;
+  // Kept by address, since list rows are recycled.
+  const [failedUri, setFailedUri] = useState<string>();
   return (
-    <Image
-      source={{ uri }}
-      recyclingKey={url}
-      alt={label}
-      accessibilityLabel={label}
-      accessible={label !== ''}
-      contentFit={fit}
-      style={{ width, height, borderRadius: radius, backgroundColor: colour ?? photoGround }}
-    />
+    <View>
+      <Image
+        source={{ uri }}
+        recyclingKey={url}
+        alt={label}
+        accessibilityLabel={label}
+        accessible={label !== ''}
+        contentFit={fit}
+        style={{ width, height, borderRadius: radius, backgroundColor: colour ?? photoGround }}
+        onError={() => setFailedUri(uri)}
+        onLoad={() => setFailedUri(undefined)}
+      />
+      {failedUri === uri && (
+        <View style={[styles.missing, { width, height }]}>
+          <Icon name="image-outline" size={Math.min(48, width / 2)} colour="outline" />
+        </View>
+      )}
+    </View>
   );
 }
 
@@ -43,3 +55,7 @@ export function Avatar({ url, size = 40 }: { url: string | null; size?: number }
     <IconCircle name="person" tone="neutral" size={size} />
   );
 }
+
+const styles = StyleSheet.create({
+  missing: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
+});

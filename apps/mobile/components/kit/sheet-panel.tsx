@@ -1,10 +1,9 @@
 import { useEffect, useRef, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { Platform, useWindowDimensions, View } from 'react-native';
 import ActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actions-sheet';
 import { GUTTER, MAX_APP_WIDTH, RADIUS, SPACE } from '../../constants/theme';
 import { useCommonText } from '../../locales/common';
 import { IconButton } from './button';
-import { Inline } from './layout';
 import { Text } from './text';
 import { themedStyles } from './theme';
 
@@ -15,6 +14,12 @@ export interface SheetProps {
   /** Leaves out the side padding, for rows. */
   flush?: boolean;
   children: ReactNode;
+}
+
+/** The library passes no label to its modal, which a browser then announces as a nameless dialog. */
+function nameDialog(inside: unknown, title: string) {
+  if (Platform.OS === 'web')
+    (inside as Element | null)?.closest('[aria-modal]')?.setAttribute('aria-label', title);
 }
 
 export default function SheetPanel({ title, onClose, footer, flush, children }: SheetProps) {
@@ -31,12 +36,12 @@ export default function SheetPanel({ title, onClose, footer, flush, children }: 
       containerStyle={styles.sheet}
       backdropProps={{ 'aria-label': t('close'), role: 'button' }}
     >
-      <Inline style={styles.header}>
+      <View ref={(header) => nameDialog(header, title)} style={styles.header}>
         <Text variant="section" role="heading" grow>
           {title}
         </Text>
         <IconButton icon="close" label={t('close')} onPress={() => sheet.current?.hide()} />
-      </Inline>
+      </View>
       <ScrollView
         style={{ maxHeight: height * 0.62 }}
         keyboardShouldPersistTaps="handled"
@@ -57,7 +62,14 @@ const useStyles = themedStyles((colours) => ({
     maxWidth: MAX_APP_WIDTH,
     alignSelf: 'center',
   },
-  header: { paddingLeft: GUTTER, paddingRight: SPACE.xs, paddingVertical: SPACE.s },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.s,
+    paddingLeft: GUTTER,
+    paddingRight: SPACE.xs,
+    paddingVertical: SPACE.s,
+  },
   content: { paddingBottom: GUTTER },
   padded: { paddingHorizontal: GUTTER, gap: SPACE.m },
   footer: {

@@ -27,13 +27,16 @@ export function Text({
   figures,
   grow,
   style,
+  maxFontSizeMultiplier = 2,
   ...rest
 }: TextProps) {
   const colours = useColours();
   return (
     <PlainText
       lineBreakStrategyIOS="hangul-word"
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      // The web has no such limit, so the large-text pictures read it from the page.
+      {...(Platform.OS === 'web' && { dataSet: { maxScale: maxFontSizeMultiplier } })}
       {...rest}
       style={[
         styles.base,

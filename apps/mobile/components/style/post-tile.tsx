@@ -28,7 +28,9 @@ export function PostTile({
   return (
     <View testID="post" style={{ width }}>
       <Touchable
-        aria-label={t('postBy', { nickname: post.author.nickname })}
+        aria-label={[t('postBy', { nickname: post.author.nickname }), price && format.won(price)]
+          .filter(Boolean)
+          .join(', ')}
         onPress={() => navigation.push('Post', { postId: post.id })}
       >
         {cover && (

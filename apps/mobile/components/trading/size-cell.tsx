@@ -26,10 +26,10 @@ export function SizeCell({ quote, action, chosen, isMine, onPress }: CellProps) 
   const fastPrice = action === 'buy' ? quote.fastAsk : null;
   const priceText = price === null ? t(action === 'buy' ? 'placeBid' : 'placeAsk') : format.won(price);
   const spoken = [
-    quote.size,
-    priceText,
-    fastPrice && `${t('fast')} ${format.won(fastPrice)}`,
     isMine && t('mySize'),
+    quote.size,
+    (fastPrice === null || fastPrice !== price) && priceText,
+    fastPrice !== null && `${format.won(fastPrice)} (${t('fast')})`,
   ];
   return (
     <Touchable

@@ -26,7 +26,7 @@ function Editor({ post }: { post: StylePost }) {
   const [changed, setChanged] = useState<ReturnType<typeof editable> | null>(null);
   const fields = changed ?? editable(post);
   const photos = post.photos.map(({ url, ...size }) => ({ name: url, uri: url, ...size }));
-  const leave = useDiscardGuard(changed !== null);
+  const { leave } = useDiscardGuard(changed !== null);
   const save = useWrite('PUT /posts/:id', {
     refetches: ['GET /posts/:id', 'GET /products/:id/fit'],
     onSuccess(saved) {

@@ -56,9 +56,13 @@ export default function StyleScreen() {
       layout="fixed"
       actions={
         <>
-          <IconButton icon="search" label={t('search')} onPress={() => navigation.navigate('StyleSearch')} />
           <IconButton
-            icon={layout === 'cards' ? 'grid-outline' : 'square-outline'}
+            icon="search-outline"
+            label={t('search')}
+            onPress={() => navigation.navigate('StyleSearch')}
+          />
+          <IconButton
+            icon={layout === 'cards' ? 'grid-outline' : 'image-outline'}
             label={t(layout === 'cards' ? 'showGrid' : 'showCards')}
             onPress={() => void useLayout.setState({ layout: layout === 'cards' ? 'grid' : 'cards' })}
           />

@@ -19,7 +19,7 @@ export function FollowButton({ person, quiet }: { person: Person; quiet?: boolea
     label: t(on ? 'following' : 'follow'),
     role: 'checkbox',
     'aria-checked': on,
-    'aria-label': t('followWhom', { nickname: person.nickname }),
+    'aria-label': t(on ? 'followingWhom' : 'followWhom', { nickname: person.nickname }),
     onPress: toggle,
   } as const;
   return quiet ? (

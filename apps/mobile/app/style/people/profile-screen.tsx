@@ -40,7 +40,7 @@ function ProfileMenu({ profile, isOwn }: ProfileProps) {
   const block = useBlockItem(profile);
   const share: MenuItem = {
     label: common('share'),
-    icon: 'share-social-outline',
+    icon: 'share-outline',
     onPress: () => void shareLink(profile.nickname, `/people/${profile.id}`).catch(showFailure),
   };
   const own: MenuItem[] = [

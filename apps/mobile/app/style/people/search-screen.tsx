@@ -13,7 +13,6 @@ import {
 } from '../../../components/kit';
 import { PagedList } from '../../../components/kit/paged-list';
 import { useDebounced } from '../../../components/shop/use-debounced';
-import { useFormat } from '../../../locales/format';
 import { useStyleText } from '../../../locales/style';
 import { usePages, useRead } from '../../../services/api';
 import { useAppNavigation } from '../../../services/navigation';
@@ -23,7 +22,6 @@ const MAX_QUERY_LENGTH = 40;
 
 function Hashtags({ q }: { q: string }) {
   const t = useStyleText();
-  const format = useFormat();
   const navigation = useAppNavigation();
   const query = useRead('GET /style/hashtags', { query: { q } }, { keepPrevious: true });
   return (
@@ -35,8 +33,7 @@ function Hashtags({ q }: { q: string }) {
             {items.map(({ hashtag, postCount }) => (
               <Chip
                 key={hashtag}
-                label={`#${hashtag}  ${format.number(postCount)}`}
-                aria-label={`#${hashtag}, ${t('postCount', { count: postCount })}`}
+                label={`#${hashtag} · ${t('postCount', { count: postCount })}`}
                 onPress={() => navigation.push('Hashtag', { hashtag })}
               />
             ))}

@@ -82,7 +82,7 @@ function Actions({ post, onComment }: { post: StylePost; onComment: () => void }
           onPress={save.toggle}
           style={styles.first}
         />
-        <IconButton icon="share-social-outline" size={22} label={common('share')} onPress={share} />
+        <IconButton icon="share-outline" size={22} label={common('share')} onPress={share} />
       </View>
     </Inline>
   );

@@ -25,7 +25,7 @@ export default function ReportScreen({ route: { params } }: ScreenProps<'Report'
   const { language } = useFormat();
   const [reason, setReason] = useState<ReportReason | null>(null);
   const [note, setNote] = useState('');
-  const leave = useDiscardGuard(note !== '');
+  const { leave } = useDiscardGuard(note !== '');
   const report = useWrite('POST /reports', {
     onSuccess() {
       toast.success(t('reported'));
