@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { RequestOf } from '@hanjeong/contract';
-import type { TestCard } from '@hanjeong/rules';
+import { MINUTE, type TestCard } from '@hanjeong/rules';
 import type { Member } from '@hanjeong/testing';
 import { vi } from 'vitest';
 import { auditMarket } from '../market/index.ts';
@@ -37,6 +37,8 @@ export async function openMarket(server: TestServer) {
     buy: ({ api }: Member, price: number, { key = randomUUID(), ...extra }: TradeExtra = {}) =>
       api.call('POST /trades', {
         key,
+        // The last of a crowd of buyers may wait longer than the app would.
+        timeout: MINUTE,
         body: { action: 'buy', ...terms, price, noticeAccepted: true, ...extra },
       }),
     sell: ({ api }: Member, price: number, { key = randomUUID(), ...extra }: TradeExtra = {}) =>
