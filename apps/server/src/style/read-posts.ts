@@ -2,11 +2,10 @@ import type { Photo, PostTag, StyleAuthor } from '@hanjeong/contract';
 import { sql, type Expression } from 'kysely';
 import { productFacts } from '../catalog/index.ts';
 import type { Context } from '../platform/context.ts';
-import { compileOnce } from '../platform/database/compile-once.ts';
 import { found } from '../platform/refusal.ts';
 import { authorBrief, findPost, followedBy, type ViewerId } from './visibility.ts';
 
-interface PostRow {
+export interface PostRow {
   id: string;
   authorId: string;
   author: StyleAuthor;
@@ -37,19 +36,15 @@ const tagsOfPost = sql`(
 const markedBy = (viewerId: Expression<ViewerId>, table: 'post_likes' | 'post_saves') =>
   sql<boolean>`coalesce((select true from ${sql.table(table)} where post_seq = posts.seq and user_id = ${viewerId}), false)`;
 
-const selectPosts = compileOnce<{ viewerId: ViewerId; seqs: number[] }, PostRow>(
-  (slot) => sql`
-    select id, author_id, photos, caption, like_count, comment_count, edited, hidden, created_at,
-      ${authorBrief('posts.authorId')} author, ${tagsOfPost} tags,
-      ${followedBy(slot('viewerId'), 'posts.authorId')} followed,
-      ${markedBy(slot('viewerId'), 'post_likes')} liked, ${markedBy(slot('viewerId'), 'post_saves')} saved,
-      (select version from catalog_version) catalog_version
-    from posts where seq = any(${slot('seqs')}::bigint[]) order by array_position(${slot('seqs')}::bigint[], seq)`,
-);
+/** Selects a PostRow from `posts`. */
+export const postColumns = (viewerId: Expression<ViewerId>) => sql`
+  id, author_id, photos, caption, like_count, comment_count, edited, hidden, created_at,
+  ${authorBrief('posts.authorId')} author, ${tagsOfPost} tags, ${followedBy(viewerId, 'posts.authorId')} followed,
+  ${markedBy(viewerId, 'post_likes')} liked, ${markedBy(viewerId, 'post_saves')} saved,
+  (select version from catalog_version) catalog_version`;
 
-/** Whole posts, in the order given. The caller has checked that the viewer may see them. */
-export async function readPosts(ctx: Context, viewerId: ViewerId, seqs: number[]) {
-  const rows = await selectPosts(ctx, { viewerId, seqs });
+/** Completes the rows with their tagged products. */
+export async function showPosts(ctx: Context, rows: PostRow[]) {
   const productIdsOf = ({ tags }: PostRow) => tags.map(({ productId }) => productId);
   const factsOf = await productFacts(ctx, rows[0]?.catalogVersion ?? 0, rows.flatMap(productIdsOf));
   return rows.map((post) =>
@@ -64,5 +59,9 @@ export async function readPosts(ctx: Context, viewerId: ViewerId, seqs: number[]
 
 export async function readPost(ctx: Context, viewerId: ViewerId, postId: string) {
   const { seq } = await findPost(ctx, viewerId, postId);
-  return found((await readPosts(ctx, viewerId, [seq]))[0]);
+  const { rows } =
+    await sql<PostRow>`select ${postColumns(sql.val(viewerId))} from posts where seq = ${seq}`.execute(
+      ctx.db,
+    );
+  return found((await showPosts(ctx, rows))[0]);
 }

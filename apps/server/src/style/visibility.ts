@@ -8,6 +8,8 @@ import { found } from '../platform/refusal.ts';
 /** Null for a guest. */
 export type ViewerId = string | null;
 
+type Viewer = ViewerId | Expression<ViewerId>;
+
 export const Seq = z.int().min(0);
 
 /** Where a newest-first list goes on. The first page gets a bound too, so that all pages share one statement. */
@@ -15,14 +17,11 @@ export const seqBefore = (cursor: string | undefined): number =>
   decodeCursor(cursor, Seq) ?? Number.MAX_SAFE_INTEGER;
 
 /** Neither the viewer nor the user in `column` has blocked the other. */
-export const notBlocked = (
-  viewerId: ViewerId,
-  column: string,
-) => sql<boolean>`${sql.ref(column)} <> all(array(
+export const notBlocked = (viewerId: Viewer, column: string) => sql<boolean>`${sql.ref(column)} <> all(array(
   select blocked_id from blocks where blocker_id = ${viewerId}
   union all select blocker_id from blocks where blocked_id = ${viewerId}))`;
 
-export const followedBy = (viewerId: ViewerId | Expression<ViewerId>, column: string) =>
+export const followedBy = (viewerId: Viewer, column: string) =>
   sql<boolean>`coalesce((select true from follows own
     where own.follower_id = ${viewerId} and own.followee_id = ${sql.ref(column)}), false)`;
 
@@ -30,7 +29,7 @@ export const authorBrief = (column: string) => sql<StyleAuthor>`(
   select json_build_object('id', author.id, 'nickname', author.nickname, 'photoUrl', author.photo_url)
   from users author where author.id = ${sql.ref(column)})`;
 
-export const visiblePosts = ({ db }: Context, viewerId: ViewerId) =>
+export const visiblePosts = ({ db }: Context, viewerId: Viewer) =>
   db
     .selectFrom('posts')
     .where(sql<boolean>`not posts.hidden`)

@@ -5,13 +5,13 @@ class Slot<Values> {
   constructor(readonly name: keyof Values) {}
 }
 
+export type Slots<Values> = <Name extends keyof Values>(name: Name) => RawBuilder<Values[Name]>;
+
 /**
  * For a long statement on a busy path, where building and compiling it costs more than running it.
  * `slot` stands for a value that each call supplies.
  */
-export function compileOnce<Values, Row>(
-  build: (slot: <Name extends keyof Values>(name: Name) => RawBuilder<Values[Name]>) => RawBuilder<unknown>,
-) {
+export function compileOnce<Values, Row>(build: (slot: Slots<Values>) => RawBuilder<unknown>) {
   let compiled: CompiledQuery | undefined;
   return async ({ db }: Pick<Context, 'db'>, values: Values): Promise<Row[]> => {
     compiled ??= build((name) => sql.val(new Slot<Values>(name)) as RawBuilder<never>).compile(db);
