@@ -1,6 +1,6 @@
 import { explain } from '@hanjeong/client';
 import { holdsRole } from '@hanjeong/rules';
-import { Alert, AppShell, Badge, Button, Group, NavLink, Stack, Text, Title } from '@mantine/core';
+import { Alert, AppShell, Badge, Box, Button, Group, NavLink, Stack, Text, Title } from '@mantine/core';
 import { Navigate, Route, NavLink as RouterLink, Routes } from 'react-router';
 import { saveTokens, useRead, useWrite } from './kit/api.ts';
 import { language, say, switchLanguage } from './kit/language.ts';
@@ -12,14 +12,12 @@ import { moderationPages } from './moderation/index.ts';
 import { membersPages } from './members/index.ts';
 import { systemPages } from './system/index.ts';
 
-const PAGES = [
-  ...fulfilmentPages,
-  ...warehousePages,
-  ...catalogPages,
-  ...releasesPages,
-  ...moderationPages,
-  ...membersPages,
-  ...systemPages,
+const SECTIONS = [
+  { name: say('거래와 정산', 'Trading'), pages: fulfilmentPages },
+  { name: say('창고', 'Warehouse'), pages: warehousePages },
+  { name: say('상품과 발매', 'Catalog and releases'), pages: [...catalogPages, ...releasesPages] },
+  { name: say('스타일', 'Style'), pages: moderationPages },
+  { name: say('관리', 'Administration'), pages: [...membersPages, ...systemPages] },
 ];
 
 export function Shell() {
@@ -27,7 +25,9 @@ export function Shell() {
   const mode = useRead('GET /site', {}).data?.mode;
   const leave = () => saveTokens(null);
   const logOut = useWrite('POST /auth/logout', { onSuccess: leave, onError: leave });
-  const pages = PAGES.filter(({ roles }) => holdsRole(me?.roles ?? [], roles));
+  const pages = SECTIONS.flatMap((section) => section.pages).filter(({ roles }) =>
+    holdsRole(me?.roles ?? [], roles),
+  );
   const menu = pages.filter(({ path }) => !path.includes(':'));
   return (
     <AppShell header={{ height: 56 }} navbar={{ width: 200, breakpoint: 0 }} padding="lg">
@@ -47,9 +47,29 @@ export function Shell() {
         </Group>
       </AppShell.Header>
       <AppShell.Navbar p="xs" style={{ overflowY: 'auto' }}>
-        {menu.map(({ path, title }) => (
-          <NavLink key={path} component={RouterLink} to={path} label={title} variant="filled" />
-        ))}
+        {SECTIONS.map((section) => {
+          const links = section.pages.filter((page) => menu.includes(page));
+          return (
+            links.length > 0 && (
+              <Box key={section.name} role="group" aria-label={section.name} mb="xs">
+                <Text size="xs" fw={700} c="dimmed" px="sm" py={4}>
+                  {section.name}
+                </Text>
+                {links.map(({ path, title }) => (
+                  <NavLink
+                    key={path}
+                    component={RouterLink}
+                    to={path}
+                    label={title}
+                    variant="filled"
+                    py={3}
+                    bdrs="sm"
+                  />
+                ))}
+              </Box>
+            )
+          );
+        })}
       </AppShell.Navbar>
       <AppShell.Main>
         {error && <Alert color="red">{explain(error, language)}</Alert>}

@@ -42,8 +42,8 @@ export const useBuyText = texts('buy', {
   checkEarlier: ['결제 결과 확인', 'Check that payment'],
 
   payment: ['결제', 'Payment'],
-  chargedNow: ['지금 결제할 금액', 'Charged now'],
-  heldNow: ['카드 승인 금액', 'Held on your card'],
+  chargedNow: ['지금 결제할 금액', 'To pay now'],
+  heldNow: ['카드 승인 금액', 'To hold on your card'],
   holdText: [
     '지금은 승인만 하고, 입찰이 체결될 때 결제돼요. 입찰이 만료되거나 취소되면 승인도 취소돼요.',
     'You are charged only if the bid is matched. If it expires or you cancel it, the hold is released.',

@@ -239,7 +239,7 @@ test('a stored unit is listed from Sell, and its buyer picks it over a cheaper a
   await screen.findByRole('radio', { name: /^Standard delivery, ₩140,000/, checked: true });
   await press(/^Fast delivery, ₩150,000, Arrives tomorrow, Thu, Jun 12/, 'radio');
   await goToPayment();
-  await see('Charged now');
+  await see('To pay now');
   await see('Arrives tomorrow, Thu, Jun 12');
   await press('Pay ₩153,000');
   await see('Shipping to buyer');

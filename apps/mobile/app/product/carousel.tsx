@@ -42,7 +42,7 @@ export function Carousel({ urls }: { urls: string[] }) {
         </ScrollView>
         {urls.length > 1 && (
           <View style={styles.counter} aria-hidden>
-            <Text variant="caption" colour="onScrim" figures>{`${current + 1} / ${urls.length}`}</Text>
+            <Text variant="caption" colour="onScrim" figures>{`${current + 1}/${urls.length}`}</Text>
           </View>
         )}
       </View>

@@ -65,6 +65,7 @@ export function Cell({ first, heading, fast, weight, children }: CellProps) {
         colour={heading ? 'secondary' : 'text'}
         weight={weight}
         figures
+        confined
         style={styles.words}
       >
         {children}

@@ -82,7 +82,11 @@ export function WeekStrip(props: WeekStripProps) {
           onPress={() => onWeek(addDays(monday, -7))}
         />
         <Inline grow wrap justify="center" role="heading" aria-live="polite">
-          <Text variant="button" figures>{`${format.monthDay(monday)} – ${format.monthDay(sunday)}`}</Text>
+          <Text
+            variant="button"
+            figures
+            confined
+          >{`${format.monthDay(monday)} – ${format.monthDay(sunday)}`}</Text>
           {note && (
             <Text variant="chip" colour="secondary">
               {note}

@@ -42,7 +42,9 @@ function CategoryTile({ category, count }: { category: Category; count?: number 
         radius={RADIUS.field}
       />
       <Column grow>
-        <Text variant={width < 160 ? 'chip' : 'cardTitle'}>{CATEGORY_NAMES[category][format.language]}</Text>
+        <Text variant={width < 160 ? 'chip' : 'cardTitle'} confined>
+          {CATEGORY_NAMES[category][format.language]}
+        </Text>
         {count !== undefined && (
           <Text variant="caption" colour="secondary" figures>
             {format.number(count)}

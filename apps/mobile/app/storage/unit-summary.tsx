@@ -20,7 +20,7 @@ export const isOnShelf = ({ status }: StorageUnit): boolean => status === 'store
 function Fact({ label, value, warns }: { label: string; value: string; warns?: boolean }) {
   return (
     <Column grow accessible role="group" aria-label={`${label}: ${value}`}>
-      <Text variant="caption" colour="secondary">
+      <Text variant="caption" colour="secondary" confined>
         {label}
       </Text>
       <Text variant="cardTitle" colour={warns ? 'warning' : 'text'} figures>

@@ -142,6 +142,7 @@ export function Segmented<Value extends string | number>({
                 variant="cardTitle"
                 colour={chosen ? (tone ? 'onAccent' : 'text') : 'secondary'}
                 align="center"
+                confined
               >
                 {option.label}
               </Text>
@@ -184,5 +185,5 @@ const useStyles = themedStyles((colours) => ({
   track: { flexDirection: 'row', backgroundColor: colours.inset, borderRadius: RADIUS.field },
   segmentTarget: { flex: 1, minHeight: TOUCH_TARGET, padding: 3 },
   segment: { flexGrow: 1, borderRadius: RADIUS.field - 2, justifyContent: 'center' },
-  raised: { backgroundColor: colours.card, borderWidth: 1, borderColor: colours.divider },
+  raised: { backgroundColor: colours.card, borderWidth: 1, borderColor: colours.outline },
 }));

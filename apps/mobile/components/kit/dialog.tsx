@@ -78,6 +78,8 @@ const useStyles = themedStyles((colours) => ({
     maxWidth: MAX_APP_WIDTH * 0.85,
     maxHeight: '85%',
     borderRadius: RADIUS.panel,
+    borderWidth: 1,
+    borderColor: colours.divider,
     backgroundColor: colours.card,
   },
   content: { padding: SPACE.xl, gap: SPACE.m, alignItems: 'center' },

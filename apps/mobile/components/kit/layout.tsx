@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
-import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { Platform, View, type ViewProps, type ViewStyle } from 'react-native';
 import { GUTTER, RADIUS, SPACE, TOUCH_TARGET, type Accent } from '../../constants/theme';
 import { useCommonText } from '../../locales/common';
 import { TextButton } from './button';
 import { Text } from './text';
 import { themedStyles, useColours } from './theme';
+
+/** Lets a browser's keyboard scroll an area that holds no control. */
+export const SCROLLS_BY_KEYBOARD = Platform.select({ web: { tabIndex: 0 } as const });
 
 interface FlowProps extends ViewProps {
   gap?: keyof typeof SPACE;

@@ -5,6 +5,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { GUTTER, SPACE } from '../../constants/theme';
 import { useCommonText } from '../../locales/common';
 import { TextButton } from './button';
+import { SCROLLS_BY_KEYBOARD } from './layout';
 import { usePullToRefresh } from './pull-to-refresh';
 import { EmptyState, ErrorState, SkeletonRows, type EmptyStateProps } from './states';
 import { useColours } from './theme';
@@ -46,6 +47,7 @@ export function PagedList<Item extends { id: string }>({
 
   return (
     <FlashList
+      {...SCROLLS_BY_KEYBOARD}
       data={items}
       keyExtractor={({ id }) => id}
       renderItem={({ item, index }) =>

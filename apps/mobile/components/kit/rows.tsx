@@ -81,7 +81,14 @@ export function Figure({
       >
         {label}
       </Text>
-      <Text variant={total ? 'section' : 'cardTitle'} colour={colour} align="right" figures grow>
+      <Text
+        variant={total ? 'section' : 'cardTitle'}
+        colour={colour}
+        align="right"
+        figures
+        grow
+        confined={total}
+      >
         {value}
       </Text>
     </Inline>
@@ -124,7 +131,7 @@ export function StatTiles({
         return (
           <Card key={label} flush grow>
             <Wrapper onPress={onPress} style={styles.stat}>
-              <Text variant="section" colour={colour} align="center" figures>
+              <Text variant="section" colour={colour} align="center" figures confined>
                 {value}
               </Text>
               <Text variant="caption" colour="secondary" align="center">

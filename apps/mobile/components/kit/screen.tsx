@@ -10,7 +10,7 @@ import { useOnline } from '../../stores/connection';
 import { IconButton } from './button';
 import { useFocusedFieldInView } from './focused-field';
 import { Icon } from './icon';
-import { Inline } from './layout';
+import { Inline, SCROLLS_BY_KEYBOARD } from './layout';
 import { usePullToRefresh } from './pull-to-refresh';
 import { Text } from './text';
 import { themedStyles, useColours } from './theme';
@@ -87,6 +87,7 @@ export function Screen({ title, tab, actions, layout = 'padded', footer, onRefre
         <View style={[styles.fill, !footer && { paddingBottom: bottom }]}>{children}</View>
       ) : (
         <ScrollView
+          {...SCROLLS_BY_KEYBOARD}
           {...followField}
           style={styles.fill}
           keyboardShouldPersistTaps="handled"

@@ -4,6 +4,7 @@ import ActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actio
 import { GUTTER, MAX_APP_WIDTH, RADIUS, SPACE } from '../../constants/theme';
 import { useCommonText } from '../../locales/common';
 import { IconButton } from './button';
+import { SCROLLS_BY_KEYBOARD } from './layout';
 import { Text } from './text';
 import { themedStyles } from './theme';
 
@@ -43,6 +44,7 @@ export default function SheetPanel({ title, onClose, footer, flush, children }: 
         <IconButton icon="close" label={t('close')} onPress={() => sheet.current?.hide()} />
       </View>
       <ScrollView
+        {...SCROLLS_BY_KEYBOARD}
         style={{ maxHeight: height * 0.62 }}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, !flush && styles.padded]}

@@ -17,6 +17,8 @@ export interface TextProps extends PlainTextProps {
   figures?: boolean;
   /** Takes the free width of its row. */
   grow?: boolean;
+  /** Sits in a cell of fixed width, so large text grows it by half at most and a price stays in one piece. */
+  confined?: boolean;
 }
 
 export function Text({
@@ -27,7 +29,8 @@ export function Text({
   figures,
   grow,
   style,
-  maxFontSizeMultiplier = 2,
+  confined,
+  maxFontSizeMultiplier = confined ? 1.5 : 2,
   ...rest
 }: TextProps) {
   const colours = useColours();

@@ -47,7 +47,7 @@ function CardPrice({ product, featured }: { product: ListingCard; featured: Feat
     featured === 'bid' ? [t('highestBid'), t('noBid')] : [common('buyNowPrice'), common('noAsk')];
   return (
     <Column>
-      <Text variant="button" figures>
+      <Text variant="button" figures confined>
         {format.won(price)}
       </Text>
       <Inline gap="xs" justify="space-between" wrap style={useStyles().priceNote}>

@@ -57,6 +57,7 @@ export function SizeCell({ quote, action, chosen, isMine, onPress }: CellProps) 
         colour={price === null ? 'secondary' : tone}
         align="center"
         figures
+        confined
       >
         {priceText}
       </Text>
@@ -64,7 +65,7 @@ export function SizeCell({ quote, action, chosen, isMine, onPress }: CellProps) 
       {fastPrice !== null && fastPrice !== price && (
         <Inline wrap justify="center" style={styles.fastPrice}>
           <Icon name="flash" size={11} colour="blue" />
-          <Text variant="badge" colour="blue" figures>
+          <Text variant="badge" colour="blue" figures confined>
             {format.won(fastPrice)}
           </Text>
         </Inline>
