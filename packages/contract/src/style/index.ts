@@ -5,8 +5,8 @@ import { postEndpoints } from './posts.ts';
 
 export type { PostComment } from './comments.ts';
 export type { ModerationCase, ReportSubject } from './moderation.ts';
-export type { StyleAuthor, StylePerson, StyleProfile } from './people.ts';
-export type { PostPin, PostTag, PostTagDetail, StylePost } from './posts.ts';
+export type { StyleAuthor, StyleProfile } from './people.ts';
+export type { PostPin, PostTag, StylePost } from './posts.ts';
 
 export const styleEndpoints = {
   ...postEndpoints,
