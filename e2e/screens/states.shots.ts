@@ -11,12 +11,14 @@ async function reopen(page: Page, answer: (route: Route) => unknown) {
   await page.reload();
 }
 
-const loading = (name: string, path: Shot['path']): Shot => ({
+const loading = (name: string, path: string): Shot => ({
   name: `${name}-loading`,
   path,
   loading: true,
   async prepare(page) {
     await reopen(page, () => undefined);
+    // The screen's code arrives first, under a plainer skeleton.
+    await page.waitForTimeout(1500);
     await page
       .getByRole('progressbar', { name: /불러오는|Loading/ })
       .first()
@@ -24,7 +26,7 @@ const loading = (name: string, path: Shot['path']): Shot => ({
   },
 });
 
-const failed = (name: string, path: Shot['path']): Shot => ({
+const failed = (name: string, path: string): Shot => ({
   name: `${name}-error`,
   path,
   async prepare(page, say) {
@@ -33,17 +35,14 @@ const failed = (name: string, path: Shot['path']): Shot => ({
   },
 });
 
-const product: Shot['path'] = async (api) =>
-  `/products/${(await api.call('GET /products', { query: { sort: 'popular', limit: 1 } })).items[0]?.id}`;
-
 export default [
   loading('home', '/'),
   loading('shop', '/shop?category=sneakers'),
-  loading('product', product),
+  loading('brands', '/brands'),
   loading('releases', '/releases'),
   loading('style', '/style'),
   failed('home', '/'),
-  failed('product', product),
+  failed('brands', '/brands'),
   failed('releases', '/releases'),
   failed('style', '/style'),
 ] satisfies Shot[];

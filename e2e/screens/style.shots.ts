@@ -78,7 +78,7 @@ export default [
   },
   {
     name: 'edit-post',
-    as: 'seller',
+    as: 'buyer',
     async path(api) {
       const { id } = await api.call('GET /me');
       const { items } = await api.call('GET /posts', { query: { authorId: id } });

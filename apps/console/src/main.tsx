@@ -14,7 +14,7 @@ import { SignIn } from './sign-in.tsx';
 const theme = createTheme({
   primaryColor: 'green',
   colors: {
-    green: colorsTuple('#367C39'),
+    green: colorsTuple('#2F7032'),
     red: colorsTuple('#C00A00'),
     blue: colorsTuple('#0A62AB'),
     orange: colorsTuple('#A64500'),

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PALETTES, RADIUS, SPACE } from '../constants/theme';
 import { useCommonText } from '../locales/common';
 import { usePhotoText } from '../locales/photos';
-import { IconButton, Inline, Text } from './kit';
+import { IconButton, Inline, SCROLLS_BY_KEYBOARD, Text } from './kit';
 import { ZoomablePhoto } from './zoomable-photo';
 
 interface PhotoViewerProps {
@@ -42,6 +42,7 @@ export function PhotoViewer({ urls, startAt = 0, onClose }: PhotoViewerProps) {
     >
       <View style={styles.ground}>
         <ScrollView
+          {...SCROLLS_BY_KEYBOARD}
           ref={pager}
           horizontal
           pagingEnabled

@@ -72,7 +72,7 @@ export const useStyleText = texts('style', {
   tooLong: ['{{count}}자까지 쓸 수 있어요.', 'Use at most {{count}} characters.'],
   editProfile: ['프로필 수정', 'Edit profile'],
   nobodyYet: ['아직 아무도 없어요', 'Nobody here yet'],
-  search: ['닉네임, #해시태그 검색', 'Search nicknames or #hashtags'],
+  search: ['닉네임, #해시태그 검색', 'Nickname or #hashtag'],
   hashtags: ['해시태그', 'Hashtags'],
   topHashtags: ['많이 쓰는 해시태그', 'Most used hashtags'],
   people: ['사람', 'People'],

@@ -70,6 +70,7 @@ export function ImportPanel({ operation, refetches = [], takesPhotos }: ImportPa
       <Group grow align="start">
         <FileInput
           clearable
+          clearButtonProps={{ 'aria-label': say('파일 빼기', 'Remove the file') }}
           label={say('파일', 'File')}
           description={say(
             `CSV, TSV, XLSX. ${formatNumber(rows)}행, ${fileMegabytes}MB까지`,
@@ -84,6 +85,7 @@ export function ImportPanel({ operation, refetches = [], takesPhotos }: ImportPa
         {takesPhotos && (
           <FileInput
             clearable
+            clearButtonProps={{ 'aria-label': say('파일 빼기', 'Remove the file') }}
             label={say('사진 (선택)', 'Photos (optional)')}
             description={say(
               `파일 이름이 모델번호나 상품명인 ZIP. ${photoZipMegabytes}MB까지`,

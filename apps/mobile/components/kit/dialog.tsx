@@ -61,8 +61,20 @@ export function DialogHost() {
             </Text>
           ) : null}
           <Inline align="stretch" style={styles.buttons}>
-            <Button label={cancelLabel ?? t('cancel')} tone="neutral" grow onPress={() => answer(false)} />
-            <Button label={confirmLabel ?? t('confirm')} tone={tone} grow onPress={() => answer(true)} />
+            <Button
+              label={cancelLabel ?? t('cancel')}
+              tone="neutral"
+              grow
+              style={styles.button}
+              onPress={() => answer(false)}
+            />
+            <Button
+              label={confirmLabel ?? t('confirm')}
+              tone={tone}
+              grow
+              style={styles.button}
+              onPress={() => answer(true)}
+            />
           </Inline>
         </ScrollView>
       </View>
@@ -83,5 +95,6 @@ const useStyles = themedStyles((colours) => ({
     backgroundColor: colours.card,
   },
   content: { padding: SPACE.xl, gap: SPACE.m, alignItems: 'center' },
+  button: { paddingHorizontal: SPACE.xs },
   buttons: { alignSelf: 'stretch', marginTop: SPACE.xs },
 }));

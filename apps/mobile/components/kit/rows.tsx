@@ -103,7 +103,7 @@ export function CopyRow({ label, value }: { label: string; value: string }) {
         <Text variant="caption" colour="secondary">
           {label}
         </Text>
-        <Text variant="body" weight="semibold" selectable>
+        <Text variant={value.length > 20 ? 'cardTitle' : 'body'} weight="semibold" selectable>
           {value}
         </Text>
       </Column>

@@ -1,3 +1,4 @@
+import { formatNumber } from '@hanjeong/rules';
 import { useState } from 'react';
 import {
   Band,
@@ -33,7 +34,7 @@ function Hashtags({ q }: { q: string }) {
             {items.map(({ hashtag, postCount }) => (
               <Chip
                 key={hashtag}
-                label={`#${hashtag} · ${t('postCount', { count: postCount })}`}
+                label={`#${hashtag} · ${formatNumber(postCount)}`}
                 onPress={() => navigation.push('Hashtag', { hashtag })}
               />
             ))}

@@ -96,7 +96,13 @@ function Caption({ caption, lines }: { caption: string; lines?: number }) {
     <Text numberOfLines={lines} style={styles.caption}>
       {captionRuns(caption).map(({ text, hashtag }, index) =>
         hashtag ? (
-          <Text key={index} role="link" colour="blue" onPress={() => navigation.push('Hashtag', { hashtag })}>
+          <Text
+            key={index}
+            role="link"
+            colour="blue"
+            weight="semibold"
+            onPress={() => navigation.push('Hashtag', { hashtag })}
+          >
             {text}
           </Text>
         ) : (
