@@ -30,7 +30,7 @@ const smallTargets = (page: Page): Promise<string[]> =>
     .evaluateAll(
       (controls: HTMLElement[], least) =>
         controls
-          .filter((control) => getComputedStyle(control).display !== 'inline')
+          .filter((control) => control.isConnected && getComputedStyle(control).display !== 'inline')
           .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < least)
           .map(
             ({ ariaLabel, innerText, offsetWidth, offsetHeight }) =>

@@ -6,13 +6,14 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { createRoot } from 'react-dom/client';
 import { BrowserRouter } from 'react-router';
 import { isSignedIn, queryClient } from './kit/api.ts';
-import { language } from './kit/language.ts';
+import { language, say } from './kit/language.ts';
 import { Shell } from './shell.tsx';
 import { SignIn } from './sign-in.tsx';
 
 // The library's own shades fall short of WCAG AA on white.
 const theme = createTheme({
   primaryColor: 'green',
+  components: { Modal: { defaultProps: { closeButtonProps: { 'aria-label': say('닫기', 'Close') } } } },
   colors: {
     green: colorsTuple('#2F7032'),
     red: colorsTuple('#C00A00'),

@@ -32,8 +32,6 @@ export const useStyleText = texts('style', {
   likeCount_one: ['좋아요 {{count}}', '{{count}} like'],
   commentCount: ['댓글 {{count}}', '{{count}} comments'],
   commentCount_one: ['댓글 {{count}}', '{{count}} comment'],
-  postCount: ['게시물 {{count}}개', '{{count}} posts'],
-  postCount_one: ['게시물 {{count}}개', '{{count}} post'],
   follow: ['팔로우', 'Follow'],
   followingWhom: ['{{nickname}} 팔로잉', 'Following {{nickname}}'],
   followWhom: ['{{nickname}} 팔로우', 'Follow {{nickname}}'],

@@ -29,12 +29,7 @@ export function CancelTrade({ trade }: { trade: StaffTrade }) {
       <Button color="red" variant="outline" onClick={open}>
         {say('거래 취소…', 'Cancel trade…')}
       </Button>
-      <Modal
-        opened={isOpen}
-        onClose={close}
-        title={say('거래 취소', 'Cancel this trade')}
-        closeButtonProps={{ 'aria-label': say('닫기', 'Close') }}
-      >
+      <Modal opened={isOpen} onClose={close} title={say('거래 취소', 'Cancel this trade')}>
         <form onSubmit={submit}>
           <Stack>
             <Text size="sm">

@@ -17,12 +17,7 @@ function ReportFailure({ transferId, onClose }: { transferId: string; onClose: (
     onSuccess: onClose,
   });
   return (
-    <Modal
-      opened
-      onClose={onClose}
-      title={say('이체 실패', 'Failed transfer')}
-      closeButtonProps={{ 'aria-label': say('닫기', 'Close') }}
-    >
+    <Modal opened onClose={onClose} title={say('이체 실패', 'Failed transfer')}>
       <form onSubmit={form.onSubmit((body) => markFailed.mutate({ params: { id: transferId }, body }))}>
         <Stack>
           <TextInput

@@ -17,12 +17,7 @@ function ConfirmPaid({ batch, onClose }: { batch: PayoutBatch; onClose: () => vo
     onSuccess: onClose,
   });
   return (
-    <Modal
-      opened
-      onClose={onClose}
-      title={say(`${batch.number}차 이체`, `Batch ${batch.number}`)}
-      closeButtonProps={{ 'aria-label': say('닫기', 'Close') }}
-    >
+    <Modal opened onClose={onClose} title={say(`${batch.number}차 이체`, `Batch ${batch.number}`)}>
       <Stack>
         <Text size="sm">
           {say(

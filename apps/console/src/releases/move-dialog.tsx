@@ -23,12 +23,7 @@ export function MoveDialog({ release, onClose }: { release: StaffRelease; onClos
     moment && !Number.isNaN(shift) ? new Date(Date.parse(moment) + shift).toISOString() : null;
   const times = { day, startsAt, closesAt: shifted(release.closesAt), resultsAt: shifted(release.resultsAt) };
   return (
-    <Modal
-      opened
-      title={say('일정 변경', 'Move release')}
-      closeButtonProps={{ 'aria-label': say('닫기', 'Close') }}
-      onClose={onClose}
-    >
+    <Modal opened title={say('일정 변경', 'Move release')} onClose={onClose}>
       <form
         onSubmit={form.onSubmit(() =>
           move.mutate({ params: { id: release.id }, body: { ...termsOf(release), ...times } }),

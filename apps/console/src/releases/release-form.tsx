@@ -78,7 +78,6 @@ export function ReleaseForm({ release, onClose }: { release?: StaffRelease; onCl
       title={release ? say('발매 수정', 'Edit release') : say('새 발매', 'New release')}
       closeOnClickOutside={false}
       closeOnEscape={!form.isDirty()}
-      closeButtonProps={{ 'aria-label': say('닫기', 'Close') }}
       onClose={onClose}
     >
       <form onSubmit={save}>

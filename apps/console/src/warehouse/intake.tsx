@@ -14,13 +14,7 @@ function InspectUnit({ unit, onClose }: { unit: WarehouseUnit; onClose: () => vo
   const [location, setLocation] = useState('');
   const inspect = useWrite('POST /staff/storage-units/:id/inspection', { refetches, onSuccess: onClose });
   return (
-    <Modal
-      opened
-      size="lg"
-      title={`${nameOf(unit.product)} · ${unit.size}`}
-      onClose={onClose}
-      closeButtonProps={{ 'aria-label': say('닫기', 'Close') }}
-    >
+    <Modal opened size="lg" title={`${nameOf(unit.product)} · ${unit.size}`} onClose={onClose}>
       <Stack>
         <TextInput
           data-autofocus
