@@ -2,7 +2,6 @@
 import { existsSync, mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
-import { constants } from 'node:zlib';
 import { create } from 'tar';
 import { writeBackup } from '../apps/server/src/backup/write-backup.ts';
 import { startTestServer } from '../apps/server/src/testing/index.ts';
@@ -25,13 +24,5 @@ await writeBackup(server.ctx, join(folder, 'backup'));
 await server.stop();
 
 mkdirSync(dirname(file), { recursive: true });
-await create(
-  {
-    file,
-    cwd: folder,
-    portable: true,
-    brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 9, [constants.BROTLI_PARAM_LGWIN]: 24 } },
-  },
-  ['contents.json', 'store', 'backup'],
-);
+await create({ file, cwd: folder, portable: true, brotli: true }, ['contents.json', 'store', 'backup']);
 rmSync(folder, { recursive: true });
