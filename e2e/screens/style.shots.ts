@@ -79,10 +79,18 @@ export default [
   {
     name: 'edit-post',
     as: 'buyer',
-    async path(api) {
-      const { id } = await api.call('GET /me');
-      const { items } = await api.call('GET /posts', { query: { authorId: id } });
-      return `/posts/${items[0]?.id}/edit`;
+    path: async (api) => `${await postPath(api)}/edit`,
+    // The demo's own accounts have posted nothing, so the page is told that this post is the buyer's.
+    async prepare(page) {
+      const session = await page.evaluate(() => localStorage.getItem('device/session') ?? '');
+      const { ownerId } = (JSON.parse(session) as { state: { ownerId: string } }).state;
+      await page.route(/\/posts\/[^/]+$/, async (route) => {
+        const post = (await (await route.fetch()).json()) as { author: object };
+        await route.fulfill({
+          json: { ...post, authorId: ownerId, author: { ...post.author, id: ownerId } },
+        });
+      });
+      await page.reload();
     },
   },
   {
