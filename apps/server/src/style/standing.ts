@@ -22,11 +22,9 @@ export async function admit(
     .insertInto('styleMembers')
     .values({ userId, termsAcceptedAt: acceptsTerms ? ctx.clock.now() : null })
     .onConflict((conflict) =>
-      conflict
-        .column('userId')
-        .doUpdateSet({
-          termsAcceptedAt: sql`coalesce(style_members.terms_accepted_at, excluded.terms_accepted_at)`,
-        }),
+      conflict.column('userId').doUpdateSet({
+        termsAcceptedAt: sql`coalesce(style_members.terms_accepted_at, excluded.terms_accepted_at)`,
+      }),
     )
     .returning(['suspended', 'termsAcceptedAt'])
     .executeTakeFirstOrThrow();

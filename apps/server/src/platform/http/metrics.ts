@@ -14,11 +14,15 @@ export function serveMetrics(app: FastifyInstance, token: string): void {
     registers: [registry],
   });
   app.addHook('onResponse', ({ method, routeOptions }, { statusCode, elapsedTime }, done) => {
-    durations.observe({ method, route: routeOptions.url ?? 'unknown', status: statusCode }, elapsedTime / 1000);
+    durations.observe(
+      { method, route: routeOptions.url ?? 'unknown', status: statusCode },
+      elapsedTime / 1000,
+    );
     done();
   });
   app.get('/metrics', { schema: { hide: true } }, (request, reply) => {
-    if (!sameSecret(request.headers.authorization ?? '', `Bearer ${token}`)) throw new Refusal('unauthenticated');
+    if (!sameSecret(request.headers.authorization ?? '', `Bearer ${token}`))
+      throw new Refusal('unauthenticated');
     reply.type(registry.contentType);
     return registry.metrics();
   });
