@@ -24,6 +24,11 @@ test('the packed command runs the demo, with its app and console, in an empty fo
   const browser = await launchBrowser();
   onTestFinished(() => browser.close());
 
+  for (const page of ['app', 'console']) {
+    const { headers } = await fetch(`${demo.url}/${page}/`);
+    expect(headers.get('content-security-policy')).toContain("default-src 'self'");
+  }
+
   const app = await openApp(browser, demo.url);
   await see(app, /^₩[\d,]+$/);
   const fonts = await app.evaluate(() =>
