@@ -1,4 +1,5 @@
 import { Button, Column, confirm, Notice } from '../../components/kit';
+import { describeCard } from '../../components/trading/account-rows';
 import { UnsettledRequest } from '../../components/unsettled-request';
 import { useDetailsText } from '../../locales/checkout-details';
 import { useFormat } from '../../locales/format';
@@ -8,7 +9,6 @@ import { useKeyedSend } from '../../services/keyed-send';
 import { useAppNavigation } from '../../services/navigation';
 import { toast } from '../../services/toast';
 import { useOnline } from '../../stores/connection';
-import { cardName } from './card-text';
 
 /** Offers to pay what is owed with the default card. */
 export function AmountOwed({ owed }: { owed: number }) {
@@ -33,7 +33,7 @@ export function AmountOwed({ owed }: { owed: number }) {
     if (!card) return navigation.navigate('CardForm');
     if (
       await confirm({
-        title: t('payQuestion', { amount, card: cardName(card) }),
+        title: t('payQuestion', { amount, card: describeCard(card) }),
         confirmLabel: t('payNow'),
         icon: 'card',
       })

@@ -1,8 +1,4 @@
-import type { Card } from '@hanjeong/contract';
-
 const digitsOf = (typed: string) => typed.replace(/\D/g, '');
-
-export const cardName = ({ brand, last4 }: Card): string => `${brand} ···· ${last4}`;
 
 export const groupCardNumber = (typed: string): string =>
   digitsOf(typed)

@@ -1,18 +1,18 @@
 import type { Card } from '@hanjeong/contract';
 import { MAX_CARDS } from '@hanjeong/rules';
 import { Button, confirm, EmptyState, Loaded, Screen, TextButton } from '../../components/kit';
+import { describeCard } from '../../components/trading/account-rows';
 import { useDetailsText } from '../../locales/checkout-details';
 import { useRead, useWrite } from '../../services/api';
 import { useAppNavigation, type ScreenProps } from '../../services/navigation';
 import { useCheckoutChoice } from '../../stores/checkout-choice';
-import { cardName } from './card-text';
 import { SavedChoice } from './saved-choice';
 
 function SavedCard({ card, picking }: { card: Card; picking: boolean }) {
   const t = useDetailsText();
   const navigation = useAppNavigation();
   const { id, isDefault, activeBids: count } = card;
-  const named = { what: cardName(card) };
+  const named = { what: describeCard(card) };
   const chosenId = useCheckoutChoice(({ cardId }) => cardId);
   const makeDefault = useWrite('PUT /me/cards/:id/default', { refetches: ['GET /me/cards'] });
   const remove = useWrite('DELETE /me/cards/:id', {
