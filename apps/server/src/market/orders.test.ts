@@ -2,12 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { DAY, HOUR } from '@hanjeong/rules';
 import type { Member } from '@hanjeong/testing';
 import { afterAll, afterEach, beforeAll, beforeEach, expect, test } from 'vitest';
+import { penalize } from '../sellers/index.ts';
 import { refusalOf, startTestServer, type TestServer } from '../testing/index.ts';
 import {
   cancel,
   cardStatement,
   inboxOf,
   marketProblems,
+  memberPayingWith,
   openMarket,
   orderNow,
   reprice,
@@ -256,6 +258,38 @@ test('a banned seller’s asks never match, and a sweep cancels them but not the
   await server.sweep();
   expect(await orderNow(seller, ask)).toMatchObject({ status: 'cancelled', cancelReason: 'seller_banned' });
   expect(await orderNow(seller, bid)).toMatchObject({ status: 'active' });
+});
+
+test('asks return to the quotes when a ban is waived before the sweep has cancelled them', async () => {
+  await market.ask(seller, 200_000);
+  for (let point = 0; point < 3; point++) await penalize(server.ctx, seller.id);
+  await market.ask(rival, 210_000);
+  const { api } = await server.staff();
+  await api.call('POST /staff/sellers/:id/waive-point', { params: { id: seller.id } });
+  await server.sweep();
+  expect(await marketProblems(server)).toEqual([]);
+  expect(await market.quote()).toMatchObject({ lowestAsk: 200_000 });
+});
+
+test('Sell now in place of an ask ends that ask only if the sale is made', async () => {
+  const ask = await market.ask(seller, 200_000);
+  const bid = await market.bid(buyer, 190_000);
+  const sell = (price: number, who = seller) => market.sell(who, price, { askId: ask.id });
+  expect(await refusalOf(sell(190_000, rival))).toMatchObject({ code: 'not_found' });
+  expect(await refusalOf(market.sell(seller, 190_000, { askId: ask.id, size: '275' }))).toMatchObject({
+    code: 'not_found',
+  });
+  expect(await refusalOf(sell(195_000))).toMatchObject({ code: 'price_changed', price: 190_000 });
+  await cancel(buyer, bid);
+  await market.bid(await memberPayingWith(server, 'declinesCapture'), 190_000);
+  expect(await refusalOf(sell(190_000))).toMatchObject({ code: 'price_changed', price: null });
+  expect(await market.quote()).toMatchObject({ lowestAsk: 200_000 });
+
+  for (const bidder of [buyer, rival]) await market.bid(bidder, 190_000);
+  const trade = await sell(190_000);
+  expect(await orderNow(seller, ask)).toMatchObject({ status: 'matched', price: 190_000, tradeId: trade.id });
+  expect(await refusalOf(sell(190_000))).toMatchObject({ code: 'wrong_state', status: 'matched' });
+  expect(await market.quote()).toMatchObject({ lowestAsk: null, highestBid: 190_000 });
 });
 
 test('archiving a product closes trading and cancels its orders', async () => {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { allChecksMet, DAY, HOUR, MINUTE } from '@hanjeong/rules';
-import { afterAll, afterEach, beforeEach, expect, test } from 'vitest';
+import { afterAll, afterEach, beforeEach, describe, expect, test } from 'vitest';
 import { auditBooks } from '../operations/index.ts';
 import { addSandboxCard } from '../payments/index.ts';
 import { onPostgres, refusalOf, startTestServer, uploadPhoto } from '../testing/index.ts';
@@ -117,6 +117,62 @@ test('a storage fee larger than the payout pays nothing and leaves the rest owed
   expect(await seller.api.call('GET /me/selling')).toMatchObject({ pendingPayout: 0, owed: 2_000 });
   server.clock.advance(10 * DAY);
   expect((await unitOf(unitId)).accruedFee).toBe(7_000);
+});
+
+describe('a cancelled sale whose storage fee exceeded its payout charges each day once', () => {
+  let unitId;
+  const sell = async (price, id = unitId) => (await list(id, price), buy(await server.member(), price));
+  const cancel = ({ id }) => onId(staff, 'POST /staff/trades/:id/cancel', id, { reason: 'Asked by support' });
+  const owed = async () => (await seller.api.call('GET /me/selling')).owed;
+  const payDebt = (amount) =>
+    seller.api.call('POST /me/debts/payment', { key: randomUUID(), body: { amount } });
+  const feesShown = async () => [
+    (await unitOf(unitId)).accruedFee,
+    (await seller.api.call('GET /storage-units')).accruedFee,
+  ];
+
+  beforeEach(async () => {
+    [unitId] = await store();
+    server.clock.advance(100 * DAY);
+  });
+
+  test('when the rest is still owed', async () => {
+    await cancel(await sell(10_000));
+    expect([await owed(), ...(await feesShown())]).toEqual([0, 7_000, 7_000]);
+  });
+
+  test('when the rest was paid by card, twice over, and the unit is then sold', async () => {
+    const first = await sell(10_000);
+    await payDebt(2_000);
+    await cancel(first);
+    expect([await owed(), ...(await feesShown())]).toEqual([0, 5_000, 5_000]);
+    server.clock.advance(10 * DAY);
+    const second = await sell(10_000);
+    await payDebt(1_000);
+    await cancel(second);
+    const { id } = await sell(150_000);
+    expect(await onId(seller, 'GET /trades/:id', id)).toMatchObject({
+      storageFee: 8_000 - 3_000,
+      payout: { amount: 139_800 },
+    });
+  });
+
+  test('when the rest came off another payout, and the unit is then taken back', async () => {
+    const trade = await sell(10_000);
+    await sell(150_000, (await store())[0]);
+    await cancel(trade);
+    expect(await onId(seller, 'POST /storage-units/:id/return', unitId, { amount: 8_000 })).toMatchObject({
+      charged: 5_000 + 3_000,
+    });
+  });
+
+  test.each([0, 2_000])('when the unit has shipped, and %i was paid by card', async (paid) => {
+    const trade = await sell(10_000);
+    if (paid) await payDebt(paid);
+    await onId(staff, 'POST /staff/trades/:id/ship', trade.id, TRACKING);
+    await cancel(trade);
+    expect(await owed()).toBe(7_000 + 3_000 - paid);
+  });
 });
 
 test('intake shelves, rejects and misses units, and the first stored one makes a storage seller', async () => {

@@ -9,7 +9,14 @@ import { SandboxGateway } from '../payments/sandbox-gateway.ts';
 import type { TestServer } from './index.ts';
 
 type Extra<Body> = Partial<Body> & { key?: string };
-type TradeExtra = { key?: string; size?: string; fast?: boolean; storageUnitId?: string; cardId?: string };
+type TradeExtra = {
+  key?: string;
+  size?: string;
+  fast?: boolean;
+  storageUnitId?: string;
+  askId?: string;
+  cardId?: string;
+};
 
 /** A new product, and short ways to trade its size 270 through the API. */
 export async function openMarket(server: TestServer) {
