@@ -27,7 +27,7 @@ function checks(now: Date) {
     sql`
       select 'Order ' || id || ' is claimed by no checkout' from orders
       where claimed and not exists (
-        select from checkouts where order_id = orders.id or intent #>> '{unit,askId}' = orders.id::text)`,
+        select from checkouts where order_id = orders.id or intent ->> 'askId' = orders.id::text)`,
     sql`
       select 'Order ' || id || ' is ' || status || ', which its trade does not bear out' from orders
       where (status = 'matched') <> exists (select from trades where id = trade_id and orders.id in (ask_id, bid_id))`,

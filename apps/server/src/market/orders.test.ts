@@ -265,7 +265,10 @@ test('asks return to the quotes when a ban is waived before the sweep has cancel
   for (let point = 0; point < 3; point++) await penalize(server.ctx, seller.id);
   await market.ask(rival, 210_000);
   const { api } = await server.staff();
-  await api.call('POST /staff/sellers/:id/waive-point', { params: { id: seller.id } });
+  await api.call('POST /staff/sellers/:id/waive-point', {
+    params: { id: seller.id },
+    body: { reason: 'Courier strike' },
+  });
   await server.sweep();
   expect(await marketProblems(server)).toEqual([]);
   expect(await market.quote()).toMatchObject({ lowestAsk: 200_000 });
@@ -276,12 +279,12 @@ test('Sell now in place of an ask ends that ask only if the sale is made', async
   const bid = await market.bid(buyer, 190_000);
   const sell = (price: number, who = seller) => market.sell(who, price, { askId: ask.id });
   expect(await refusalOf(sell(190_000, rival))).toMatchObject({ code: 'not_found' });
-  expect(await refusalOf(market.sell(seller, 190_000, { askId: ask.id, size: '275' }))).toMatchObject({
+  expect(await refusalOf(market.sell(seller, 190_000, { askId: ask.id, size: '280' }))).toMatchObject({
     code: 'not_found',
   });
   expect(await refusalOf(sell(195_000))).toMatchObject({ code: 'price_changed', price: 190_000 });
   await cancel(buyer, bid);
-  await market.bid(await memberPayingWith(server, 'declinesCapture'), 190_000);
+  await market.bid(await memberPayingWith(server, 'failsCapture'), 190_000);
   expect(await refusalOf(sell(190_000))).toMatchObject({ code: 'price_changed', price: null });
   expect(await market.quote()).toMatchObject({ lowestAsk: 200_000 });
 

@@ -13,6 +13,7 @@ import { requote, tellWatchers } from './books.ts';
 import { completeCheckout, recordCheckout, underKeyAndBook, type Finish, type Started } from './checkout.ts';
 import { endOrders } from './end-orders.ts';
 import { claimBest, matchOrder, releaseClaim, sellFromStorage } from './matching.ts';
+import { findChangeable } from './read-orders.ts';
 import { readTerms, type Terms } from './read-terms.ts';
 import type { Checkout } from './tables.ts';
 
@@ -27,19 +28,32 @@ async function startSale(ctx: Context, sale: Sale): Promise<Started<'sell'>> {
   return recordCheckout(ctx, attempt, { ...sale, orderId: bid.id });
 }
 
-/** A listed unit is held by claiming its ask, so that the listing survives a sale that falls through. */
-async function holdUnit(ctx: Context, sellerId: string, bookId: number, terms: Terms, unitId: string) {
-  const { rows } = await sql<{ id: string }>`
-    update orders set claimed = true
-    where storage_unit_id = ${unitId} and status = 'active' and not claimed
-      and user_id = ${sellerId} and book_id = ${bookId}
-    returning id`.execute(ctx.db);
-  if (!rows[0]) await claimUnit(ctx, { unitId, sellerId, productId: terms.productId, size: terms.size });
-  return { id: unitId, askId: rows[0]?.id };
+interface SaleTerms extends Terms {
+  storageUnitId?: string;
+  askId?: string;
 }
 
-async function giveUp(ctx: Context, { bookId, intent: { unit } }: Sale, answer: Refusal) {
-  if (unit) await (unit.askId ? releaseClaim(ctx, unit.askId) : releaseUnit(ctx, unit.id));
+/** A listed item is held by claiming its ask, so that the listing survives a sale that falls through. */
+async function holdItem(ctx: Context, sellerId: string, bookId: number, terms: SaleTerms) {
+  const { askId, storageUnitId: unitId, productId, size } = terms;
+  if (!askId && !unitId) return {};
+  if (askId) await findChangeable(ctx, { id: askId, userId: sellerId, side: 'ask' });
+  const ask = await ctx.db
+    .updateTable('orders')
+    .set({ claimed: true })
+    .where((eb) => eb.and({ id: askId, storageUnitId: unitId, userId: sellerId, bookId }))
+    .where(sql<boolean>`status = 'active' and not claimed`)
+    .returning(['id', 'storageUnitId'])
+    .executeTakeFirst();
+  if (ask) return { askId: ask.id, unitId: ask.storageUnitId ?? undefined };
+  if (askId || !unitId) throw new Refusal('not_found');
+  await claimUnit(ctx, { unitId, sellerId, productId, size });
+  return { unitId };
+}
+
+async function giveUp(ctx: Context, { bookId, intent: { askId, unitId } }: Sale, answer: Refusal) {
+  if (askId) await releaseClaim(ctx, askId);
+  else if (unitId) await releaseUnit(ctx, unitId);
   await requote(ctx, [bookId]);
   return { answer };
 }
@@ -48,7 +62,7 @@ async function openSale(ctx: Context, { orderId, userId, paymentId, intent }: Ch
   const id = newId();
   const bid = await matchOrder(ctx, orderId, id);
   if (bid.paymentId && bid.paymentId !== paymentId) await voidHolds(ctx, [bid.paymentId]);
-  if (intent.unit?.askId) await matchOrder(ctx, intent.unit.askId, id, bid.price);
+  if (intent.askId) await matchOrder(ctx, intent.askId, id, bid.price);
   const trade = await openTrade(
     ctx,
     {
@@ -58,12 +72,12 @@ async function openSale(ctx: Context, { orderId, userId, paymentId, intent }: Ch
       price: bid.price,
       buyerId: bid.userId,
       sellerId: userId,
-      askId: intent.unit?.askId,
+      askId: intent.askId,
       bidId: orderId,
       paymentId,
       address: bid.address,
       returnAddress: intent.address,
-      storage: intent.unit && (await sellFromStorage(ctx, intent.unit.id)),
+      storage: intent.unitId ? await sellFromStorage(ctx, intent.unitId) : undefined,
     },
     'seller',
   );
@@ -89,22 +103,17 @@ export const finishSale: Finish<'sell', PresentedTrade> = async (ctx, checkout, 
   }
 };
 
-export async function sellNow(
-  ctx: Context,
-  request: KeyedRequest,
-  terms: Terms & { storageUnitId?: string },
-) {
+export async function sellNow(ctx: Context, request: KeyedRequest, terms: SaleTerms) {
   const { userId, key } = request;
-  const { price, storageUnitId } = terms;
   const { bookId, address } = await readTerms(ctx, userId, terms);
   await assertPayoutAccount(ctx, userId);
   const started = await underKeyAndBook(ctx, request, bookId, async (ctx) => {
-    const unit = storageUnitId ? await holdUnit(ctx, userId, bookId, terms, storageUnitId) : undefined;
+    const item = await holdItem(ctx, userId, bookId, terms);
     return startSale(ctx, {
       userId,
       bookId,
       requestKey: key,
-      intent: { kind: 'sell', address, price, unit },
+      intent: { kind: 'sell', address, price: terms.price, ...item },
     });
   });
   return completeCheckout(ctx, request, started, finishSale);

@@ -9,7 +9,7 @@ export type Checkout<Kind = Intent['kind']> = Selectable<Tables['checkouts']> & 
 /** What a checkout does once its card call is approved. */
 export type Intent =
   | { kind: 'buy'; address: AddressFields }
-  | { kind: 'sell'; address: AddressFields; price: number; unit?: { id: string; askId?: string } }
+  | { kind: 'sell'; address: AddressFields; price: number; unitId?: string; askId?: string }
   | { kind: 'bid'; address: AddressFields; price: number; expiresInDays: number }
   | { kind: 'raise'; price: number; expiresInDays?: number }
   | { kind: 'renew'; holdId: string };

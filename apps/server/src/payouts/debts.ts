@@ -30,10 +30,12 @@ export async function changeOwed(
     .execute();
 }
 
+const EARNED_BY = { return_shipping: 'shipping', storage_fee: 'fees' } as const;
+
 /** Adds to what comes off the seller's next payout. Once per `refId`, in the caller's transaction. */
 export async function addDebt(
   ctx: Context,
-  debt: { sellerId: string; amount: number; reason: 'return_shipping'; refId: string },
+  debt: { sellerId: string; amount: number; reason: keyof typeof EARNED_BY; refId: string },
 ): Promise<void> {
   const { sellerId, amount, reason, refId } = debt;
   await lockOwed(ctx, sellerId);
@@ -41,6 +43,6 @@ export async function addDebt(
   await postEntries(ctx, {
     key: `${reason}:${refId}`,
     refId,
-    lines: { seller_debt: amount, shipping: -amount },
+    lines: { seller_debt: amount, [EARNED_BY[reason]]: -amount },
   });
 }

@@ -58,8 +58,11 @@ export async function earnPayout(ctx: Context, sale: Sale): Promise<void> {
   });
 }
 
-/** Puts the buyer's money back in escrow. A payout that has left for the bank becomes a debt. */
-export async function reversePayout(ctx: Context, sale: Sale): Promise<void> {
+/**
+ * Puts the buyer's money back in escrow. A payout that has left for the bank becomes a debt.
+ * A storage fee that the sale left owing may have been paid since. That part stays paid, and is returned.
+ */
+export async function reversePayout(ctx: Context, sale: Sale): Promise<{ storageFeePaid: number }> {
   const { id: refId, sellerId } = sale;
   const owed = await lockOwed(ctx, sellerId);
   const payout = await ctx.db
@@ -72,8 +75,8 @@ export async function reversePayout(ctx: Context, sale: Sale): Promise<void> {
   if (!hasLeft)
     await ctx.db.updateTable('payouts').set({ status: 'reversed' }).where('id', '=', payout.id).execute();
   const takenBack = payout.owedDeducted + (hasLeft ? payout.amount : 0);
-  // A storage fee that this sale left owing may have been paid since. That part stays paid.
   const debt = Math.max(takenBack, -owed);
+  const storageFeePaid = debt - takenBack;
   await changeOwed(ctx, { sellerId, refId, amount: debt, reason: 'reversed_payout' });
   const { total, fees } = sharesOf(sale);
   await postEntries(ctx, {
@@ -81,12 +84,13 @@ export async function reversePayout(ctx: Context, sale: Sale): Promise<void> {
     refId,
     lines: {
       escrow: -total,
-      fees: fees - (debt - takenBack),
+      fees: fees - storageFeePaid,
       shipping: sale.shippingFee,
       seller_debt: debt,
       payouts_due: hasLeft ? 0 : payout.amount,
     },
   });
+  return { storageFeePaid };
 }
 
 export const hasPayout = async (ctx: Context, tradeId: string): Promise<boolean> =>

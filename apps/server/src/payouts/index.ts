@@ -8,6 +8,7 @@ export { exportBatch, readyForBatch } from './batches.ts';
 export { addDebt } from './debts.ts';
 export { erasePayoutsData, payoutsDeletionBlockers } from './deletion.ts';
 export { earnPayout, hasPayout, reversePayout } from './earn-payout.ts';
+export { readStanding } from './read-payouts.ts';
 export { assertPayoutAccount, savePayoutAccount } from './payout-accounts.ts';
 export { markBatchPaid } from './settle-transfers.ts';
 export { toCsv } from './to-csv.ts';

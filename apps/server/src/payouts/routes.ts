@@ -1,6 +1,4 @@
 import { route } from '../platform/http/route.ts';
-import { Refusal } from '../platform/refusal.ts';
-import { waivePoint } from '../sellers/index.ts';
 import { bankFile, exportBatch, readBatch } from './batches.ts';
 import { payDebt } from './pay-debt.ts';
 import { savePayoutAccount, verifyPayoutAccount } from './payout-accounts.ts';
@@ -22,13 +20,6 @@ export const routes = [
   route('POST /me/debts/payment', ({ ctx, keyed, body }) => payDebt(ctx, keyed, body)),
 
   route('GET /staff/sellers/:id', ({ ctx, params }) => readStanding(ctx, params.id)),
-  route('POST /staff/sellers/:id/waive-point', async ({ ctx, user, params }) => {
-    // An id may come in capitals, which the database takes for the same member.
-    if (params.id.toLowerCase() === user.id) throw new Refusal('own_case');
-    if ((await readStanding(ctx, params.id)).penaltyPoints === 0) throw new Refusal('no_points');
-    await waivePoint(ctx, params.id);
-    return readStanding(ctx, params.id);
-  }),
   route('GET /staff/payout-accounts', ({ ctx, query }) => listUnverifiedAccounts(ctx, query)),
   route('POST /staff/payout-accounts/:id/verify', ({ ctx, user, params }) =>
     verifyPayoutAccount(ctx, user.id, params.id),

@@ -10,6 +10,7 @@ export { auditStorage } from './audit-storage.ts';
 export { cancelRequest, enterRequestTracking } from './change-request.ts';
 export {
   claimUnit,
+  creditUnit,
   findUnits,
   listUnits,
   releaseUnit,

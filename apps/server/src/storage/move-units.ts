@@ -16,10 +16,16 @@ export function moveUnits(ctx: Context, move: UnitMove, changes: Updateable<Tabl
     .returningAll();
 }
 
-export const feeOf = (
-  { storedAt, feeStoppedAt }: { storedAt: Date | null; feeStoppedAt: Date | null },
-  now: Date,
-) => storageCharge(storedAt ?? now, storedAt ? (feeStoppedAt ?? now) : now);
+export interface Accruing {
+  storedAt: Date | null;
+  feeStoppedAt: Date | null;
+  feePaid: number;
+}
+
+export function feeOf({ storedAt, feeStoppedAt, feePaid }: Accruing, now: Date) {
+  const charge = storageCharge(storedAt ?? now, storedAt ? (feeStoppedAt ?? now) : now);
+  return { ...charge, accruedFee: Math.max(0, charge.accruedFee - feePaid) };
+}
 
 /** The seller's own units among these ids, to learn their books before locking those. */
 export const findUnits = (ctx: Context, sellerId: string, unitIds: string[]) =>
@@ -73,4 +79,12 @@ export async function sellUnit(ctx: Context, unitId: string): Promise<{ storageF
 /** Puts back a sold unit that never shipped. Its fee runs on from the day it was stored. */
 export async function restoreUnit(ctx: Context, unitId: string): Promise<void> {
   await moveUnits(ctx, 'restore', { feeStoppedAt: null }).where('id', '=', unitId).executeTakeFirstOrThrow();
+}
+
+export async function creditUnit(ctx: Context, unitId: string, paid: number): Promise<void> {
+  await ctx.db
+    .updateTable('storageUnits')
+    .set((eb) => ({ feePaid: eb('feePaid', '+', paid) }))
+    .where('id', '=', unitId)
+    .execute();
 }

@@ -6,7 +6,7 @@ import { inspectionOf, presentInspection } from '../inspection/index.ts';
 import type { Context } from '../platform/context.ts';
 import { decodeCursor, toPage } from '../platform/paging.ts';
 import { found } from '../platform/refusal.ts';
-import { feeOf } from './move-units.ts';
+import { feeOf, type Accruing } from './move-units.ts';
 
 const activeAsk = sql<{ id: string; price: number } | null>`(
   select json_build_object('id', id, 'price', price) from asks where storage_unit_id = unit.id and status = 'active')`;
@@ -21,10 +21,7 @@ const selectUnits = (ctx: Context, sellerId: string) =>
     .select(['lowestAsk', 'highestBid', productBrief('unit.productId').as('product'), activeAsk.as('ask')])
     .where('unit.sellerId', '=', sellerId);
 
-const withFee = <Unit extends { storedAt: Date | null; feeStoppedAt: Date | null }>(
-  unit: Unit,
-  now: Date,
-) => ({
+const withFee = <Unit extends Accruing>(unit: Unit, now: Date) => ({
   ...unit,
   ...feeOf(unit, now),
   freeUntil: unit.storedAt && freeUntil(unit.storedAt),
@@ -35,16 +32,25 @@ async function readTotals(ctx: Context, sellerId: string) {
   // Units of one age owe the same fee, so a large inventory comes back as few rows.
   const groups = await ctx.db
     .selectFrom('storageUnits')
-    .select((eb) => ['status', eb.fn.countAll<number>().as('count'), eb.fn.min('storedAt').as('storedAt')])
+    .select((eb) => [
+      'status',
+      'feePaid',
+      eb.fn.countAll<number>().as('count'),
+      eb.fn.min('storedAt').as('storedAt'),
+    ])
     .where('sellerId', '=', sellerId)
-    .groupBy(['status', sql`case when fee_stopped_at is null then date_part('day', ${now} - stored_at) end`])
+    .groupBy([
+      'status',
+      'feePaid',
+      sql`case when fee_stopped_at is null then date_part('day', ${now} - stored_at) end`,
+    ])
     .execute();
   const counts: Partial<Record<UnitStatus, number>> = {};
   let accruedFee = 0;
-  for (const { status, count, storedAt } of groups) {
+  for (const { status, count, ...unit } of groups) {
     counts[status] = (counts[status] ?? 0) + count;
     if (status === 'stored' || status === 'listed')
-      accruedFee += count * feeOf({ storedAt, feeStoppedAt: null }, now).accruedFee;
+      accruedFee += count * feeOf({ ...unit, feeStoppedAt: null }, now).accruedFee;
   }
   return { counts, accruedFee };
 }

@@ -37,6 +37,8 @@ declare module '../platform/database/tables.ts' {
       location: string | null;
       storedAt: Date | null;
       feeStoppedAt: Date | null;
+      /** What its seller has paid towards its fee through sales that were then cancelled. */
+      feePaid: Generated<number>;
       noticeDueAt: Date | null;
       returnAddress: ColumnType<AddressFields | null, never, string | null>;
       returnCarrier: CarrierCode | null;

@@ -1,9 +1,9 @@
-import { earnPayout, hasPayout, reversePayout } from '../payouts/index.ts';
+import { addDebt, earnPayout, hasPayout, reversePayout } from '../payouts/index.ts';
 import { inTransaction, type Context } from '../platform/context.ts';
 import { Refusal } from '../platform/refusal.ts';
 import { penalize } from '../sellers/index.ts';
-import { restoreUnit } from '../storage/index.ts';
-import { assertMove, lockTradeAsStaff } from './move-trade.ts';
+import { creditUnit, restoreUnit } from '../storage/index.ts';
+import { assertMove, lockTradeAsStaff, type LockedTrade } from './move-trade.ts';
 import { announce } from './notices.ts';
 import { sendBack, undoSale } from './undo-sale.ts';
 
@@ -12,6 +12,16 @@ interface Decision {
   penalize: boolean;
   /** We lost or damaged the item, so the seller is paid and nothing goes back. */
   ourFault: boolean;
+}
+
+/** Each stored day is charged once: later, if the unit is back on the shelf, and now if it has left. */
+async function takePayoutBack(ctx: Context, trade: LockedTrade): Promise<void> {
+  const { id: refId, sellerId, storageUnitId, storageFee, shippedAt } = trade;
+  const { storageFeePaid } = await reversePayout(ctx, trade);
+  if (!storageUnitId) return;
+  await (shippedAt
+    ? addDebt(ctx, { sellerId, refId, reason: 'storage_fee', amount: storageFee - storageFeePaid })
+    : creditUnit(ctx, storageUnitId, storageFeePaid));
 }
 
 export function cancelAsStaff(
@@ -38,7 +48,7 @@ export function cancelAsStaff(
     if (ourFault) {
       if (!wasPaidOut) await earnPayout(ctx, trade);
     } else {
-      if (wasPaidOut) await reversePayout(ctx, trade);
+      if (wasPaidOut) await takePayoutBack(ctx, trade);
       if (trade.receivedAt ?? trade.shippedAt) cancelled = await sendBack(ctx, cancelled);
     }
     await announce(ctx, cancelled, { buyer: 'refunded', seller: 'staffCancelled' });

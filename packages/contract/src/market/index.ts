@@ -23,7 +23,12 @@ export const marketEndpoints = {
         fast: z.boolean().optional(),
         cardId: Id.optional(),
       }),
-      OrderTerms.extend({ action: z.literal('sell'), storageUnitId: Id.optional() }),
+      OrderTerms.extend({
+        action: z.literal('sell'),
+        storageUnitId: Id.optional(),
+        /** An ask of the caller's whose item this sells. It stays as it is unless the sale is made. */
+        askId: Id.optional(),
+      }),
     ]),
     response: Trade,
     refusals: [
@@ -33,6 +38,8 @@ export const marketEndpoints = {
       'trading_closed',
       'address_needed',
       'card_needed',
+      'book_busy',
+      'wrong_state',
     ],
   },
 } as const satisfies Endpoints;
