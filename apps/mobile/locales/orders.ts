@@ -58,8 +58,8 @@ export const useOrderText = texts('orders', {
     'You can buy now at {{price}} instead. This bid stays until you cancel it.',
   ],
   crossesAsk: [
-    '이 가격이면 {{price}}에 바로 팔 수 있어요. 한 상품이 두 번 팔리지 않도록 이 입찰은 먼저 취소돼요.',
-    'You can sell now at {{price}} instead. This ask is cancelled first, so that one item is not sold twice.',
+    '이 가격이면 {{price}}에 바로 팔 수 있어요. 판매가 체결될 때까지 이 입찰은 그대로 남아요.',
+    'You can sell now at {{price}} instead. This ask stays until the sale is made.',
   ],
   tradesAtOnce: ['바로 체결되는 가격이에요.', 'This price would trade at once.'],
   ended: ['이미 끝난 입찰이에요', 'This order has ended'],

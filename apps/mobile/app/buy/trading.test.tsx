@@ -202,6 +202,31 @@ test('a single size skips the picker, and an ask far from the last sale is confi
   });
 });
 
+test('an ask repriced to meet a bid survives backing out, and becomes the sale once confirmed', async () => {
+  const { buyer, seller, ask, bid } = await openMarket();
+  const params = { id: (await ask(seller, 200_000)).id };
+  await bid(buyer, 190_000);
+  await openApp({ as: seller, path: `/orders/asks/${params.id}` });
+
+  await typeInto('Your ask', '185000');
+  await see('₩180,500');
+  await press('Sell now');
+  await see('Sell for ₩190,000?');
+  await press('Cancel');
+  expect(await seller.api.call('GET /asks/:id', { params })).toMatchObject({
+    status: 'active',
+    price: 200_000,
+  });
+
+  await press('Sell now');
+  await press('Sell it');
+  await see('Awaiting shipment');
+  expect(await seller.api.call('GET /asks/:id', { params })).toMatchObject({
+    status: 'matched',
+    price: 190_000,
+  });
+});
+
 async function storeUnit(seller: Member, productId: string) {
   const { api } = await server().staff();
   const params = await seller.api.call('POST /storage-requests', {

@@ -13,42 +13,30 @@ import { UnsettledRequest } from '../../components/unsettled-request';
 import { useFormat } from '../../locales/format';
 import { useOrderText } from '../../locales/orders';
 import { useTradingText } from '../../locales/trading';
-import { useRead, useWrite } from '../../services/api';
+import { useRead } from '../../services/api';
 import { useKeyedSend } from '../../services/keyed-send';
 import { useLiveProduct, usePricesAreLive } from '../../services/live-product';
 import { useAppNavigation, type ScreenProps } from '../../services/navigation';
 import { toast } from '../../services/toast';
 import { useQuote } from '../../stores/known-products';
+import { confirmSale } from './confirm-sale';
+import { Proceeds } from './proceeds';
+import { useStanding } from './seller-account';
 
-/** For a new price that would trade at once. */
-function TradeInstead({ order, disabled }: { order: Order; disabled: boolean }) {
-  const trading = useTradingText();
-  const navigation = useAppNavigation();
-  const terms = { productId: order.productId, size: order.size, mode: 'now' } as const;
-  const withdrawing = useWrite('DELETE /asks/:id', {
-    refetches: ORDER_READS,
-    onSuccess: () =>
-      navigation.replace('Sell', { ...terms, ...(order.source === 'storage' && { source: 'storage' }) }),
-  });
-  return order.side === 'bid' ? (
-    <Button
-      label={trading('buyNow')}
-      tone="orange"
-      disabled={disabled}
-      onPress={() => navigation.replace('Buy', terms)}
-    />
-  ) : (
-    <Button
-      label={trading('sellNow')}
-      disabled={disabled}
-      busy={withdrawing.isPending}
-      onPress={() => withdrawing.mutate({ params: { id: order.id } })}
-    />
-  );
+function ProceedsOfAsk({ order: { storageUnitId }, price }: { order: Order; price: number }) {
+  const standing = useStanding().data;
+  const unit = useRead(
+    'GET /storage-units/:id',
+    { params: { id: storageUnitId ?? '' } },
+    { enabled: storageUnitId !== null, staleTime: 0 },
+  ).data;
+  if (!standing || (storageUnitId && !unit)) return null;
+  return <Proceeds price={price} standing={standing} storageFee={unit?.accruedFee} />;
 }
 
 function RepriceForm({ order }: { order: Order }) {
   const t = useOrderText();
+  const trading = useTradingText();
   const format = useFormat();
   const navigation = useAppNavigation();
   const { id, side, productId, size } = order;
@@ -60,11 +48,12 @@ function RepriceForm({ order }: { order: Order }) {
   const [days, setDays] = useState<ExpiryDays>();
   const [submitted, setSubmitted] = useState(false);
   const [refused, setRefused] = useState<RefusedOrder>();
-  const repricing = useKeyedSend<'PATCH /asks/:id' | 'PATCH /bids/:id'>({
+  const repricing = useKeyedSend<'PATCH /asks/:id' | 'PATCH /bids/:id' | 'POST /trades'>({
     intent: `reprice/${id}`,
     link: `/orders/${side}s/${id}`,
     refetches: ORDER_READS,
-    onSuccess() {
+    onSuccess({ operation, answer }) {
+      if (operation === 'POST /trades') return navigation.replace('Trade', { tradeId: answer.id });
       toast.success(t('repriced'));
       navigation.goBack();
     },
@@ -83,6 +72,13 @@ function RepriceForm({ order }: { order: Order }) {
     repricing.send(`PATCH /${side}s/:id`, { params: { id }, body: { price, expiresInDays: days } });
   }
 
+  /** The ask ends only if the sale is made, so backing out or a bid that has gone leaves it as it was. */
+  async function sellNow(bid: number) {
+    if (!(await confirmSale(format.won(bid), order.source === 'storage'))) return;
+    setRefused(undefined);
+    repricing.send('POST /trades', { body: { action: 'sell', productId, size, price: bid, askId: id } });
+  }
+
   if (order.status !== 'active' && !repricing.pending) {
     return (
       <Screen title={t('changePrice')}>
@@ -96,10 +92,22 @@ function RepriceForm({ order }: { order: Order }) {
   }
   const footer = repricing.unsettled ? (
     <UnsettledRequest request={repricing.unsettled} />
-  ) : isCrossing ? (
+  ) : isCrossing && opposite ? (
     <>
-      <Notice text={t(isBid ? 'crossesBid' : 'crossesAsk', { price: format.won(opposite) })} />
-      <TradeInstead order={order} disabled={!isLive} />
+      {refused ? (
+        <RefusalNotice {...refused} />
+      ) : (
+        <Notice text={t(isBid ? 'crossesBid' : 'crossesAsk', { price: format.won(opposite) })} />
+      )}
+      <Button
+        label={trading(isBid ? 'buyNow' : 'sellNow')}
+        tone={isBid ? 'orange' : 'green'}
+        busy={repricing.busy}
+        disabled={!isLive}
+        onPress={() =>
+          isBid ? navigation.replace('Buy', { productId, size, mode: 'now' }) : sellNow(opposite)
+        }
+      />
     </>
   ) : (
     <>
@@ -136,6 +144,7 @@ function RepriceForm({ order }: { order: Order }) {
         />
       </Card>
       <Text colour="secondary">{t('currentPrice', { price: format.won(order.price) })}</Text>
+      {!isBid && isCrossing && opposite ? <ProceedsOfAsk order={order} price={opposite} /> : null}
       {isBid && isPrice(price) && price > order.price && !isCrossing && (
         <Notice icon="card" text={t('newHold', { total: format.won(buyerTotal(price)) })} />
       )}

@@ -1,6 +1,5 @@
-import { HOUR, SHIP_WITHIN } from '@hanjeong/rules';
 import { useState } from 'react';
-import { Button, Card, confirm, Notice, Panel, Screen, Segmented } from '../../components/kit';
+import { Button, Card, Notice, Panel, Screen, Segmented } from '../../components/kit';
 import { AddressRow, useChosenAddress } from '../../components/trading/account-rows';
 import { ORDER_READS, showResult } from '../../components/trading/finish-order';
 import { InstantPrice, OwnOrderSkipped } from '../../components/trading/instant-price';
@@ -18,6 +17,7 @@ import { useKeyedSend } from '../../services/keyed-send';
 import { usePricesAreLive } from '../../services/live-product';
 import { useAppNavigation, type Routes } from '../../services/navigation';
 import { toast } from '../../services/toast';
+import { confirmSale } from './confirm-sale';
 import { Proceeds } from './proceeds';
 import { SaleUnderWay, type Selling } from './sale-under-way';
 import { BanNotice, PayoutAccountRow, SellerTerms, useStanding } from './seller-account';
@@ -74,12 +74,7 @@ export function SellForm({ product, quote, subject, params }: OrderFormProps & {
     const body = { productId, size, price, addressId: address?.id, storageUnitId: unit?.id };
     const agreed = await (mode === 'ask'
       ? confirmUnusualPrice(price, quote.lastSale)
-      : confirm({
-          title: t('confirmTitle', { price: format.won(price) }),
-          text: unit ? t('confirmStored') : t('confirmDirect', { hours: SHIP_WITHIN / HOUR }),
-          confirmLabel: t('confirm'),
-          icon: 'pricetag',
-        }));
+      : confirmSale(format.won(price), unit !== undefined));
     if (!agreed) return;
     setRefused(undefined);
     if (mode === 'ask') selling.send('POST /asks', { body: { ...body, expiresInDays: terms.days } });
