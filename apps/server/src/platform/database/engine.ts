@@ -1,5 +1,6 @@
-import { CamelCasePlugin, Kysely, PostgresDialect, type PostgresPool } from 'kysely';
+import { Kysely, type PostgresPool } from 'kysely';
 import pg from 'pg';
+import { camelCaseRows, SnakeCaseDialect } from './camel-case.ts';
 import type { Tables } from './tables.ts';
 
 export interface Connection {
@@ -82,8 +83,8 @@ export function createDatabase(engine: Engine): Kysely<Tables> {
     },
   };
   return new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool: pool as unknown as PostgresPool }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+    dialect: new SnakeCaseDialect({ pool: pool as unknown as PostgresPool }),
+    plugins: [camelCaseRows],
   });
 }
 
