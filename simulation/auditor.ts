@@ -61,11 +61,17 @@ const PROMISES = {
         when cancel_cause = 'buyer' then price + 3000 - price / 2000 * 100
         when status in ('cancelled', 'failed') then price + 3000 else 0 end`,
   'a trade’s fees follow the terms': `
+    with cancelled_fees as materialized (
+      select trades.id, storage_unit_id, sum(amount) as amount from trades join ledger_entries on ref_id = trades.id
+      where account = 'fees' and status = 'cancelled' and storage_unit_id is not null group by 1 having sum(amount) <> 0)
     select trades.id from trades
     left join (select seller_id, min(stored_at) as storing_since from storage_units group by 1) storing using (seller_id)
     left join storage_units unit on unit.id = trades.storage_unit_id
     where seller_fee <> greatest(5000, price::bigint * case when storing_since <= created_at then 35 else 50 end / 100000 * 100)
-      or storage_fee <> coalesce(100 * greatest(0, floor(extract(epoch from created_at - unit.stored_at) / 86400) - 30), 0)`,
+      or storage_fee <> coalesce(100 * greatest(0, floor(extract(epoch from created_at - unit.stored_at) / 86400) - 30), 0)
+        -- Days that were paid for in a sale that staff then cancelled are not charged again.
+        + (select coalesce(sum(amount), 0) from cancelled_fees earlier
+          where earlier.storage_unit_id = trades.storage_unit_id and earlier.id < trades.id)`,
   'a trade’s payout, escrow and loss add up': `
     select id from (select *, coalesce(cancel_reason = 'lost by us', false) as lost from trades) trades
     left join (select trade_id as id, amount + owed_deducted as earned, status as payout from payouts) earnings using (id)
@@ -85,6 +91,22 @@ const PROMISES = {
     select id from users where deleted_at is not null and (
       id in (select user_id from orders where status = 'active')
       or id in (select unnest(array[buyer_id, seller_id]) from trades where ended_at is null))`,
+  'an archived product has no open order': `
+    select orders.id from orders join products on products.id = product_id where status = 'active' and archived_at is not null`,
+  'a post counts its likes and visible comments': `
+    select id from posts
+    left join (select post_seq as seq, count(*) as likes from post_likes group by 1) liked using (seq)
+    left join (
+      select post_seq as seq, count(*) as shown from comments
+      where not hidden and (parent_id is null or parent_id in (select id from comments where not hidden)) group by 1) commented using (seq)
+    where (like_count, comment_count) <> (coalesce(likes, 0), coalesce(shown, 0))`,
+  'nobody follows across a block': `
+    select follower_id from follows join blocks
+      on (least(follower_id, followee_id), greatest(follower_id, followee_id)) = (least(blocker_id, blocked_id), greatest(blocker_id, blocked_id))`,
+  'a release counts its alerts': `
+    select id from release_events
+    left join (select release_event_id as id, count(*) as alerts from release_alerts group by 1) watched using (id)
+    where alert_count <> coalesce(alerts, 0)`,
 };
 
 export type Promised = keyof typeof PROMISES;
@@ -124,6 +146,26 @@ export async function eligibleOrders(
         and user_id <> $5 and (not $6 or storage_unit_id is not null) and (side = 'bid' or (banned_until > $4) is not true)
       order by case side when 'ask' then price else -price end, turn limit 10`,
     values: [productId, size, side, now, takerId, fastOnly],
+  });
+  return rows;
+}
+
+/** The best prices that a product's page should show right now, by size. */
+export async function bestPrices(database: pg.ClientBase, productId: string, now: Date) {
+  const { rows } = await database.query<{
+    size: string;
+    lowestAsk: number | null;
+    highestBid: number | null;
+  }>({
+    name: 'best prices',
+    text: `
+      select size, "lowestAsk", "highestBid" from books, lateral (
+        select min(price) filter (where side = 'ask') as "lowestAsk", max(price) filter (where side = 'bid') as "highestBid"
+        from orders left join sellers using (user_id)
+        where book_id = books.id and status = 'active' and not claimed and expires_at > $2
+          and (side = 'bid' or (banned_until > $2) is not true)) best
+      where product_id = $1`,
+    values: [productId, now],
   });
   return rows;
 }

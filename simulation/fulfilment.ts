@@ -1,14 +1,11 @@
 import { allChecksMet, type TradeStatus } from '@hanjeong/rules';
-import { clientOf, TEST_PASSWORD } from '@hanjeong/testing';
-import { uploadPhoto } from '../apps/server/src/testing/index.ts';
 import { workOnOne, type World } from './world.ts';
 
 export const TRACKING = { carrier: 'cj', number: '123456789012' } as const;
 
-export async function verdictOf({ random, staff, server }: World) {
+export async function verdictOf({ random, staff, uploadPhoto }: World) {
   if (random.chance(0.93)) return { result: 'pass' as const, checklist: allChecksMet('sneakers') };
-  const api = clientOf(server.url, { userId: staff.id, accessToken: staff.token, refreshToken: '' });
-  return { result: 'fail' as const, reason: 'Worn', photoUrls: [await uploadPhoto({ api })] };
+  return { result: 'fail' as const, reason: 'Worn', photoUrls: [await uploadPhoto(staff)] };
 }
 
 export const advanceTrade = (world: World) =>
@@ -95,13 +92,6 @@ export async function payDebt(world: World) {
 
 export const waivePoint = (world: World) =>
   world.call(world.staff, 'POST /staff/sellers/:id/waive-point', {
-    params: { id: world.random.pick(world.members).id },
+    params: { id: world.anyone().id },
     body: { reason: 'Appeal' },
   });
-
-export async function deleteAccount(world: World) {
-  const index = world.random.int(0, world.members.length - 1);
-  const member = world.members[index];
-  if (member && (await world.call(member, 'DELETE /me', { body: { password: TEST_PASSWORD } })))
-    world.members[index] = await world.join();
-}

@@ -1,4 +1,5 @@
 import { parseArgs } from 'node:util';
+import { MINUTE } from '@hanjeong/rules';
 import { queryOnce, startCluster } from '@hanjeong/testing';
 import { startTestServer } from '../apps/server/src/testing/index.ts';
 import { simulate } from './simulate.ts';
@@ -23,17 +24,20 @@ process.env.TEST_DATABASE_URL = cluster.url;
 const server = await startTestServer();
 const world = new World(server, seed);
 const started = performance.now();
+const elapsed = () => `after ${Math.round((performance.now() - started) / 1000)} s`;
+const progress = setInterval(() => console.error(`${world.operations} operations ${elapsed()}`), MINUTE);
 try {
   console.log(`Seed ${seed}`);
-  await world.populate(300, Math.ceil(operations / 5_000) + 4);
-  await simulate(world, operations, (done) =>
-    console.log(`${done} operations hold, after ${Math.round((performance.now() - started) / 1000)} s`),
+  await world.populate(300 + Math.floor(operations / 2_000), Math.ceil(operations / 5_000) + 4);
+  await simulate(world, operations, () =>
+    console.log(`Every promise holds at ${world.operations} operations, ${elapsed()}`),
   );
   for (const [outcome, count] of [...world.tally].sort()) console.log(String(count).padStart(9), outcome);
 } catch (error) {
   console.error(error, `\nReplay it with: npm run simulate -- --seed ${seed} --operations ${operations}`);
   process.exitCode = 1;
 } finally {
+  clearInterval(progress);
   await world.close();
   await server.stop();
   cluster.remove();

@@ -1,8 +1,13 @@
 import { DAY, MINUTE } from '@hanjeong/rules';
 import { auditBooks } from '../apps/server/src/operations/index.ts';
+import { deleteAccount, tendAccount, visitAndLeave } from './accounts.ts';
 import { audit } from './auditor.ts';
-import { advanceTrade, deleteAccount, payDebt, sendPayouts, waivePoint } from './fulfilment.ts';
+import { lookAround, viewProduct } from './browsing.ts';
+import { advanceTrade, payDebt, sendPayouts, waivePoint } from './fulfilment.ts';
+import { editCalendar, followRelease } from './releases.ts';
+import { changeOwnWords, publishPost, reactToPost, relate, reportAndModerate } from './style.ts';
 import { changeOrder, placeOrder, takeOrder } from './trading.ts';
+import { archiveOrRestore, editHoliday, editProduct } from './upkeep.ts';
 import { manageUnit, requestStorage, takeInParcel } from './warehouse.ts';
 import type { World } from './world.ts';
 
@@ -12,28 +17,45 @@ const CHECKPOINTS = 5;
 const OUTAGE = 8 * DAY;
 const MAX_SETTLING_ROUNDS = 100;
 
-const sweep = ({ server, random }: World) =>
-  random.chance(0.2) ? Promise.all([server.sweep(), server.sweep()]) : server.sweep();
+function sweep(world: World) {
+  const { server, random } = world;
+  world.operations += 1;
+  return random.chance(0.2) ? Promise.all([server.sweep(), server.sweep()]) : server.sweep();
+}
 
-/** Each operation with its share, in thousandths. */
-const OPERATIONS: [number, (world: World) => Promise<unknown>][] = [
-  [140, (world) => placeOrder(world, 'ask')],
-  [120, (world) => placeOrder(world, 'bid')],
-  [130, changeOrder],
-  [55, (world) => takeOrder(world, 'ask')],
-  [30, (world) => takeOrder(world, 'bid')],
-  [376, advanceTrade],
-  [10, requestStorage],
-  [10, takeInParcel],
-  [50, manageUnit],
-  [60, (world) => world.repeat()],
-  [6, sweep],
-  [3, sendPayouts],
-  [5, payDebt],
-  [4, waivePoint],
+/** What may happen next, each with its weight. */
+const ACTIONS: [number, (world: World) => Promise<unknown>][] = [
+  [280, (world) => placeOrder(world, 'ask')],
+  [220, (world) => placeOrder(world, 'bid')],
+  [220, changeOrder],
+  [95, (world) => takeOrder(world, 'ask')],
+  [55, (world) => takeOrder(world, 'bid')],
+  [750, advanceTrade],
+  [15, requestStorage],
+  [15, takeInParcel],
+  [80, manageUnit],
+  [130, (world) => world.repeat()],
+  [10, sweep],
+  [5, sendPayouts],
+  [10, payDebt],
+  [8, waivePoint],
+  [700, viewProduct],
+  [250, lookAround],
+  [8, publishPost],
+  [130, reactToPost],
+  [8, changeOwnWords],
+  [40, relate],
+  [5, reportAndModerate],
+  [8, editCalendar],
+  [50, followRelease],
+  [3, archiveOrRestore],
+  [3, editProduct],
+  [2, editHoliday],
+  [30, tendAccount],
   [1, deleteAccount],
+  [1, visitAndLeave],
 ];
-const DRAW = OPERATIONS.flatMap(([share, operation]) => Array.from({ length: share }, () => operation));
+const DRAW = ACTIONS.flatMap(([weight, action]) => Array.from({ length: weight }, () => action));
 
 const STILL_DUE = `
   select 'checkouts' as work from checkouts
@@ -67,24 +89,30 @@ async function check(world: World) {
   }
 }
 
-/** Runs the operations one after another, so that a seed replays them. Throws at the first fault. */
+async function actUntil(world: World, operations: number, longestPause: number) {
+  const { random, server } = world;
+  while (world.operations < operations) {
+    server.clock.advance(random.int(1, longestPause));
+    await random.pick(DRAW)(world);
+  }
+}
+
+/** Acts one request at a time, so that a seed replays the run. Throws at the first fault. */
 export async function simulate(
   world: World,
   operations: number,
-  onCheckpoint: (done: number) => void = () => undefined,
+  onCheckpoint: () => void = () => undefined,
 ): Promise<void> {
-  const { random, server } = world;
-  const stretch = Math.ceil(operations / CHECKPOINTS);
-  for (let done = 1; done <= operations; done += 1) {
-    try {
-      server.clock.advance(random.int(1, Math.ceil((2 * SPAN) / operations)));
-      if (done % stretch === Math.floor(stretch / 2)) server.clock.advance(OUTAGE);
-      await random.pick(DRAW)(world);
-      if (done % stretch > 0 && done < operations) continue;
+  const longestPause = Math.ceil((2 * SPAN) / operations);
+  try {
+    for (let checkpoint = 1; checkpoint <= CHECKPOINTS; checkpoint += 1) {
+      await actUntil(world, (operations * (checkpoint - 0.5)) / CHECKPOINTS, longestPause);
+      world.server.clock.advance(OUTAGE);
+      await actUntil(world, (operations * checkpoint) / CHECKPOINTS, longestPause);
       await check(world);
-      onCheckpoint(done);
-    } catch (cause) {
-      throw new Error(`Operation ${done}: ${(cause as Error).message}`, { cause });
+      onCheckpoint();
     }
+  } catch (cause) {
+    throw new Error(`Operation ${world.operations}: ${(cause as Error).message}`, { cause });
   }
 }

@@ -1,18 +1,23 @@
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { onPostgres, startTestServer } from '../apps/server/src/testing/index.ts';
 import { audit } from './auditor.ts';
+import { viewProduct } from './browsing.ts';
 import { simulate } from './simulate.ts';
 import { takeOrder } from './trading.ts';
 import { World } from './world.ts';
 
 const one = (table, condition = 'true') => `ctid = (select ctid from ${table} where ${condition} limit 1)`;
 
+async function repeatedly(action) {
+  for (let count = 0; count < 50; count += 1) await action();
+}
+
 describe.skipIf(!onPostgres)('a simulated market', () => {
   let world;
   beforeAll(async () => {
     world = new World(await startTestServer(), 1);
     await world.populate(60, 3);
-    await simulate(world, 4_000);
+    await simulate(world, 5_000);
   });
   afterAll(async () => {
     await world.close();
@@ -84,6 +89,13 @@ describe.skipIf(!onPostgres)('a simulated market', () => {
       `update orders set status = 'cancelled' where side = 'bid' and status = 'active'`,
     ],
     ['a deleted member has nothing open', `update users set deleted_at = created_at`],
+    ['an archived product has no open order', `update products set archived_at = 'epoch'`],
+    ['a post counts its likes and visible comments', `delete from post_likes where ${one('post_likes')}`],
+    [
+      'nobody follows across a block',
+      `insert into blocks select followee_id, follower_id from follows limit 1`,
+    ],
+    ['a release counts its alerts', `delete from release_alerts where ${one('release_alerts')}`],
   ])('the auditor notices a planted fault in: %s', async (promise, fault) => {
     await world.rows('begin');
     const broken = await world
@@ -93,12 +105,14 @@ describe.skipIf(!onPostgres)('a simulated market', () => {
     expect(Object.keys(broken)).toContain(promise);
   });
 
+  test('a product page with a stale price is noticed', async () => {
+    await world.rows(`update books set lowest_ask = 1000, quotes_expire_at = null`);
+    await expect(repeatedly(() => viewProduct(world))).rejects.toThrow('A stale quote');
+  });
+
   test('the auditor notices a server that takes the dearest ask first', async () => {
     await world.rows('alter table orders alter rank drop expression');
     await world.rows('update orders set rank = -rank');
-    const buyMany = async () => {
-      for (let count = 0; count < 50; count += 1) await takeOrder(world, 'ask');
-    };
-    await expect(buyMany()).rejects.toThrow('Not the best eligible order');
+    await expect(repeatedly(() => takeOrder(world, 'ask'))).rejects.toThrow('Not the best eligible order');
   });
 });

@@ -1,6 +1,6 @@
 import { MIN_PRICE } from '@hanjeong/rules';
 import { eligibleOrders } from './auditor.ts';
-import { workOnOne, type Book, type Person, type World } from './world.ts';
+import { keepRecent, workOnOne, type Book, type Person, type World } from './world.ts';
 
 /** Asks lean above the fair price and bids below, with enough overlap to cross now and then. */
 export const priceNear = ({ random }: World, { fairPrice }: Book, side: 'ask' | 'bid') =>
@@ -10,18 +10,21 @@ interface Who {
   person?: Person;
   book?: Book;
   storageUnitId?: string;
+  /** The seller's own ask, which a Sell now takes the place of. */
+  askId?: string;
 }
 
 export async function placeOrder(world: World, side: 'ask' | 'bid', who: Who = {}) {
   const { random } = world;
-  const { person: owner = random.pick(world.members), book = random.pick(world.books), storageUnitId } = who;
+  const { person: owner = world.anyone(), book = random.pick(world.books), storageUnitId } = who;
   const terms = {
     productId: book.productId,
     size: book.size,
     price: priceNear(world, book, side),
     expiresInDays: random.pick([1, 3, 7, 30, 90] as const),
   };
-  const remember = ({ id }: { id: string }) => void world.orders.push({ id, side, owner, book });
+  const remember = ({ id }: { id: string }) =>
+    keepRecent(world.orders, { id, side, owner, book }, 4 * world.books.length);
   if (side === 'ask')
     await world.callKeyed(owner, 'POST /asks', { body: { ...terms, storageUnitId } }, remember);
   else
@@ -44,13 +47,15 @@ export const changeOrder = (world: World) =>
       params,
       body: { price: priceNear(world, book, side) },
     });
+    if (body?.code === 'crosses_book' && side === 'ask')
+      await takeOrder(world, 'bid', { person: owner, book, askId: id });
     return body?.code === 'wrong_state' && 'finished';
   });
 
 /** Buys or sells now, and checks that the server claimed the order that the auditor ranks first. */
 export async function takeOrder(world: World, side: 'ask' | 'bid', who: Who = {}) {
   const { random, database, server } = world;
-  const { person = random.pick(world.members), book = random.pick(world.books), storageUnitId } = who;
+  const { person = world.anyone(), book = random.pick(world.books), storageUnitId } = who;
   const { productId, size } = book;
   const fast = side === 'ask' && random.chance(0.1);
   const line = await eligibleOrders(
@@ -75,7 +80,7 @@ export async function takeOrder(world: World, side: 'ask' | 'bid', who: Who = {}
           noticeAccepted: true as const,
           cardId: world.cardOf(person),
         }
-      : { action: 'sell' as const, productId, size, price, storageUnitId };
+      : { action: 'sell' as const, productId, size, price, storageUnitId, askId: who.askId };
   const answer = await world.callKeyed(
     person,
     'POST /trades',

@@ -1,14 +1,15 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Operation, RequestOf, ResponseOf } from '@hanjeong/contract';
 import { isFinalAnswer, type TestCard } from '@hanjeong/rules';
+import { clientOf } from '@hanjeong/testing';
 import pg from 'pg';
 import { Pool } from 'undici';
 import { seededRandom } from '../apps/server/src/demo/random.ts';
 import { addSandboxCard } from '../apps/server/src/payments/index.ts';
-import type { TestServer } from '../apps/server/src/testing/index.ts';
+import { uploadPhoto, type TestServer } from '../apps/server/src/testing/index.ts';
 
 const FAULTY_CARDS: TestCard[] = ['declines', 'timesOutAfter', 'timesOutBefore', 'landsLate', 'failsCapture'];
-const SIZES = ['250', '260', '270'];
+export const SIZES = ['250', '260', '270'];
 const REMEMBERED_REQUESTS = 50;
 
 export interface Person {
@@ -48,6 +49,12 @@ export class World {
   readonly trades: string[] = [];
   readonly requests: string[] = [];
   readonly units: string[] = [];
+  readonly posts: { id: string; author: Person }[] = [];
+  readonly comments: { id: string; postId: string; author: Person }[] = [];
+  readonly releases: string[] = [];
+  readonly archivedProducts: string[] = [];
+  /** API requests and rounds of sweeps so far. */
+  operations = 0;
   /** How often each endpoint gave each outcome. */
   readonly tally = new Map<string, number>();
   readonly database;
@@ -103,20 +110,27 @@ export class World {
   cardOf = ({ faultyCardIds }: Person) =>
     this.random.chance(0.12) ? this.random.pick(faultyCardIds) : undefined;
 
+  anyone = () => this.random.pick(this.members);
+
   async rows<Row extends object>(text: string, ...values: unknown[]): Promise<Row[]> {
     return (await this.database.query<Row>(text, values)).rows;
   }
 
+  uploadPhoto = ({ id, token }: Person) =>
+    uploadPhoto({ api: clientOf(this.server.url, { userId: id, accessToken: token, refreshToken: '' }) });
+
   private async send(
     who: Person,
     operation: string,
-    request: { params?: Record<string, string>; body?: unknown },
+    request: { params?: Record<string, string>; query?: object; body?: unknown },
     key?: string,
   ): Promise<Answer> {
+    this.operations += 1;
     const [method = '', path = ''] = operation.split(' ');
     const response = await this.http.request({
       method: method as 'GET',
       path: path.replace(/:(\w+)/g, (_, name: string) => request.params?.[name] ?? ''),
+      query: request.query,
       headers: {
         authorization: `Bearer ${who.token}`,
         'idempotency-key': key,
@@ -163,7 +177,7 @@ export class World {
   private remember(call: KeyedCall) {
     if (call.answer.status < 400) call.onSuccess(call.answer.body as never);
     if (call.answer.body?.code === 'in_progress') this.unanswered.push(call);
-    else if (isFinal(call.answer) && this.answered.push(call) > REMEMBERED_REQUESTS) this.answered.shift();
+    else if (isFinal(call.answer)) keepRecent(this.answered, call, REMEMBERED_REQUESTS);
   }
 
   /** Retries a request that got no answer, or sends an answered one again and expects the same answer. */
@@ -183,6 +197,11 @@ export class World {
   async close(): Promise<void> {
     await Promise.all([this.http.close(), this.database.end()]);
   }
+}
+
+/** Keeps a list to its latest entries, which are the ones still worth acting on. */
+export function keepRecent<Item>(list: Item[], item: Item, most: number): void {
+  if (list.push(item) > most) list.shift();
 }
 
 /** Picks one of a list and works on it. It leaves the list when the work says that it is finished. */
