@@ -1,8 +1,8 @@
 import { explain } from '@hanjeong/client';
 import type { Read } from '@hanjeong/client/query';
 import type { ImportReport, Operation } from '@hanjeong/contract';
-import { formatNumber, IMPORT_LIMITS, MINUTE } from '@hanjeong/rules';
-import { Alert, Button, FileInput, Group, Loader, Stack, Title } from '@mantine/core';
+import { formatNumber, IMPORT_LIMITS, MINUTE, TEXT_ENCODINGS, type TextEncoding } from '@hanjeong/rules';
+import { Alert, Button, FileInput, Group, Loader, NativeSelect, Stack, Title } from '@mantine/core';
 import { useDebouncedCallback } from '@mantine/hooks';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
@@ -18,6 +18,7 @@ interface Draft {
   file: File | null;
   photos: File | null;
   mapping: Mapping;
+  encoding?: TextEncoding;
 }
 
 interface ImportPanelProps {
@@ -33,11 +34,11 @@ export function ImportPanel({ operation, refetches = [], takesPhotos }: ImportPa
   const [draft, setDraft] = useState<Draft>({ file: null, photos: null, mapping: UNMAPPED });
   const [report, setReport] = useState<ImportReport>();
 
-  function send({ file, photos, mapping: { map, set, dateOrder } }: Draft, dryRun: boolean) {
+  function send({ file, photos, encoding, mapping: { map, set, dateOrder } }: Draft, dryRun: boolean) {
     const form = new FormData();
     if (file) form.append('file', file);
     if (photos) form.append('photos', photos);
-    const query = { map: assignments(map), set: assignments(set), dateOrder, dryRun };
+    const query = { map: assignments(map), set: assignments(set), dateOrder, encoding, dryRun };
     return api.call(operation, { form, query, timeout: TIMEOUT });
   }
   const preview = useMutation({ mutationFn: (sent: Draft) => send(sent, true) });
@@ -53,7 +54,7 @@ export function ImportPanel({ operation, refetches = [], takesPhotos }: ImportPa
 
   function change(changes: Partial<Draft>) {
     const next = { ...draft, ...changes };
-    if ('file' in changes) setReport(undefined);
+    if ('file' in changes || 'encoding' in changes) setReport(undefined);
     preview.reset();
     importing.reset();
     setDraft(next);
@@ -80,7 +81,17 @@ export function ImportPanel({ operation, refetches = [], takesPhotos }: ImportPa
           accept=".csv,.tsv,.txt,.xlsx"
           disabled={importing.isPending}
           value={draft.file}
-          onChange={(file) => change({ file, mapping: UNMAPPED })}
+          onChange={(file) => change({ file, mapping: UNMAPPED, encoding: undefined })}
+        />
+        <NativeSelect
+          label={say('인코딩', 'Encoding')}
+          description={say('글자를 알아보지 못할 때만 고릅니다', 'Only when the text leaves it in doubt')}
+          disabled={importing.isPending}
+          value={draft.encoding ?? ''}
+          data={[{ value: '', label: say('자동', 'Automatic') }, ...TEXT_ENCODINGS]}
+          onChange={({ currentTarget: { value } }) =>
+            change({ encoding: TEXT_ENCODINGS.find((one) => one === value), mapping: UNMAPPED })
+          }
         />
         {takesPhotos && (
           <FileInput

@@ -1,4 +1,4 @@
-import { DATE_ORDERS } from '@hanjeong/rules';
+import { DATE_ORDERS, TEXT_ENCODINGS } from '@hanjeong/rules';
 import { z } from 'zod';
 import { Flag, repeated, type Wire } from '../common.ts';
 
@@ -11,6 +11,8 @@ export const ImportQuery = z.object({
   /** `FIELD=COLUMN`. An empty COLUMN leaves the field unread. */
   map: Assignments,
   dateOrder: z.enum(DATE_ORDERS).optional(),
+  /** For a text file that leaves it in doubt. */
+  encoding: z.enum(TEXT_ENCODINGS).optional(),
   dryRun: Flag.optional(),
 });
 export type ImportOptions = z.output<typeof ImportQuery>;
@@ -36,6 +38,7 @@ export type ImportReport = Wire<typeof ImportReport>;
 export const IMPORT_REFUSALS = [
   'file_too_large',
   'file_unreadable',
+  'file_encoding',
   'file_quote_open',
   'columns_missing',
   'column_not_won',

@@ -31,3 +31,6 @@ export const IMPORT_LIMITS = {
 /** The order of year, month and day in a file's dates. */
 export const DATE_ORDERS = ['ymd', 'mdy', 'dmy'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
+
+export const TEXT_ENCODINGS = ['utf-8', 'cp949', 'windows-1252', 'utf-16'] as const;
+export type TextEncoding = (typeof TEXT_ENCODINGS)[number];

@@ -15,6 +15,13 @@ export const catalogRefusals = {
     ({ format }) =>
       `${format ? `${format} files are not read.` : 'The file is empty or damaged.'} Save it as CSV, TSV or XLSX.`,
   ),
+  file_encoding: refusalKind<{ line: number }>(
+    422,
+    ({ line }) =>
+      `${line}번째 줄의 글자가 어떤 인코딩인지 확실하지 않아요. 인코딩을 고르거나(한국어 엑셀은 cp949, 영문 엑셀은 windows-1252) UTF-8 또는 XLSX로 저장해 주세요.`,
+    ({ line }) =>
+      `The encoding of the text in line ${line} is in doubt. Choose one (--encoding cp949 from Korean Excel, windows-1252 from Western Excel), or save the file as UTF-8 or XLSX.`,
+  ),
   file_quote_open: refusalKind<{ row: number }>(
     422,
     ({ row }) => `${row}행의 따옴표가 닫히지 않아 그 뒤를 읽을 수 없어요.`,

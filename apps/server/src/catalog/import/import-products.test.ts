@@ -31,6 +31,36 @@ const picture = (background: string) =>
     .png()
     .toBuffer();
 
+describe('a file that leaves its encoding in doubt', () => {
+  const saved = (name: string, encoding: string) =>
+    iconv.encode(`brand,name,category\nHalden,${name},goods`, encoding);
+
+  test.each([
+    ['Men’s Tote', 'windows-1252'],
+    ['Café Mug', 'windows-1252'],
+    ['ÀÉ Cap', 'windows-1252'],
+    ['Tote 똠', 'cp949'],
+    ['Mug 컵', 'cp949'],
+  ] as const)('is refused, and read once that is given: %s in %s', async (name, encoding) => {
+    const file = saved(name, encoding);
+    expect(await refusalOf(upload(file, { dryRun: true }))).toMatchObject({ code: 'file_encoding', line: 2 });
+    expect((await upload(file, { dryRun: true, encoding })).columns[1]?.sample).toBe(name);
+  });
+
+  test('is refused in another language’s encoding, in two at once, or in one that does not fit', async () => {
+    const mixed = Buffer.concat([
+      saved('할덴 러너', 'utf8'),
+      iconv.encode('\nHalden,할덴 후드,goods', 'cp949'),
+    ]);
+    const refusals = [
+      await refusalOf(upload(saved('空军一号低帮白色运动鞋男女同款经典休闲板鞋', 'gbk'))),
+      await refusalOf(upload(mixed)),
+      await refusalOf(upload(saved('Café Mug', 'windows-1252'), { encoding: 'cp949' })),
+    ];
+    expect(refusals).toMatchObject([2, 3, 2].map((line) => ({ code: 'file_encoding', line })));
+  });
+});
+
 describe('one sample, however it is saved', () => {
   const header = ['브랜드', '상품명', '모델번호', '카테고리', '발매가', '발매일', '비고'];
   const rows = [

@@ -1,7 +1,7 @@
 import { readdir, readFile, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { ImportOptions, ImportReport } from '@hanjeong/contract';
-import { DATE_ORDERS, formatNumber, IMPORT_LIMITS } from '@hanjeong/rules';
+import { DATE_ORDERS, formatNumber, IMPORT_LIMITS, TEXT_ENCODINGS } from '@hanjeong/rules';
 import { Option } from 'commander';
 import type { CommandLine } from '../../platform/module.ts';
 import { OperatorError } from '../../platform/operator-error.ts';
@@ -76,6 +76,9 @@ export function addImportCommand<Field extends string>(
       collect,
     )
     .addOption(new Option('--date-order <order>', 'how to read dates such as 01/02/24').choices(DATE_ORDERS))
+    .addOption(
+      new Option('--encoding <name>', 'of a text file that leaves it in doubt').choices(TEXT_ENCODINGS),
+    )
     .option('--dry-run', 'report without writing')
     .option('--json', 'print the report as JSON')
     .addHelpText('after', `\nFields: ${Object.keys(importer.fields).join(', ')}`);

@@ -1,15 +1,13 @@
-import { IMPORT_LIMITS, SECOND } from '@hanjeong/rules';
+import { IMPORT_LIMITS, SECOND, type TextEncoding } from '@hanjeong/rules';
 import { fileTypeFromBuffer } from 'file-type';
 import { Refusal } from '../../platform/refusal.ts';
+import { decodeText } from './decode-text.ts';
 import { filesInZip } from './zip.ts';
 
 export const MEGABYTE = 1024 * 1024;
 export const HEADER_SEARCH_ROWS = 50;
 const SEPARATORS = [',', '\t', ';', '|'];
 const SAMPLE_BYTES = 64 * 1024;
-
-/** chardet takes a short Korean file for Chinese or Cyrillic, so only these compete. EUC-KR decodes as CP949. */
-const ENCODINGS = ['UTF-8', 'UTF-16LE', 'UTF-16BE', 'EUC-KR'];
 
 export type Grid = string[][];
 
@@ -22,21 +20,13 @@ export const tooManyRows = () => new Refusal('file_too_large', { limit: IMPORT_L
 const best = <T>(items: T[], score: (item: T) => number): T | undefined =>
   items.map((item) => ({ item, score: score(item) })).sort((one, other) => other.score - one.score)[0]?.item;
 
-async function decode(bytes: Buffer): Promise<string> {
-  const [{ default: iconv }, { analyse }] = await Promise.all([import('iconv-lite'), import('chardet')]);
-  const start = Math.max(
-    0,
-    bytes.findIndex((byte) => byte > 0x7f),
-  );
-  const guess = analyse(bytes.subarray(start, start + SAMPLE_BYTES)).find(({ name }) =>
-    ENCODINGS.includes(name),
-  );
-  return iconv.decode(bytes, guess?.name ?? 'windows-1252');
-}
-
-async function readSeparated(bytes: Buffer, fit: (grid: Grid) => number): Promise<Grid> {
+async function readSeparated(
+  bytes: Buffer,
+  fit: (grid: Grid) => number,
+  encoding?: TextEncoding,
+): Promise<Grid> {
   const { default: papa } = await import('papaparse');
-  const text = (await decode(bytes)).replace(/\r\n?/g, '\n');
+  const text = (await decodeText(bytes, encoding)).replace(/\r\n?/g, '\n');
   if (/^\s*<(!doctype|html|\?xml|table)/i.test(text)) unreadable('HTML');
   if (text.slice(0, 100).split('\0').length > 5) unreadable();
   const start = text.slice(0, SAMPLE_BYTES);
@@ -97,7 +87,11 @@ async function readWorkbook(bytes: Buffer, fit: (grid: Grid) => number): Promise
 }
 
 /** The cells of a CSV, TSV or XLSX file. `fit` scores a reading, to choose among separators and among sheets. */
-export async function readGrid(bytes: Buffer, fit: (grid: Grid) => number): Promise<Grid> {
+export async function readGrid(
+  bytes: Buffer,
+  fit: (grid: Grid) => number,
+  encoding?: TextEncoding,
+): Promise<Grid> {
   if (bytes.length > IMPORT_LIMITS.fileMegabytes * MEGABYTE)
     throw new Refusal('file_too_large', { limit: IMPORT_LIMITS.fileMegabytes, unit: 'MB' });
   const type = await fileTypeFromBuffer(bytes).catch(() => undefined);
@@ -105,5 +99,5 @@ export async function readGrid(bytes: Buffer, fit: (grid: Grid) => number): Prom
   // Text can start like a format with a short signature: UTF-16's mark reads as MP1 audio.
   if (type && /^(cfb|ods|numbers|docx|pdf|png|jpg|gz|7z)$/.test(type.ext))
     unreadable(type.ext === 'cfb' ? 'XLS' : type.ext.toUpperCase());
-  return readSeparated(bytes, fit);
+  return readSeparated(bytes, fit, encoding);
 }

@@ -80,7 +80,7 @@ export async function readTable<Field extends string>(
     [field, ...Object.values(specs[field].label), ...(specs[field].headers ?? [])].map(headerKey);
   const known = new Set([...fields.flatMap(keysOf), ...[...map.values()].map(headerKey)]);
 
-  const grid = await readGrid(bytes, (reading) => findHeader(reading, known).score);
+  const grid = await readGrid(bytes, (reading) => findHeader(reading, known).score, options.encoding);
   const headerIndex = findHeader(grid, known).index;
   const headers = grid[headerIndex]?.map(tidy);
   if (!headers) throw new Refusal('file_unreadable', { format: null });
