@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { stallFor } from '@hanjeong/testing';
 import { expect, test } from 'vitest';
 import { press, see, setStage, shown, typeInto } from './support/stage.ts';
 
@@ -74,4 +75,27 @@ test('search, filter, sort, open a product, and come back to the same place', as
   await page.reload();
   await see(page, '30 products · Prices for 270');
   await see(page, '₩201,000');
+});
+
+test('photos are fetched at the size shown, and the chart only once there is a price to draw', async () => {
+  const productId = await server.product({ nameEn: 'Northfield Sold Once' });
+  const page = await app({ path: `/shop?q=sold once` });
+  const fetched = () => page.evaluate(() => performance.getEntriesByType('resource').map(({ name }) => name));
+  const photoWidths = async () =>
+    (await fetched())
+      .filter((address) => address.includes('/drawings/'))
+      .map((address) => new URL(address).searchParams.get('w'));
+  const hasChart = async () => (await fetched()).some((address) => address.includes('/price-line-'));
+  // A card is 171 wide, and the photo in a row 56.
+  await expect.poll(photoWidths).toEqual(['400']);
+  await press(page, /Northfield Sold Once/);
+  await see(page, 'No sales in this period');
+  expect(await hasChart()).toBe(false);
+
+  const { ask, buy } = stallFor(productId, '270');
+  await ask(seller, 150_000);
+  await buy(await server.member(), 150_000);
+  await expect.poll(hasChart, { timeout: 30_000 }).toBe(true);
+  await page.goto(page.url().replace(productId, `${productId}/prices`));
+  await expect.poll(photoWidths).toEqual(['160']);
 });

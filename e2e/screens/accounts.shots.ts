@@ -2,9 +2,7 @@ import { randomInt } from 'node:crypto';
 import { refusalStatus } from '@hanjeong/rules';
 import type { Page } from 'playwright-core';
 import { press, shown, typeInto } from '../support/browser.ts';
-import type { Shot } from './shot.ts';
-
-type Say = (ko: string, en: string) => string;
+import type { Say, Shot } from './shot.ts';
 
 const tapping =
   (...labels: [ko: string, en: string][]) =>

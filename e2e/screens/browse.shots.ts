@@ -1,11 +1,8 @@
-import type { Page } from 'playwright-core';
-import { press, shown } from '../support/browser.ts';
+import { press } from '../support/browser.ts';
 import type { Shot } from './shot.ts';
+import { scrollTo } from './steps.ts';
 
 const RESULTS = '/shop?category=sneakers';
-
-const scrollTo = (page: Page, heading: string) =>
-  shown(page, heading).evaluate((element) => element.scrollIntoView());
 
 const sheet = (name: string, ko: RegExp, en: RegExp, path = RESULTS): Shot => ({
   name,
@@ -18,12 +15,12 @@ const shots: Shot[] = [
   {
     name: 'home-movers',
     path: '/',
-    prepare: (page, say) => scrollTo(page, say('이번 주 시세', 'Movers this week')),
+    prepare: scrollTo('이번 주 시세', 'Movers this week'),
   },
   {
     name: 'home-popular',
     path: '/',
-    prepare: (page, say) => scrollTo(page, say('발매가보다 저렴해요', 'Below release price')),
+    prepare: scrollTo('발매가보다 저렴해요', 'Under retail'),
   },
   { name: 'shop', path: '/shop' },
   {

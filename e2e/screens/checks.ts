@@ -6,7 +6,7 @@ const TOUCH_TARGET = 44;
 /** What axe rates serious or critical. */
 async function accessFindings(page: Page): Promise<string[]> {
   // Evaluated rather than added as a script, which the pages' content security policy would refuse.
-  await page.evaluate(axe.source);
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
   const violations = await page.evaluate(async () => {
     const engine = (window as unknown as { axe: typeof axe }).axe;
     return (await engine.run({ resultTypes: ['violations'], preload: false })).violations;

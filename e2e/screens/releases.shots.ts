@@ -36,6 +36,7 @@ export default [
   },
   { name: 'release-cancelled', path: releaseThat(({ status }) => status === 'cancelled') },
   { name: 'release-settings', as: 'buyer', path: '/release-settings' },
+  { name: 'console-release-import', as: 'staff', path: '/release-import' },
   { name: 'console-releases', as: 'staff', path: '/releases' },
   {
     name: 'console-release-form',

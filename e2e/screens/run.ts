@@ -1,4 +1,4 @@
-import { mkdirSync, readdirSync } from 'node:fs';
+import { existsSync, mkdirSync, readdirSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
@@ -8,11 +8,13 @@ import type { BrowserContext, Page } from 'playwright-core';
 import sharp from 'sharp';
 import { launchBrowser, openApp, openConsole } from '../support/browser.ts';
 import { findingsOn } from './checks.ts';
-import { readLook, scaleText, type Look } from './look.ts';
+import { inSittings, readLook, scaleText, type Look, type Sitting } from './look.ts';
 import type { Shot } from './shot.ts';
 
 const OUT = 'screenshots';
-const PER_SHEET = 5;
+const PAUSE_MS = 450;
+const PHONE_SHEET = { across: 5, down: 2 };
+const DESK_SHEET = { across: 2, down: 2 };
 
 const { values, positionals: filters } = parseArgs({
   allowPositionals: true,
@@ -43,7 +45,7 @@ const openPages = new Semaphore(Math.min(4, availableParallelism()));
 async function settled(page: Page) {
   await page.waitForSelector('#root div', { state: 'attached' });
   for (let pass = 0; pass < 2; pass += 1) {
-    await page.waitForTimeout(450);
+    await page.waitForTimeout(PAUSE_MS);
     const isLoaded = () =>
       ![...document.querySelectorAll('[role=progressbar]:not([aria-valuenow]), .mantine-Loader-root')].some(
         (mark) => mark.checkVisibility(),
@@ -71,15 +73,32 @@ function report(shot: Shot, look: Look, problem: unknown) {
   process.exitCode = 1;
 }
 
-async function take(shot: Shot, look: Look): Promise<string> {
-  const { theme, language, width, textScale } = look;
-  const isApp = shot.as !== 'staff';
+const fileOf = (shot: Shot, look: Look) => join(OUT, look.name, `${shot.name}.png`);
+const isOfApp = (shot: Shot) => shot.as !== 'staff';
+/** The console has no text size setting. */
+const isTakenIn = (look: Look) => (shot: Shot) => isOfApp(shot) || look.textScale === 1;
+
+async function picture(page: Page, shot: Shot, look: Look, isFirst: boolean) {
+  await page.emulateMedia({ colorScheme: look.theme });
+  if (!isFirst) await page.waitForTimeout(PAUSE_MS);
+  if (look.textScale !== 1) {
+    await scaleText(page, look.textScale);
+    await page.waitForTimeout(2 * PAUSE_MS);
+  }
+  await page.screenshot({ path: fileOf(shot, look) });
+  if (!values.check) return;
+  for (const finding of await findingsOn(page, { isApp: isOfApp(shot) })) report(shot, look, finding);
+}
+
+async function take(shot: Shot, sitting: Sitting) {
+  const [look] = sitting;
+  const { theme, language, width } = look;
   const as = shot.as && { deviceTokens: await signIn(shot.as) };
   const path =
     typeof shot.path === 'string' ? shot.path : await shot.path(clientOf(server.url, as?.deviceTokens));
-  const kind = isApp ? 'phone' : 'desk';
+  const kind = isOfApp(shot) ? 'phone' : 'desk';
   const device = idleDevices.get(kind)?.pop();
-  const page = await (isApp ? openApp : openConsole)(browser, server.url, {
+  const page = await (isOfApp(shot) ? openApp : openConsole)(browser, server.url, {
     as,
     path,
     theme,
@@ -87,40 +106,35 @@ async function take(shot: Shot, look: Look): Promise<string> {
     width,
     device,
   });
-  const file = join(OUT, look.name, `${shot.name}.png`);
   try {
     await settled(page);
     if (shot.prepare) {
       await shot.prepare(page, (ko, en) => (language === 'ko' ? ko : en));
       if (!shot.loading) await settled(page);
     }
-    if (isApp && textScale !== 1) {
-      await scaleText(page, textScale);
-      await settled(page);
-    }
-    await page.screenshot({ path: file });
-    if (values.check) for (const finding of await findingsOn(page, { isApp })) report(shot, look, finding);
+    for (const one of sitting) if (isTakenIn(one)(shot)) await picture(page, shot, one, one === look);
   } catch (error) {
     report(shot, look, error);
-    await page.screenshot({ path: file });
+    await page.screenshot({ path: fileOf(shot, look) });
   } finally {
     // A blank tab keeps the device's window open.
     if (!device) await page.context().newPage();
+    await page.unrouteAll({ behavior: 'ignoreErrors' });
     await page.close();
     idleDevices.set(kind, [...(idleDevices.get(kind) ?? []), page.context()]);
   }
-  return file;
 }
 
-/** Lays phone pictures side by side, to be looked at together. */
-async function makeSheets(files: string[], name: string) {
-  for (let start = 0; start < files.length; start += PER_SHEET) {
-    const row = files.slice(start, start + PER_SHEET);
+/** Lays pictures side by side, to be looked at together. */
+async function makeSheets(files: string[], name: string, { across, down }: typeof PHONE_SHEET) {
+  const perSheet = across * down;
+  for (let start = 0; start < files.length; start += perSheet) {
+    const some = files.slice(start, start + perSheet);
     const sheet =
-      row.length > 1
-        ? sharp(row, { join: { across: row.length, shim: 10, background: '#888' } })
-        : sharp(row[0]);
-    await sheet.toFile(join(OUT, `${name}-${start / PER_SHEET + 1}.png`));
+      some.length > 1
+        ? sharp(some, { join: { across: Math.min(across, some.length), shim: 10, background: '#888' } })
+        : sharp(some[0]);
+    await sheet.toFile(join(OUT, `${name}-${start / perSheet + 1}.png`));
   }
 }
 
@@ -138,21 +152,32 @@ async function chosenGroups() {
   );
 }
 
-async function takeGroup(group: string, shots: Shot[], look: Look) {
-  const files = await Promise.all(
-    shots.map((shot) =>
-      openPages.runExclusive(() => take(shot, look)).catch((error: unknown) => report(shot, look, error)),
-    ),
+async function takeGroup(group: string, shots: Shot[], sitting: Sitting) {
+  await Promise.all(
+    shots
+      .filter(isTakenIn(sitting[0]))
+      .map((shot) =>
+        openPages
+          .runExclusive(() => take(shot, sitting))
+          .catch((error: unknown) => report(shot, sitting[0], error)),
+      ),
   );
-  const phones = files.flatMap((file, index) => (file && shots[index]?.as !== 'staff' ? [file] : []));
-  await makeSheets(phones, `${group}-${look.name}`);
+  for (const look of sitting) {
+    const filesOf = (some: Shot[]) => some.map((shot) => fileOf(shot, look)).filter(existsSync);
+    await makeSheets(filesOf(shots.filter(isOfApp)), `${group}-${look.name}`, PHONE_SHEET);
+    await makeSheets(
+      filesOf(shots.filter((shot) => !isOfApp(shot))),
+      `${group}-console-${look.name}`,
+      DESK_SHEET,
+    );
+  }
 }
 
 try {
   const groups = await chosenGroups();
-  for (const look of looks) {
-    mkdirSync(join(OUT, look.name), { recursive: true });
-    await Promise.all(groups.map(({ group, shots }) => takeGroup(group, shots, look)));
+  for (const look of looks) mkdirSync(join(OUT, look.name), { recursive: true });
+  for (const sitting of inSittings(looks)) {
+    await Promise.all(groups.map(({ group, shots }) => takeGroup(group, shots, sitting)));
     await closeDevices();
   }
   console.log(`Pictures are in ${OUT}/`);

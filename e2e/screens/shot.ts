@@ -3,6 +3,11 @@ import type { Page } from 'playwright-core';
 
 export type DemoUser = 'buyer' | 'seller' | 'staff';
 
+/** Picks a label in the page's language. */
+export type Say = (ko: string, en: string) => string;
+
+export type Step = (page: Page, say: Say) => Promise<unknown>;
+
 /** One picture of the demo. Each `*.shots.ts` file here exports a list of them as its default. */
 export interface Shot {
   name: string;
@@ -11,6 +16,6 @@ export interface Shot {
   path: string | ((api: Client) => Promise<string>);
   /** The picture is of a skeleton, so the runner does not wait for it to go. */
   loading?: boolean;
-  /** Brings the screen into the state to picture. `say` picks a label in the page's language. */
-  prepare?: (page: Page, say: (ko: string, en: string) => string) => Promise<unknown>;
+  /** Brings the screen into the state to picture. */
+  prepare?: Step;
 }

@@ -1,48 +1,51 @@
-import type { Page, Route } from 'playwright-core';
 import { see } from '../support/browser.ts';
-import type { Shot } from './shot.ts';
+import { again } from './main-screens.ts';
+import type { Shot, Step } from './shot.ts';
+import { reopen } from './steps.ts';
 
-/** Opens the screen again with nothing cached, while `answer` stands in for the server's reads. */
-async function reopen(page: Page, answer: (route: Route) => unknown) {
-  await page.route(({ pathname }) => !/^\/(app|auth|socket\.io)\/|^\/me$/.test(pathname), answer);
-  await page.addInitScript(() => {
-    for (const key of Object.keys(localStorage)) if (!key.startsWith('device/')) localStorage.removeItem(key);
+const neverAnswer: Step = async (page) => {
+  await reopen(page, () => undefined);
+  // The screen's code arrives first, under a plainer skeleton.
+  await page.waitForTimeout(1500);
+  await page
+    .getByRole('progressbar', { name: /불러오는|Loading/ })
+    .first()
+    .waitFor();
+};
+
+const fail: Step = async (page, say) => {
+  await reopen(page, (route) => route.fulfill({ status: 500, json: { code: 'server_error' } }));
+  await see(page, say('다시 시도', 'Try again'));
+};
+
+const emptyLists: Step = (page) =>
+  reopen(page, async (route) => {
+    const answer = await (await route.fetch()).text();
+    const json: unknown = JSON.parse(answer, (key, value: unknown) => {
+      if (Array.isArray(value)) return [];
+      return key === 'nextCursor' ? null : typeof value === 'number' ? 0 : value;
+    });
+    await route.fulfill({ json });
   });
+
+const goOffline: Step = async (page) => {
+  await page.route(
+    ({ pathname }) => !pathname.startsWith('/app/'),
+    (route) => route.abort(),
+  );
+  await page.routeWebSocket(/socket\.io/, (socket) => socket.close());
   await page.reload();
-}
+  await see(page, /오프라인|Offline/);
+};
 
-const loading = (name: string, path: string): Shot => ({
-  name: `${name}-loading`,
-  path,
-  loading: true,
-  async prepare(page) {
-    await reopen(page, () => undefined);
-    // The screen's code arrives first, under a plainer skeleton.
-    await page.waitForTimeout(1500);
-    await page
-      .getByRole('progressbar', { name: /불러오는|Loading/ })
-      .first()
-      .waitFor();
-  },
-});
-
-const failed = (name: string, path: string): Shot => ({
-  name: `${name}-error`,
-  path,
-  async prepare(page, say) {
-    await reopen(page, (route) => route.fulfill({ status: 503, json: { code: 'unavailable' } }));
-    await see(page, say('다시 시도', 'Try again'));
-  },
-});
+const LISTS = ['home', 'releases', 'style-popular', 'purchases'];
 
 export default [
-  loading('home', '/'),
-  loading('shop', '/shop?category=sneakers'),
-  loading('brands', '/brands'),
-  loading('releases', '/releases'),
-  loading('style', '/style'),
-  failed('home', '/'),
-  failed('brands', '/brands'),
-  failed('releases', '/releases'),
-  failed('style', '/style'),
+  ...again('loading', [...LISTS, 'shop-results', 'product'], neverAnswer).map((shot) => ({
+    ...shot,
+    loading: true,
+  })),
+  ...again('error', [...LISTS, 'shop-results', 'product'], fail),
+  ...again('empty', [...LISTS, 'wishlist', 'notifications', 'saved-posts'], emptyLists),
+  ...again('offline', ['home', 'releases', 'product', 'buy-now', 'my-page'], goOffline),
 ] satisfies Shot[];

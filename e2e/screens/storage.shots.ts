@@ -62,5 +62,6 @@ export default [
       `/intake/${(await api.call('GET /staff/storage-requests', { query: { status: 'received' } })).items[0]?.id}`,
   },
   { name: 'console-pick-list', as: 'staff', path: '/pick-list' },
+  { name: 'console-warehouse-returns', as: 'staff', path: '/warehouse-returns' },
   { name: 'console-holidays', as: 'staff', path: '/holidays' },
 ] satisfies Shot[];

@@ -1,9 +1,7 @@
 import type { Client } from '@hanjeong/client';
 import type { Page } from 'playwright-core';
 import { press, typeInto } from '../support/browser.ts';
-import type { Shot } from './shot.ts';
-
-type Say = (ko: string, en: string) => string;
+import type { Say, Shot } from './shot.ts';
 
 async function livelyPost(api: Client) {
   const { items } = await api.call('GET /posts', { query: { feed: 'popular' } });
@@ -79,18 +77,9 @@ export default [
   {
     name: 'edit-post',
     as: 'buyer',
-    path: async (api) => `${await postPath(api)}/edit`,
-    // The demo's own accounts have posted nothing, so the page is told that this post is the buyer's.
-    async prepare(page) {
-      const session = await page.evaluate(() => localStorage.getItem('device/session') ?? '');
-      const { ownerId } = (JSON.parse(session) as { state: { ownerId: string } }).state;
-      await page.route(/\/posts\/[^/]+$/, async (route) => {
-        const post = (await (await route.fetch()).json()) as { author: object };
-        await route.fulfill({
-          json: { ...post, authorId: ownerId, author: { ...post.author, id: ownerId } },
-        });
-      });
-      await page.reload();
+    async path(api) {
+      const { id: authorId } = await api.call('GET /me');
+      return `/posts/${(await api.call('GET /posts', { query: { authorId } })).items[0]?.id}/edit`;
     },
   },
   {

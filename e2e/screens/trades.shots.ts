@@ -2,6 +2,7 @@ import type { Client } from '@hanjeong/client';
 import type { TradeQueue, TradeRole } from '@hanjeong/contract';
 import type { TradeStatus } from '@hanjeong/rules';
 import type { Shot } from './shot.ts';
+import { scrollTo } from './steps.ts';
 
 function trade(role: TradeRole, status: TradeStatus, name: string, prepare?: Shot['prepare']): Shot {
   const path = async (api: Client) => {
@@ -10,13 +11,6 @@ function trade(role: TradeRole, status: TradeStatus, name: string, prepare?: Sho
   };
   return { name: `trade-${name}`, as: role, path, prepare };
 }
-
-const scrollTo =
-  (ko: string, en: string): Shot['prepare'] =>
-  (page, say) =>
-    page
-      .getByRole('heading', { name: say(ko, en), exact: true })
-      .evaluate((heading) => heading.scrollIntoView());
 
 const firstIn = (queue: TradeQueue) => async (api: Client) =>
   `/trades/${(await api.call('GET /staff/trade-queues/:queue', { params: { queue } })).items[0]?.id}`;
@@ -27,7 +21,7 @@ export default [
   trade('seller', 'awaiting_shipment', 'to-ship'),
   trade('seller', 'awaiting_shipment', 'tracking-form', async (page, say) => {
     await page.getByLabel(say('운송장 번호', 'Tracking number')).fill('1234-5678');
-    await scrollTo('운송장 입력', 'Enter tracking')?.(page, say);
+    await scrollTo('운송장 입력', 'Enter tracking')(page, say);
   }),
   trade('seller', 'failed', 'return', scrollTo('반송', 'Return to you')),
   trade('seller', 'delivered', 'paid-out', scrollTo('검수 결과', 'Inspection')),
@@ -41,5 +35,6 @@ export default [
   { name: 'console-inspect', as: 'staff', path: firstIn('to_inspect') },
   { name: 'console-return', as: 'staff', path: firstIn('returns') },
   { name: 'console-payouts', as: 'staff', path: '/payouts' },
+  { name: 'console-audit-trail', as: 'staff', path: '/audit-trail' },
   { name: 'console-money', as: 'staff', path: '/money' },
 ] satisfies Shot[];

@@ -2,10 +2,9 @@ import type { Client } from '@hanjeong/client';
 import type { Quote } from '@hanjeong/contract';
 import { refusalStatus, type RefusalCode } from '@hanjeong/rules';
 import type { Page } from 'playwright-core';
-import { press, see, shown, typeInto } from '../support/browser.ts';
-import type { Shot } from './shot.ts';
-
-type Say = Parameters<NonNullable<Shot['prepare']>>[1];
+import { press, see, typeInto } from '../support/browser.ts';
+import type { Say, Shot } from './shot.ts';
+import { scrollTo, tap } from './steps.ts';
 
 const isTraded = ({ lowestAsk, highestBid, lastSale }: Quote) => Boolean(lowestAsk && highestBid && lastSale);
 const hasChoice = (quote: Quote) =>
@@ -35,10 +34,6 @@ const form =
 const bidForm = form('buy', ({ highestBid }) => `&mode=bid&price=${highestBid}`);
 const askForm = form('sell', ({ lowestAsk }) => `&mode=ask&price=${lowestAsk}`);
 
-const scrollTo = (ko: string, en: string) => (page: Page, say: Say) =>
-  shown(page, new RegExp(`^${say(ko, en)}$`)).evaluate((element) => element.scrollIntoView());
-const tap = (ko: string, en: string) => (page: Page, say: Say) => press(page, new RegExp(`^${say(ko, en)}`));
-
 async function toPayment(page: Page, say: Say) {
   await press(page, say('검수 안내를 확인했어요', 'I have read the inspection notice'), 'checkbox');
   await press(page, say('결제하러 가기', 'Continue to payment'));
@@ -61,20 +56,6 @@ const shots: Shot[] = [
   { name: 'product-prices', path: product, prepare: scrollTo('사이즈별 가격', 'Prices by size') },
   { name: 'product-market', path: product, prepare: scrollTo('시세', 'Market') },
   { name: 'product-details', path: product, prepare: scrollTo('상품 정보', 'Details') },
-  {
-    name: 'product-offline',
-    path: product,
-    async prepare(page) {
-      await see(page, /최근 거래가|Last sale/);
-      await page.route(
-        ({ pathname }) => !pathname.startsWith('/app/'),
-        (route) => route.abort(),
-      );
-      await page.routeWebSocket(/socket\.io/, (socket) => socket.close());
-      await page.reload();
-      await see(page, /오프라인|Offline/);
-    },
-  },
   { name: 'price-tables', path: async (api) => `${await product(api)}/prices?table=asks` },
   {
     name: 'size-picker-buy',

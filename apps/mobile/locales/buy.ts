@@ -62,7 +62,7 @@ export const useBuyText = texts('buy', {
   nothingToPay: ['결제할 주문이 없어요', 'Nothing to pay for'],
   nothingToPayHint: [
     '이미 끝난 결제는 구매 내역에서 볼 수 있어요.',
-    'Finished payments are among your purchases.',
+    'You can find completed payments in your purchases.',
   ],
   purchases: ['구매 내역 보기', 'See my purchases'],
 });

@@ -16,6 +16,10 @@ export const useProductText = texts('product', {
     '거래가 종료된 상품이에요. 지난 시세만 볼 수 있어요.',
     'This product is no longer traded. Its past prices remain.',
   ],
+  crossedSizes: [
+    '구매는 {{buy}}, 판매는 {{sell}} 사이즈 가격이에요',
+    'Buy is for size {{buy}}, Sell for size {{sell}}',
+  ],
   pricesBySize: ['사이즈별 가격', 'Prices by size'],
   everySize: ['{{count}}개 사이즈 모두 보기', 'Show all {{count}} sizes'],
   fewerSizes: ['접기', 'Show fewer'],

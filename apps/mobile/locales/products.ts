@@ -15,7 +15,7 @@ export const useProductsText = texts('products', {
   noBid: ['구매 입찰 없음', 'No bids yet'],
   underRelease: ['발매가보다 {{percent}}% 낮아요', '{{percent}}% under retail'],
   addWish: ['관심 상품 담기', 'Add to wishlist'],
-  editWish: ['관심 상품 수정', 'Edit wish'],
+  editWish: ['관심 상품 수정', 'Edit saved item'],
   removeWish: ['관심 해제', 'Remove'],
   wishSaved: ['관심 상품에 담았어요', 'Saved to your wishlist'],
   wishRemoved: ['관심 상품에서 뺐어요', 'Removed from your wishlist'],
@@ -25,7 +25,7 @@ export const useProductsText = texts('products', {
   target: ['목표가 (선택)', 'Target price (optional)'],
   targetHint: [
     '이 가격 이하의 판매 입찰이 나오면 한 번 알려 드려요.',
-    'We tell you once when an ask is at or under this price.',
+    'We notify you once an ask reaches this price.',
   ],
   too_low: ['{{min}} 이상으로 입력해 주세요.', 'Enter at least {{min}}.'],
   too_high: ['{{max}} 이하로 입력해 주세요.', 'Enter at most {{max}}.'],

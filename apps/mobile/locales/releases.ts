@@ -23,7 +23,7 @@ export const useReleaseText = texts('releases', {
     '새 발매가 올라오면 바로 여기에 보여요.',
     'New releases appear here as soon as they are announced.',
   ],
-  seeLaterWeek: ['다음 주 보기', 'See the week after'],
+  seeLaterWeek: ['다음 주 보기', 'See the next week'],
   emptyDay: ['이 날은 발매가 없어요', 'No releases on this day'],
   seeWholeWeek: ['한 주 전체 보기', 'See the whole week'],
   noMatch: ['조건에 맞는 발매가 없어요', 'No releases match'],

@@ -20,17 +20,14 @@ export const useShopText = texts('shop', {
   size: ['사이즈', 'Size'],
   price: ['가격', 'Price'],
   fast: ['빠른배송', 'Fast delivery'],
-  belowRelease: ['발매가 미만', 'Below release'],
+  belowRelease: ['발매가 미만', 'Under retail'],
   andMore: ['{{first}} 외 {{count}}', '{{first}} +{{count}}'],
   reset: ['초기화', 'Reset'],
   show: ['{{number}}개 상품 보기', 'Show {{number}} products'],
   show_one: ['{{number}}개 상품 보기', 'Show {{number}} product'],
   apply: ['적용', 'Apply'],
   noOptions: ['지금 조건에서는 고를 수 있는 항목이 없어요.', 'Nothing to choose under the current filters.'],
-  sizeHint: [
-    '사이즈를 고르면 그 사이즈의 가격으로 보여 드려요.',
-    'With a size chosen, prices are for that size.',
-  ],
+  sizeHint: ['사이즈를 고르면 그 사이즈의 가격으로 보여 드려요.', 'Choose a size to see its prices.'],
   pricesForSize: ['{{size}} 사이즈 기준', 'Prices for {{size}}'],
   minPrice: ['최저 가격', 'Lowest price'],
   maxPrice: ['최고 가격', 'Highest price'],
@@ -68,7 +65,7 @@ export const useShopText = texts('shop', {
   mySizes: ['내 사이즈', 'My sizes'],
   mySizesHint: [
     '저장한 사이즈는 구매와 판매, 관심 상품에서 먼저 선택돼요. 이 기기에 저장돼요.',
-    'A saved size is preselected when you buy, sell or wish. It is kept on this device.',
+    'Your size is preselected when you buy, sell or save a product. It is kept on this device.',
   ],
   notSet: ['선택 안 함', 'Not set'],
 });

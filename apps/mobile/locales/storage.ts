@@ -57,12 +57,12 @@ export const useStorageText = texts('storage', {
   empty: ['보관 중인 상품이 없어요', 'Nothing in storage'],
   emptyHint: [
     '창고에 미리 보내 두면 팔리는 날 바로 출고돼요.',
-    'Send stock ahead, and it ships the day that it sells.',
+    'Send stock ahead, and it ships the day it sells.',
   ],
   benefitsTitle: ['보관 판매자 혜택', 'Storage seller benefits'],
   benefits: [
     '모든 판매 수수료 {{rate}}%, 일괄 가격 등록, 빠른배송 우선 노출.',
-    'A {{rate}}% fee on all sales, bulk listing, and priority in the fast-delivery rails.',
+    'A {{rate}}% fee on all sales, bulk listing, and top placement under Fast delivery.',
   ],
   howToJoin: [
     '첫 상품이 입고 검수를 통과하면 바로 적용돼요.',
@@ -78,7 +78,7 @@ export const useStorageText = texts('storage', {
   days: ['{{count}}일', '{{count}} days'],
   days_one: ['{{count}}일', '{{count}} day'],
   accruedFee: ['보관료', 'Accrued fee'],
-  askPrice: ['판매가', 'Asking'],
+  askPrice: ['판매가', 'Ask price'],
   list: ['판매 등록', 'List'],
   changePrice: ['가격 변경', 'Change price'],
   unlist: ['판매 중지', 'Unlist'],
@@ -107,7 +107,7 @@ export const useStorageText = texts('storage', {
   pricing: ['가격 정하기', 'Set prices'],
   nothingChosen: ['선택한 상품이 없어요', 'No items are selected'],
   priceOf: ['{{name}} {{size}} 판매가', 'Price of {{name}} {{size}}'],
-  quotes: ['최저 판매가 {{ask}} · 최고 구매가 {{bid}}', 'Lowest ask {{ask}} · highest bid {{bid}}'],
+  quotes: ['즉시 구매가 {{ask}} · 즉시 판매가 {{bid}}', 'Lowest ask {{ask}} · highest bid {{bid}}'],
   priceRule: [
     '{{min}}~{{max}} 사이, {{step}} 단위로 입력해 주세요.',
     'Enter {{min}} to {{max}}, in steps of {{step}}.',
@@ -119,7 +119,7 @@ export const useStorageText = texts('storage', {
   listFor: ['새로 등록하는 상품의 판매 기간', 'New listings last for'],
   sales: ['판매가 합계', 'Prices'],
   sellerFees: ['수수료 ({{rate}}%)', 'Seller fee ({{rate}}%)'],
-  expectedPayout: ['예상 정산금', 'Expected payout'],
+  expectedPayout: ['정산 예정 금액', 'Expected payout'],
   applyPrices: ['{{count}}개 등록', 'List {{count}}'],
   addPayoutAccount: ['정산 계좌 등록', 'Add a payout account'],
   results: ['등록 결과', 'Results'],
@@ -134,7 +134,7 @@ export const useStorageText = texts('storage', {
   sellNowAt: ['{{price}}에 즉시 판매', 'Sell now at {{price}}'],
   sellNowTitle: ['{{price}}에 바로 판매할까요?', 'Sell it now at {{price}}?'],
   sellNowText: [
-    '예상 정산금은 {{payout}}이고, 판매 후에는 취소할 수 없어요.',
+    '정산 예정 금액은 {{payout}}이고, 판매 후에는 취소할 수 없어요.',
     'Your expected payout is {{payout}}. A sale cannot be undone.',
   ],
   sellNow: ['즉시 판매', 'Sell now'],

@@ -21,7 +21,7 @@ export const useSafetyText = texts('style-safety', {
   blockedProfile: ['차단한 사용자예요', 'You blocked this member'],
   unblock: ['차단 해제', 'Unblock'],
   blockedUsers: ['차단한 사용자', 'Blocked users'],
-  nobodyBlocked: ['차단한 사용자가 없어요', 'You have blocked nobody'],
+  nobodyBlocked: ['차단한 사용자가 없어요', 'No blocked users'],
   nobodyBlockedHint: [
     '프로필이나 게시물의 더보기에서 차단할 수 있어요.',
     'You can block someone from their profile or post.',

@@ -44,7 +44,7 @@ export const useTradeText = texts('trades', {
   buyer_passed: ['검수를 통과했어요. 곧 발송해 드려요.', 'It passed every check and ships to you soon.'],
   seller_passed: [
     '검수를 통과했어요. 이제 할 일은 없어요.',
-    'It passed every check. Nothing is left for you to do.',
+    'It passed every check. There is nothing more to do.',
   ],
   buyer_failed: [
     '검수 기준에 맞지 않아 {{refund}} 전액을 환불해 드려요.',
@@ -57,7 +57,7 @@ export const useTradeText = texts('trades', {
   buyer_shipping_to_buyer: ['검수를 마친 상품이 배송지로 가고 있어요.', 'Your inspected item is on its way.'],
   seller_shipping_to_buyer: [
     '구매자에게 보내고 있어요. 이제 할 일은 없어요.',
-    'We are shipping it to the buyer. Nothing is left for you to do.',
+    'We are shipping it to the buyer. There is nothing more to do.',
   ],
   buyer_delivered: ['상품이 배송지에 도착했어요.', 'Your item has arrived.'],
   seller_delivered: ['구매자가 상품을 받았어요.', 'The buyer has received it.'],
@@ -108,7 +108,7 @@ export const useTradeText = texts('trades', {
   ],
   packNoTape: [
     '상품 박스에는 테이프나 운송장을 붙이지 마세요.',
-    'Stick no tape or label on the product’s own box.',
+    'Do not put tape or labels on the product’s own box.',
   ],
   packEverything: ['택과 구성품을 빠짐없이 넣어 주세요.', 'Include every tag and accessory.'],
   packNumber: [
@@ -153,7 +153,7 @@ export const useTradeText = texts('trades', {
   inspectionFee: ['검수비', 'Inspection fee'],
   free: ['무료', 'Free'],
   shipping: ['배송비', 'Shipping'],
-  totalPaid: ['총 결제금액', 'Total paid'],
+  totalPaid: ['총 결제 금액', 'Total paid'],
   cancellationFee: ['취소 수수료', 'Cancellation fee'],
   refund: ['환불 금액', 'Refund'],
   fullRefund: ['전액 환불', 'Full refund'],
@@ -168,7 +168,7 @@ export const useTradeText = texts('trades', {
   owedDeducted: ['미납금 차감', 'Owed, deducted'],
   leftOwing: ['미납금으로 이월', 'Carried over as owed'],
   payout: ['정산 금액', 'Payout'],
-  expectedPayout: ['예상 정산 금액', 'Expected payout'],
+  expectedPayout: ['정산 예정 금액', 'Expected payout'],
   noPayout: ['정산 없음', 'No payout'],
   seePayouts: ['정산·미납금 보기', 'See payouts and what you owe'],
 

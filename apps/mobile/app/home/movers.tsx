@@ -1,7 +1,7 @@
 import type { Mover } from '@hanjeong/contract';
 import { useState } from 'react';
 import { Band, ChangeBadge, Inline, ProductLine, Segmented, Text } from '../../components/kit';
-import { useOpenProduct } from '../../components/shop/product-card';
+import { useOpenProduct } from '../../components/shop/open-product';
 import { useFormat } from '../../locales/format';
 import { useHomeText } from '../../locales/home';
 

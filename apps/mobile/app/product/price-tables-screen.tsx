@@ -6,7 +6,7 @@ import { useProductText } from '../../locales/product';
 import { useLiveProduct } from '../../services/live-product';
 import { useAppNavigation, type ScreenProps } from '../../services/navigation';
 import { SizeChip } from './size-chip';
-import { TableHead, TableRow, TABLES, TableTabs, useTable } from './table';
+import { KeepLive, TableHead, TableRow, TABLES, TableTabs, useTable } from './table';
 
 const PAGE_SIZE = 50;
 
@@ -27,6 +27,7 @@ export default function PriceTablesScreen({ route: { params } }: ScreenProps<'Pr
         product && product.sizes.length > 1 && <SizeChip size={size} onPress={() => setPicking(true)} />
       }
     >
+      <KeepLive productId={productId} rows={rows} />
       <Column grow style={styles.ground}>
         {product && (
           <Column pad="all">

@@ -4,7 +4,7 @@ import { useCommonText } from '../../locales/common';
 import { useProductText } from '../../locales/product';
 import { useAppNavigation } from '../../services/navigation';
 import { Placeholder } from './placeholder';
-import { TableHead, TableRow, TableTabs, useTable, type Table } from './table';
+import { KeepLive, TableHead, TableRow, TableTabs, useTable, type Table } from './table';
 
 const ROWS = 5;
 const HEIGHT = 213;
@@ -18,6 +18,7 @@ export function PriceTables({ productId, size }: { productId: string; size: stri
   const rows = useTable(productId, table, size, ROWS);
   return (
     <Column gap="xs">
+      <KeepLive productId={productId} rows={rows} />
       <TableTabs table={table} onChange={setTable} />
       {rows.items.length === 0 ? (
         <Placeholder height={HEIGHT} query={rows} whenEmpty={t(`${table}Empty`)} />

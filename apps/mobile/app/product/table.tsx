@@ -21,7 +21,7 @@ interface TableRowData {
   last: string;
 }
 
-/** One of a product's three tables, kept live. */
+/** One of a product's three tables. `KeepLive` reloads it. */
 export function useTable(
   productId: string,
   table: Table,
@@ -34,13 +34,18 @@ export function useTable(
     { params: { id: productId }, query: { size, limit } },
     { staleTime: 0 },
   );
-  useFollow(useVersion(productId), pages);
   const items = pages.items.map((row) =>
     'tradedAt' in row
       ? { ...row, id: String(row.id), fast: false, last: format.date(row.tradedAt) }
       : { ...row, id: `${row.size}/${row.price}/${row.fast}`, last: format.number(row.quantity) },
   );
   return { ...pages, items };
+}
+
+/** A part of its own, so that a change in the book renders the table only if its rows changed. */
+export function KeepLive({ productId, rows }: { productId: string; rows: Pages<TableRowData> }) {
+  useFollow(useVersion(productId), rows);
+  return null;
 }
 
 interface CellProps {

@@ -1,11 +1,13 @@
 import { StyleSheet } from 'react-native';
-import { Button, Inline } from '../../components/kit';
+import { useShallow } from 'zustand/react/shallow';
+import { Button, Inline, Text } from '../../components/kit';
 import { WishButton } from '../../components/shop/wish-button';
 import { PriceAge } from '../../components/trading/price-age';
 import { TONES, type TradeAction } from '../../components/trading/trade-action';
 import { bestOf } from '../../components/trading/takeable-quotes';
 import { SPACE } from '../../constants/theme';
 import { useFormat } from '../../locales/format';
+import { useProductText } from '../../locales/product';
 import { useTradingText } from '../../locales/trading';
 import { usePricesAreLive } from '../../services/live-product';
 import { useKnownProducts, type ProductFacts } from '../../stores/known-products';
@@ -41,10 +43,33 @@ function TradeButton({ product, size, action, onTrade }: TradeBarProps & { actio
   );
 }
 
+/** One size's book never crosses, but the best prices of two sizes can, which would read as a sure profit. */
+function CrossedSizes({ productId }: { productId: string }) {
+  const t = useProductText();
+  const sizes = useKnownProducts(
+    useShallow((known) => {
+      const quotes = known[productId]?.quotes ?? [];
+      const { lowestAsk, highestBid } = bestOf(quotes, undefined);
+      if (lowestAsk === null || highestBid === null || highestBid < lowestAsk) return undefined;
+      return {
+        buy: quotes.find((quote) => quote.lowestAsk === lowestAsk)?.size ?? '',
+        sell: quotes.find((quote) => quote.highestBid === highestBid)?.size ?? '',
+      };
+    }),
+  );
+  if (!sizes) return null;
+  return (
+    <Text variant="caption" colour="secondary" align="center" confined>
+      {t('crossedSizes', sizes)}
+    </Text>
+  );
+}
+
 export function TradeBar(props: TradeBarProps) {
   return (
     <>
       <PriceAge productId={props.product.id} />
+      {props.size === undefined && <CrossedSizes productId={props.product.id} />}
       <Inline>
         <WishButton product={props.product} sizes={props.product.sizes} size={props.size} />
         <TradeButton {...props} action="buy" />

@@ -1,7 +1,7 @@
 import type { ReleaseEvent } from '@hanjeong/contract';
 import { CATEGORIES, CATEGORY_NAMES, DRAW_TYPE_NAMES, DRAW_TYPES } from '@hanjeong/rules';
 import { useState } from 'react';
-import { Button, Chip, Inline, Rail, Text } from '../../components/kit';
+import { Button, Chip, Chips, Inline, Rail, Text } from '../../components/kit';
 import { Sheet } from '../../components/kit/sheet';
 import { useCommonText } from '../../locales/common';
 import { useFormat } from '../../locales/format';
@@ -120,11 +120,12 @@ export function FilterBar(props: FilterBarProps) {
           }
         >
           {options[open].length === 0 && <Text colour="secondary">{t('noBrands')}</Text>}
-          <Inline wrap gap="xs">
+          <Chips>
+            {' '}
             {options[open].map((option) => (
               <Chip key={option.label} {...option} />
             ))}
-          </Inline>
+          </Chips>
         </Sheet>
       )}
     </>

@@ -6,7 +6,7 @@ import {
   suggestedBid,
   type RaffleOutcome,
 } from '@hanjeong/rules';
-import { Band, Button, Chip, Inline, Text } from '../../components/kit';
+import { Band, Button, Chip, Chips, Text } from '../../components/kit';
 import { showEverywhere } from '../../components/releases/release-cache';
 import { useFormat } from '../../locales/format';
 import { useReleasePartText } from '../../locales/release-parts';
@@ -70,11 +70,12 @@ export function RaffleEntry({ release }: { release: ReleaseEvent }) {
 
   return (
     <Band title={t('myEntry')} hint={t('myEntryHint')}>
-      <Inline wrap>
+      <Chips columns={3}>
+        {' '}
         {RAFFLE_OUTCOMES.map((one) => (
           <Chip key={one} label={part(one)} chosen={one === outcome} onPress={() => choose(one)} />
         ))}
-      </Inline>
+      </Chips>
       {(outcome === 'won' || outcome === 'lost') && <Offer release={release} won={outcome === 'won'} />}
     </Band>
   );

@@ -1,15 +1,15 @@
 import type { ReleaseEvent } from '@hanjeong/contract';
 import { changePercent } from '@hanjeong/rules';
 import { Band, Button, ChangeBadge, Figure, Inline, Text } from '../../components/kit';
+import { useOpenProduct } from '../../components/shop/open-product';
 import { useFormat } from '../../locales/format';
 import { useReleaseText } from '../../locales/releases';
-import { useAppNavigation } from '../../services/navigation';
 
 export function ReleaseMarket({ release }: { release: ReleaseEvent }) {
   const t = useReleaseText();
   const format = useFormat();
-  const navigation = useAppNavigation();
-  const { productId, releasePrice, lowestAsk, highestBid } = release;
+  const openProduct = useOpenProduct();
+  const { product, releasePrice, lowestAsk, highestBid } = release;
   return (
     <Band title={t('market')}>
       <Figure label={t('releasePrice')} value={format.won(releasePrice)} />
@@ -21,12 +21,7 @@ export function ReleaseMarket({ release }: { release: ReleaseEvent }) {
           <ChangeBadge percent={changePercent(releasePrice, lowestAsk)} />
         </Inline>
       ) : null}
-      <Button
-        label={t('seeProduct')}
-        tone="neutral"
-        compact
-        onPress={() => navigation.navigate('Product', { productId })}
-      />
+      <Button label={t('seeProduct')} tone="neutral" compact onPress={() => openProduct(product)} />
     </Band>
   );
 }

@@ -12,6 +12,7 @@ import {
   ProductLine,
   Text,
 } from '../../components/kit';
+import { useOpenProduct } from '../../components/shop/open-product';
 import { ORDER_READS } from '../../components/trading/finish-order';
 import type { Tone } from '../../constants/theme';
 import { useSizeText } from '../../components/trading/size-text';
@@ -22,7 +23,6 @@ import { useWrite } from '../../services/api';
 import { useAppNavigation } from '../../services/navigation';
 import { toast } from '../../services/toast';
 import { useOnline } from '../../stores/connection';
-import { rememberBrief } from '../../stores/product-briefs';
 
 const STATUS_TONES: Record<OrderStatus, Tone> = {
   active: 'green',
@@ -101,10 +101,7 @@ export function OrderCard({ order }: { order: Order }) {
   const navigation = useAppNavigation();
   const { productId, size, status, cancelReason, tradeId } = order;
 
-  const openProduct = () => {
-    rememberBrief(order.product);
-    navigation.push('Product', { productId });
-  };
+  const openProduct = useOpenProduct();
   const relist = () => {
     const terms = { productId, size, price: String(order.price) };
     if (order.side === 'bid') navigation.push('Buy', { ...terms, mode: 'bid' });
@@ -119,7 +116,11 @@ export function OrderCard({ order }: { order: Order }) {
   return (
     <Card>
       <Badges order={order} />
-      <ProductLine product={order.product} detail={sizeText(size)} onPress={openProduct} />
+      <ProductLine
+        product={order.product}
+        detail={sizeText(size)}
+        onPress={() => openProduct(order.product)}
+      />
       <Column gap="xs">
         <Figure
           total

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import {
   Checkbox,
   Chip,
+  Chips,
   Column,
   Inline,
   SearchField,
@@ -169,7 +170,8 @@ export function PriceOptions({ draft, onChange }: OptionsProps) {
           />
         </Column>
       </Inline>
-      <Inline wrap style={{ rowGap: 0 }}>
+      <Chips>
+        {' '}
         {PRICE_RANGES.map((range) => (
           <Chip
             key={range.minPrice ?? 0}
@@ -178,7 +180,7 @@ export function PriceOptions({ draft, onChange }: OptionsProps) {
             onPress={() => onChange(range)}
           />
         ))}
-      </Inline>
+      </Chips>
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { CATEGORIES, CATEGORY_NAMES, CATEGORY_SIZE_RUNS, SIZE_RUNS, type Category } from '@hanjeong/rules';
-import { Card, Chip, Inline, Screen, SectionHeading, Text } from '../../components/kit';
+import { Card, Chip, Chips, Screen, SectionHeading, Text } from '../../components/kit';
 import { useShopText } from '../../locales/shop';
 import { setMySize, useMySize } from '../../stores/my-size';
 import { useLanguage } from '../../stores/settings';
@@ -22,7 +22,8 @@ function SizeCard({ category }: { category: Category }) {
           </Text>
         }
       />
-      <Inline wrap style={{ rowGap: 0 }}>
+      <Chips columns={4}>
+        {' '}
         {sizesOf(category).map((size) => (
           <Chip
             key={size}
@@ -32,7 +33,7 @@ function SizeCard({ category }: { category: Category }) {
             onPress={() => setMySize(category, size === saved ? undefined : size)}
           />
         ))}
-      </Inline>
+      </Chips>
     </Card>
   );
 }

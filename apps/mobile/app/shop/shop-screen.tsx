@@ -111,5 +111,5 @@ export default function ShopScreen({ route }: ScreenProps<'Shop'>) {
 
 const useStyles = themedStyles((colours) => ({
   searchBar: { backgroundColor: colours.card, paddingTop: SPACE.m, paddingBottom: SPACE.xs },
-  resultsBar: { marginLeft: -SPACE.s, marginRight: SPACE.s, paddingVertical: SPACE.xs },
+  resultsBar: { marginLeft: -SPACE.s, paddingVertical: SPACE.xs },
 }));

@@ -1,8 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { api } from '../../services/api';
+import { stallFor } from '@hanjeong/testing';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import type { Component } from 'react';
+import { Modal, Text, type TextProps } from 'react-native';
+import { api, queryClient } from '../../services/api';
 import { navigationRef } from '../../services/navigation';
 import { openLink } from '../../services/open-link';
+import { toast } from '../../services/toast';
 import { openApp, press, serverForTests, typeInto } from '../../testing';
 
 const server = serverForTests();
@@ -126,7 +130,7 @@ test('a wish starts on my size, takes a valid target, and can be removed', async
   expect(await screen.findByText('Use steps of ₩1,000.')).toBeOnTheScreen();
   await typeInto('Target price (optional)', '150000');
   await press('Save');
-  expect(await screen.findByRole('button', { name: 'Edit wish' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Edit saved item' })).toBeOnTheScreen();
 
   await act(() => openLink('/wishlist'));
   expect(await screen.findByText('Target ₩150,000')).toBeOnTheScreen();
@@ -135,4 +139,60 @@ test('a wish starts on my size, takes a valid target, and can be removed', async
   await press('Browse products');
   await press('Leave the results');
   expect(await screen.findByText('Recently viewed')).toBeOnTheScreen();
+});
+
+test('a card opens its product with the photo and name that the list knew, before the server answers', async () => {
+  const send = api.call as (operation: string, request: unknown) => Promise<unknown>;
+  jest
+    .spyOn(api, 'call')
+    .mockImplementation(((operation: string, request: unknown) =>
+      operation === 'GET /products/:id'
+        ? new Promise(() => undefined)
+        : send(operation, request)) as typeof api.call);
+  await openApp({ path: '/categories/camping' });
+  await press(/Modak Dome Tent/);
+  expect(await screen.findByRole('heading', { name: 'Modak Dome Tent' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Enlarge photo 1 of 1' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Buy/ })).toBeNull();
+});
+
+test('a live price renders only the parts that show it, and two sizes whose prices cross are named', async () => {
+  const [seller, buyer] = [await server().member(), await server().member()];
+  const productId = await server().product({ sizes: ['250', '260', '270'] });
+  const [small, large] = [stallFor(productId, '250'), stallFor(productId, '270')];
+  await small.ask(seller, 150_000);
+  await small.buy(buyer, 150_000);
+  await small.ask(seller, 210_000);
+  await large.ask(seller, 200_000);
+  await large.bid(buyer, 180_000);
+  await openApp({ path: `/products/${productId}` });
+  await screen.findByRole('button', { name: 'Buy, ₩200,000', disabled: false });
+  await screen.findByText('Date');
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+
+  // Jest's presets make Text a class.
+  const renders = jest.spyOn(Text.prototype as Component<TextProps>, 'render');
+  const calls = jest.spyOn(api, 'call');
+  await large.ask(seller, 195_000);
+  await screen.findByRole('button', { name: 'Buy, ₩195,000' });
+  await waitFor(() => expect(calls).toHaveBeenCalledWith('GET /products/:id/sales', expect.anything()));
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  const rendered = (renders.mock.contexts as Component<TextProps>[]).map(({ props }) => props.children);
+  expect(new Set(rendered)).toEqual(new Set(['Buy', '₩195,000', '270', '₩180,000']));
+
+  await small.bid(buyer, 205_000);
+  expect(await screen.findByText('Buy is for size 270, Sell for size 250')).toBeOnTheScreen();
+  await press(/^250,/, 'checkbox');
+  expect(screen.queryByText(/^Buy is for size/)).toBeNull();
+});
+
+test('a toast shows above an open sheet, and stays when the sheet closes', async () => {
+  await openApp({ path: '/shop?category=sneakers' });
+  await press(/^Sort/);
+  const newest = await screen.findByRole('radio', { name: 'Newest' });
+  act(() => toast.info('You were outbid'));
+  expect(within(screen.UNSAFE_getByType(Modal)).getByText('You were outbid')).toBeOnTheScreen();
+  fireEvent.press(newest);
+  expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
+  expect(screen.getByText('You were outbid')).toBeOnTheScreen();
 });

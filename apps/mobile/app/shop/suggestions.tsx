@@ -1,6 +1,6 @@
 import { ScrollView } from 'react-native';
 import { Column, ProductLine, Row, useColours } from '../../components/kit';
-import { useOpenProduct } from '../../components/shop/product-card';
+import { useOpenProduct } from '../../components/shop/open-product';
 import { useDebounced } from '../../components/shop/use-debounced';
 import { useFormat } from '../../locales/format';
 import { useShopText } from '../../locales/shop';

@@ -13,7 +13,7 @@ import {
   Text,
 } from '../../components/kit';
 import { PagedList } from '../../components/kit/paged-list';
-import { useOpenProduct } from '../../components/shop/product-card';
+import { useOpenProduct } from '../../components/shop/open-product';
 import { WishSheet } from '../../components/shop/wish-sheet';
 import { useCommonText } from '../../locales/common';
 import { useFormat } from '../../locales/format';
@@ -46,7 +46,11 @@ function WishCard({ wish, onEdit, onRemove }: { wish: Wish; onEdit: () => void; 
             onPress={onRemove}
           />
         }
-      />
+      >
+        {!archived && lowestAsk !== null && lowestAsk <= (targetPrice ?? 0) && (
+          <Badge label={t('targetReached')} tone="green" />
+        )}
+      </ProductLine>
       {archived ? (
         <Badge label={t('archived')} />
       ) : (
@@ -55,14 +59,11 @@ function WishCard({ wish, onEdit, onRemove }: { wish: Wish; onEdit: () => void; 
             <Text variant="section" figures>
               {format.won(lowestAsk)}
             </Text>
-            <Inline gap="xs">
+            <Inline gap="xs" wrap>
               <Text variant="caption" colour="secondary">
                 {common(lowestAsk === null ? 'noAsk' : 'buyNowPrice')}
               </Text>
               {lowestAsk !== null && lowestAsk === fastAsk && <FastBadge />}
-              {lowestAsk !== null && lowestAsk <= (targetPrice ?? 0) && (
-                <Badge label={t('targetReached')} tone="green" />
-              )}
             </Inline>
           </Column>
           <Button

@@ -14,10 +14,10 @@ import {
   Button,
   Card,
   Chip,
+  Chips,
   Column,
   EmptyState,
   Figure,
-  Inline,
   ProductLine,
   Screen,
   Text,
@@ -148,7 +148,8 @@ export default function PricingScreen() {
       {units.some(({ ask }) => !ask) && (
         <Column>
           <Text variant="cardTitle">{t('listFor')}</Text>
-          <Inline wrap style={{ rowGap: 0 }}>
+          <Chips columns={3}>
+            {' '}
             {EXPIRY_DAYS.map((count) => (
               <Chip
                 key={count}
@@ -157,7 +158,7 @@ export default function PricingScreen() {
                 onPress={() => setExpiresInDays(count)}
               />
             ))}
-          </Inline>
+          </Chips>
         </Column>
       )}
       <Card edge="green">

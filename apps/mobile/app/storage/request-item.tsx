@@ -2,6 +2,7 @@ import { MAX_REQUEST_UNITS } from '@hanjeong/rules';
 import {
   Card,
   Chip,
+  Chips,
   IconButton,
   Inline,
   Loaded,
@@ -47,7 +48,8 @@ export function RequestItem({ productId, quantities, onChange, onRemove }: Reque
               }
             />
             <Text colour="secondary">{t('chooseSizes')}</Text>
-            <Inline wrap style={{ rowGap: 0 }}>
+            <Chips columns={4}>
+              {' '}
               {product.sizes.map((size) => (
                 <Chip
                   key={size}
@@ -56,7 +58,7 @@ export function RequestItem({ productId, quantities, onChange, onRemove }: Reque
                   onPress={() => onChange({ ...quantities, [size]: quantities[size] ? 0 : 1 })}
                 />
               ))}
-            </Inline>
+            </Chips>
             {product.sizes
               .filter((size) => quantities[size])
               .map((size) => (

@@ -1,17 +1,18 @@
 import { CARRIERS, RETURN_SHIPPING_FEE } from '@hanjeong/rules';
 import { Card, CopyRow, Figure, Loaded, Notice, Screen } from '../../components/kit';
+import { useOpenProduct } from '../../components/shop/open-product';
 import { InspectionCard } from '../../components/trades/inspection-card';
 import { useFormat } from '../../locales/format';
 import { useStorageText } from '../../locales/storage';
 import { useRead, useSite } from '../../services/api';
-import { useAppNavigation, type ScreenProps } from '../../services/navigation';
+import type { ScreenProps } from '../../services/navigation';
 import { UnitActions } from './unit-actions';
 import { UnitSummary } from './unit-summary';
 
 export default function UnitScreen({ route }: ScreenProps<'StorageUnit'>) {
   const t = useStorageText();
   const format = useFormat();
-  const navigation = useAppNavigation();
+  const openProduct = useOpenProduct();
   const site = useSite();
   const query = useRead('GET /storage-units/:id', { params: { id: route.params.unitId } });
   return (
@@ -20,10 +21,7 @@ export default function UnitScreen({ route }: ScreenProps<'StorageUnit'>) {
         {(unit) => (
           <>
             <Card>
-              <UnitSummary
-                unit={unit}
-                onPress={() => navigation.navigate('Product', { productId: unit.productId })}
-              />
+              <UnitSummary unit={unit} onPress={() => openProduct(unit.product)} />
               {unit.storedAt && <Figure label={t('storedOn')} value={format.dayAndTime(unit.storedAt)} />}
               {unit.freeUntil && <Figure label={t('freeUntil')} value={format.dayAndTime(unit.freeUntil)} />}
               <UnitActions unit={unit} />

@@ -176,6 +176,37 @@ test('rapid taps on like and follow end in the right state, and a failed one rol
   await screen.findByRole('checkbox', { name: '1 like', checked: true });
 });
 
+test('a like, save and follow that another device undoes are undone here by the next read, but not by an older one', async () => {
+  const [author, reader] = [await server().member(), await server().member()];
+  const params = { id: (await postAs(author, 'Two phones')).id };
+  await openApp({ as: reader, path: `/posts/${params.id}` });
+  await screen.findByRole('checkbox', { name: '0 likes' });
+  const reload = () => queryClient.refetchQueries({ queryKey: ['GET /posts/:id'] });
+  const onServer = () => reader.api.call('GET /posts/:id', { params });
+  const ticked = () => screen.queryAllByRole('checkbox', { checked: true });
+
+  const stale = await onServer();
+  let arrive: (post: unknown) => void = () => undefined;
+  aroundCalls((operation, send) =>
+    operation === 'GET /posts/:id' ? new Promise((resolve) => (arrive = resolve)) : send(),
+  );
+  const slowRead = reload();
+  for (const name of ['0 likes', /^Save/, `Follow ${author.nickname}`]) await press(name, 'checkbox');
+  await waitFor(async () =>
+    expect(await onServer()).toMatchObject({ liked: true, saved: true, author: { followed: true } }),
+  );
+  arrive(stale);
+  await act(() => slowRead);
+  expect(ticked()).toHaveLength(3);
+
+  Object.assign(api, { call: realCall });
+  await reader.api.call('DELETE /posts/:id/like', { params });
+  await reader.api.call('DELETE /posts/:id/save', { params });
+  await reader.api.call('DELETE /users/:id/follow', { params: { id: author.id } });
+  await act(reload);
+  await waitFor(() => expect(ticked()).toHaveLength(0));
+});
+
 test('a reader double-taps to like, comments, replies, reports and blocks', async () => {
   const [author, reader] = [await server().member(), await server().member()];
   const { id } = await postAs(author, 'Talk to me');
@@ -204,7 +235,7 @@ test('a reader double-taps to like, comments, replies, reports and blocks', asyn
   await see('Blocked');
   await act(() => openLink('/blocked-users'));
   await press(`Unblock: ${author.nickname}`);
-  await see('You have blocked nobody');
+  await see('No blocked users');
 });
 
 test('new posts wait behind a pill, and an author edits and deletes their own', async () => {

@@ -11,13 +11,13 @@ import {
   SectionHeading,
   Text,
 } from '../../components/kit';
+import { useOpenProduct } from '../../components/shop/open-product';
 import { InspectionCard } from '../../components/trades/inspection-card';
 import { TrackingRow } from '../../components/trades/tracking-row';
 import { useFormat } from '../../locales/format';
 import { useTradeText } from '../../locales/trades';
 import { useRead, useSite } from '../../services/api';
 import { useAppNavigation, type ScreenProps } from '../../services/navigation';
-import { rememberBrief } from '../../stores/product-briefs';
 import { BuyerAmounts, SellerAmounts } from './amounts';
 import { CancelPurchase } from './cancel-purchase';
 import { InboundParcel, ReturnCard, ShippingSteps } from './seller-shipping';
@@ -31,13 +31,14 @@ function ProductCard({ trade: { product, size, price, role, status } }: { trade:
   const format = useFormat();
   const navigation = useAppNavigation();
   const productId = product.id;
-  const openProduct = () => {
-    rememberBrief(product);
-    navigation.navigate('Product', { productId });
-  };
+  const openProduct = useOpenProduct();
   return (
     <Card>
-      <ProductLine product={product} detail={`${size} · ${format.won(price)}`} onPress={openProduct} />
+      <ProductLine
+        product={product}
+        detail={`${size} · ${format.won(price)}`}
+        onPress={() => openProduct(product)}
+      />
       {role === 'buyer' && status === 'delivered' && (
         <Button
           label={t('shareOutfit')}

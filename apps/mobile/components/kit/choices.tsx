@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { GUTTER, RADIUS, SPACE, TOUCH_TARGET, type Accent } from '../../constants/theme';
 import { haptics } from '../../services/haptics';
@@ -49,6 +49,25 @@ export function Chip({
         {trailingIcon && <Icon name={trailingIcon} size={14} colour={ink} />}
       </View>
     </Touchable>
+  );
+}
+
+/** Chips that wrap: each as wide as its label, or with `columns` in an even grid. */
+export function Chips({ columns, children }: { columns?: number; children: ReactNode }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.chips}>
+      {Children.map(children, (chip) => (
+        <View
+          style={[
+            styles.chipCell,
+            columns !== undefined && { minWidth: `${Math.floor(1000 / columns) / 10}%` },
+          ]}
+        >
+          {chip}
+        </View>
+      ))}
+    </View>
   );
 }
 
@@ -155,6 +174,9 @@ export function Segmented<Value extends string | number>({
 }
 
 const useStyles = themedStyles((colours) => ({
+  // A chip's target is taller than its pill, which already spaces the rows.
+  chips: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -SPACE.xs },
+  chipCell: { maxWidth: '100%', paddingHorizontal: SPACE.xs },
   chipTarget: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: 'center' },
   chip: {
     minHeight: 34,

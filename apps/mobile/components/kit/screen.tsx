@@ -76,7 +76,7 @@ export function Screen({ title, tab, actions, layout = 'padded', footer, onRefre
                 {title}
               </Text>
             ) : (
-              <View style={styles.fill}>{title}</View>
+              <View style={[styles.fill, !actions && styles.lastInHeader]}>{title}</View>
             )}
             {actions}
           </Inline>
@@ -112,6 +112,7 @@ const useStyles = themedStyles((colours) => ({
   headerGround: { backgroundColor: colours.card, borderBottomWidth: 1, borderBottomColor: colours.divider },
   header: { minHeight: 60, paddingHorizontal: SPACE.s },
   tabHeader: { paddingLeft: GUTTER },
+  lastInHeader: { marginRight: GUTTER - SPACE.s },
   offline: { backgroundColor: colours.warningTint, padding: SPACE.s },
   content: { flexGrow: 1 },
   padded: { paddingHorizontal: GUTTER, paddingTop: GUTTER, gap: SPACE.m },

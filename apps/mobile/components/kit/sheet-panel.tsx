@@ -7,6 +7,7 @@ import { IconButton } from './button';
 import { SCROLLS_BY_KEYBOARD } from './layout';
 import { Text } from './text';
 import { themedStyles } from './theme';
+import { ToastHost } from './toast-host';
 
 export interface SheetProps {
   title: string;
@@ -35,6 +36,7 @@ export default function SheetPanel({ title, onClose, footer, flush, children }: 
       onClose={onClose}
       defaultOverlayOpacity={0.5}
       containerStyle={styles.sheet}
+      ExtraOverlayComponent={<ToastHost />}
       backdropProps={{ 'aria-label': t('close'), role: 'button' }}
     >
       <View ref={(header) => nameDialog(header, title)} style={styles.header}>

@@ -1,6 +1,9 @@
+import { useEffect, useId } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+import { create } from 'zustand';
 import { MAX_APP_WIDTH, RADIUS, SPACE, type Accent } from '../../constants/theme';
+import { forgetToast, resumeToast } from '../../services/toast';
 import { Touchable } from './button';
 import { Text } from './text';
 import { themedStyles, useColours } from './theme';
@@ -29,9 +32,25 @@ const KINDS = {
   info: (params: Params) => <ToastCard {...params} tone="blue" />,
 };
 
+const useHosts = create<{ ids: string[] }>(() => ({ ids: [] }));
+
+function addHost(id: string) {
+  useHosts.setState(({ ids }) => ({ ids: [...ids, id] }));
+  return () => {
+    useHosts.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
+    if (useHosts.getState().ids.length === 0) forgetToast();
+  };
+}
+
+/** A modal covers the app's host, so each sheet has one too. The newest shows the toast, and takes over a current one. */
 export function ToastHost() {
+  const id = useId();
+  const { top } = useSafeAreaInsets();
+  const isOnTop = useHosts(({ ids }) => ids.at(-1) === id);
+  useEffect(() => addHost(id), [id]);
+  useEffect(() => (isOnTop ? resumeToast() : undefined), [isOnTop]);
   // Below the header, so that it never covers the back button.
-  return <Toast config={KINDS} topOffset={useSafeAreaInsets().top + 66} />;
+  return isOnTop && <Toast config={KINDS} topOffset={top + 66} />;
 }
 
 const useStyles = themedStyles((colours) => ({

@@ -4,8 +4,6 @@ import { GUTTER, RADIUS, SPACE } from '../../constants/theme';
 import { useCommonText } from '../../locales/common';
 import { useFormat } from '../../locales/format';
 import { useProductsText } from '../../locales/products';
-import { useAppNavigation } from '../../services/navigation';
-import { rememberBrief } from '../../stores/product-briefs';
 import {
   Column,
   FastBadge,
@@ -18,19 +16,12 @@ import {
   Touchable,
   useAppWidth,
 } from '../kit';
+import { useOpenProduct } from './open-product';
 
 const RAIL_CARD_WIDTH = 140;
 
 /** The width of a card in a two-column grid. */
 export const useGridCardWidth = (): number => Math.floor((useAppWidth() - GUTTER * 2 - SPACE.m) / 2);
-
-export function useOpenProduct(): (product: ProductBrief) => void {
-  const navigation = useAppNavigation();
-  return (product) => {
-    rememberBrief(product);
-    navigation.push('Product', { productId: product.id });
-  };
-}
 
 /** What a list is about, and so which price its cards show. */
 export type Featured = 'ask' | 'fast' | 'bid' | 'saving';

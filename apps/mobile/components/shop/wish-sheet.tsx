@@ -8,7 +8,7 @@ import { useRead, useWrite } from '../../services/api';
 import { toast } from '../../services/toast';
 import { useMySize } from '../../stores/my-size';
 import { useUserId } from '../../stores/session';
-import { Button, Chip, Column, Inline, Notice, ProductLine, Text, WonField } from '../kit';
+import { Button, Chip, Chips, Column, Inline, Notice, ProductLine, Text, WonField } from '../kit';
 import { Sheet } from '../kit/sheet';
 
 /** The user's wishes for one product, newest first. */
@@ -93,7 +93,8 @@ export function WishSheet({ product, sizes, size: given, onClose }: WishSheetPro
       {sizes.length > 1 && (
         <Column>
           <Text variant="cardTitle">{t('size')}</Text>
-          <Inline wrap style={{ rowGap: 0 }}>
+          <Chips columns={4}>
+            {' '}
             {[null, ...sizes].map((option) => {
               const label = option ?? t('anySize');
               return (
@@ -107,7 +108,7 @@ export function WishSheet({ product, sizes, size: given, onClose }: WishSheetPro
                 />
               );
             })}
-          </Inline>
+          </Chips>
         </Column>
       )}
       <WonField

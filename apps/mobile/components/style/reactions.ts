@@ -1,3 +1,4 @@
+import type { InfiniteData } from '@tanstack/react-query';
 import { create } from 'zustand';
 import { api, queryClient, refetch, showFailure } from '../../services/api';
 import { haptics } from '../../services/haptics';
@@ -23,13 +24,49 @@ const SEND = {
 
 type Reaction = keyof typeof SEND;
 
+const FIELDS: Record<Reaction, string> = { like: 'liked', save: 'saved', follow: 'followed' };
+
 /** The user's latest choices. They lie over whatever was loaded, so an older answer cannot undo a tap. */
 const useChoices = create<Record<string, boolean>>(() => ({}));
-onAccountCleared(() => useChoices.setState({}, true));
 const sending = new Set<string>();
 
-export const showReaction = (reaction: Reaction, id: string, on: boolean): void =>
+/** Orders choices and reads: only a read that began after a choice reached the server can correct it. */
+let moment = 0;
+const settledAt = new Map<string, number>();
+const askedAt = new WeakMap<object, number>();
+
+onAccountCleared(() => {
+  useChoices.setState({}, true);
+  settledAt.clear();
+});
+
+export function showReaction(reaction: Reaction, id: string, on: boolean): void {
+  settledAt.set(`${reaction}:${id}`, ++moment);
   useChoices.setState({ [`${reaction}:${id}`]: on });
+}
+
+/** Takes over what an answer says of anything chosen here, which another device may have changed since. */
+function correctChoices(answer: unknown, asked: number) {
+  if (typeof answer !== 'object' || answer === null) return;
+  const subject = answer as Record<string, unknown>;
+  for (const [reaction, field] of Object.entries(FIELDS)) {
+    const [key, on] = [`${reaction}:${String(subject.id)}`, subject[field]];
+    if (typeof on !== 'boolean' || sending.has(key) || (settledAt.get(key) ?? Infinity) > asked) continue;
+    settledAt.set(key, asked);
+    useChoices.setState({ [key]: on });
+  }
+  for (const part of Object.values(subject)) correctChoices(part, asked);
+}
+
+queryClient.getQueryCache().subscribe((event) => {
+  if (event.type !== 'updated') return;
+  const { query, action } = event;
+  if (action.type === 'fetch') askedAt.set(query, ++moment);
+  if (action.type !== 'success' || action.manual || settledAt.size === 0) return;
+  const isNextPage = query.state.fetchMeta?.fetchMore !== undefined;
+  const answer: unknown = isNextPage ? (action.data as InfiniteData<unknown>).pages.at(-1) : action.data;
+  correctChoices(answer, askedAt.get(query) ?? 0);
+});
 
 /** One request at a time for each subject, until the server has the latest choice. A failure rolls back. */
 async function sendChoice(reaction: Reaction, id: string, before: boolean) {
@@ -43,9 +80,9 @@ async function sendChoice(reaction: Reaction, id: string, before: boolean) {
       confirmed = !confirmed;
     }
   } catch (error) {
-    showReaction(reaction, id, confirmed);
     showFailure(error);
   } finally {
+    showReaction(reaction, id, confirmed);
     sending.delete(key);
   }
 }

@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTradeText } from '../../locales/trades';
 import { useLanguage } from '../../stores/settings';
-import { Button, Chip, Column, Inline, Text } from '../kit';
+import { Button, Chip, Chips, Column, Text } from '../kit';
 import { FormField } from '../kit/form';
 
 interface TrackingFormProps {
@@ -34,7 +34,8 @@ export function TrackingForm({
     <Column gap="m">
       <Column>
         <Text variant="cardTitle">{t('carrier')}</Text>
-        <Inline wrap style={{ rowGap: 0 }}>
+        <Chips>
+          {' '}
           {CARRIER_CODES.map((code) => (
             <Chip
               key={code}
@@ -43,7 +44,7 @@ export function TrackingForm({
               onPress={() => setValue('carrier', code)}
             />
           ))}
-        </Inline>
+        </Chips>
       </Column>
       <Column gap="xs">
         <FormField

@@ -1,10 +1,10 @@
 import { after, DAY, EXPIRY_DAYS, MINUTE, type OrderSide } from '@hanjeong/rules';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SPACE } from '../../constants/theme';
 import { useFormat } from '../../locales/format';
 import { useTradingText } from '../../locales/trading';
 import { useNow } from '../../services/server-time';
-import { Chip, Column, Inline, Text } from '../kit';
+import { Chip, Chips, Column, Inline, Text } from '../kit';
 
 export type ExpiryDays = (typeof EXPIRY_DAYS)[number];
 
@@ -33,24 +33,22 @@ export function ExpiryChoice({ side, days, onChange, keep }: ExpiryChoiceProps) 
         ) : null}
       </Inline>
       {keep && <Chip label={keep.label} tone={tone} chosen={!days} onPress={keep.onPress} />}
-      <Inline wrap style={styles.grid}>
+      <Chips columns={3}>
+        {' '}
         {EXPIRY_DAYS.map((count) => (
-          <View key={count} style={styles.third}>
-            <Chip
-              label={t('days', { count })}
-              tone={tone}
-              chosen={count === days}
-              onPress={() => onChange(count)}
-            />
-          </View>
+          <Chip
+            key={count}
+            label={t('days', { count })}
+            tone={tone}
+            chosen={count === days}
+            onPress={() => onChange(count)}
+          />
         ))}
-      </Inline>
+      </Chips>
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
   heading: { marginBottom: SPACE.xs },
-  grid: { rowGap: 0 },
-  third: { minWidth: '30%', flexGrow: 1 },
 });

@@ -53,7 +53,7 @@ export const DRAWING_DEFS = `<defs>
 type Finish = 'fall' | 'round' | 'ball' | 'mesh' | 'rib' | 'twill';
 
 export const flat = (path: string, colour: string, opacity = 1): string =>
-  `<path d="${path}" fill="${colour}" opacity="${opacity}"/>`;
+  `<path d="${path}" fill="${colour}" fill-opacity="${opacity}"/>`;
 
 /** A piece of material, with its edge and the light or weave on it. */
 export const piece = (path: string, colour: string, finish: Finish = 'fall'): string =>

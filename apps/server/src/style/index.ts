@@ -8,6 +8,7 @@ export { auditStyle } from './audit.ts';
 export { eraseStyleData } from './erase.ts';
 export { indexHashtags } from './hashtags.ts';
 export { setLiked } from './like-post.ts';
+export { setSaved } from './save-post.ts';
 export { report } from './moderation.ts';
 export { publishPost } from './publish-post.ts';
 export { recountComments, recountLikes } from './recount.ts';

@@ -5,6 +5,7 @@ import {
   Button,
   Checkbox,
   Chip,
+  Chips,
   Column,
   Inline,
   Photo,
@@ -43,7 +44,8 @@ function PurchaseChoice({ tag, onChange }: TagProps) {
         onChange={(marked) => onChange({ ...tag, purchase: marked ? { size, fit: null } : null })}
       />
       {purchase && (
-        <Inline wrap style={styles.chips}>
+        <Chips>
+          {' '}
           {FITS.map((fit) => (
             <Chip
               key={fit}
@@ -52,7 +54,7 @@ function PurchaseChoice({ tag, onChange }: TagProps) {
               onPress={() => onChange({ ...tag, purchase: { size, fit: purchase.fit === fit ? null : fit } })}
             />
           ))}
-        </Inline>
+        </Chips>
       )}
     </Column>
   );
@@ -94,7 +96,8 @@ function PinChoice({ tag, photos, onChange }: TagProps & { photos: EditedPhoto[]
         {tag.pin && pinnedAt === shown && <PinDot x={tag.pin.x * width} y={tag.pin.y * height} />}
       </View>
       {photos.length > 1 && (
-        <Inline justify="center" wrap style={styles.chips}>
+        <Chips columns={5}>
+          {' '}
           {photos.map(({ name }, index) => (
             <Chip
               key={name}
@@ -104,7 +107,7 @@ function PinChoice({ tag, photos, onChange }: TagProps & { photos: EditedPhoto[]
               onPress={() => setShown(index)}
             />
           ))}
-        </Inline>
+        </Chips>
       )}
     </Column>
   );
@@ -133,7 +136,6 @@ export function TagSheet({
 }
 
 const styles = StyleSheet.create({
-  chips: { rowGap: 0 },
   hint: { minHeight: TOUCH_TARGET },
   preview: { alignSelf: 'center', pointerEvents: 'box-only' },
 });

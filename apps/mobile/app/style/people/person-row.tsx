@@ -10,8 +10,14 @@ import { useUserId } from '../../../stores/session';
 
 type Person = StyleAuthor & { followed?: boolean; bio?: string };
 
-/** `quiet` is words only, for a feed where it repeats on every card. */
-export function FollowButton({ person, quiet }: { person: Person; quiet?: boolean }) {
+/** The more often it repeats on a screen, the quieter its `kind`. */
+export function FollowButton({
+  person,
+  kind = 'filled',
+}: {
+  person: Person;
+  kind?: 'filled' | 'tinted' | 'words';
+}) {
   const t = useStyleText();
   const { on, toggle } = useReaction('follow', person.id, person.followed ?? false);
   if (useUserId() === person.id) return null;
@@ -22,14 +28,14 @@ export function FollowButton({ person, quiet }: { person: Person; quiet?: boolea
     'aria-label': t(on ? 'followingWhom' : 'followWhom', { nickname: person.nickname }),
     onPress: toggle,
   } as const;
-  return quiet ? (
+  return kind === 'words' ? (
     <TextButton {...shared} colour={on ? 'secondary' : 'green'} />
   ) : (
     <Button
       {...shared}
       compact
       tone={on ? 'neutral' : 'green'}
-      kind={on ? 'outlined' : 'filled'}
+      kind={on ? 'outlined' : kind}
       style={styles.follow}
     />
   );
@@ -52,7 +58,7 @@ export function PersonRow({ person, trailing }: { person: Person; trailing?: Rea
           ) : null}
         </Column>
       </Touchable>
-      {trailing ?? <FollowButton person={person} />}
+      {trailing ?? <FollowButton person={person} kind="tinted" />}
     </Inline>
   );
 }

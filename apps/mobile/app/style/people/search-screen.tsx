@@ -3,8 +3,8 @@ import { useState } from 'react';
 import {
   Band,
   Chip,
+  Chips,
   Column,
-  Inline,
   Loaded,
   Screen,
   SearchField,
@@ -29,7 +29,8 @@ function Hashtags({ q }: { q: string }) {
     <Band title={t(q ? 'hashtags' : 'topHashtags')}>
       <Loaded query={query} skeleton={<Skeleton height={34} />}>
         {({ items }) => (
-          <Inline wrap style={{ rowGap: 0 }}>
+          <Chips>
+            {' '}
             {items.length === 0 && <Text colour="secondary">{t('noHashtags')}</Text>}
             {items.map(({ hashtag, postCount }) => (
               <Chip
@@ -38,7 +39,7 @@ function Hashtags({ q }: { q: string }) {
                 onPress={() => navigation.push('Hashtag', { hashtag })}
               />
             ))}
-          </Inline>
+          </Chips>
         )}
       </Loaded>
     </Band>

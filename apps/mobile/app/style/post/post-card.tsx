@@ -45,7 +45,7 @@ function Byline({ post }: { post: StylePost }) {
           </Text>
         </Column>
       </Touchable>
-      <FollowButton person={post.author} quiet />
+      <FollowButton person={post.author} kind="words" />
     </Inline>
   );
 }

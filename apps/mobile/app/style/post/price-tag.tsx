@@ -4,7 +4,7 @@ import { Column, Icon, Inline, Text, themedStyles, Touchable } from '../../../co
 import { RADIUS, SPACE, TOUCH_TARGET } from '../../../constants/theme';
 import { useCommonText } from '../../../locales/common';
 import { useFormat } from '../../../locales/format';
-import { useOpenProduct } from '../../../components/shop/product-card';
+import { useOpenProduct } from '../../../components/shop/open-product';
 
 const DOT = 14;
 const PINNED_WIDTH = 116;

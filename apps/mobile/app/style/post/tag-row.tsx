@@ -4,7 +4,7 @@ import { Badge, Icon, Inline, ProductLine, Text } from '../../../components/kit'
 import { useCommonText } from '../../../locales/common';
 import { useFormat } from '../../../locales/format';
 import { useStyleText } from '../../../locales/style';
-import { useOpenProduct } from '../../../components/shop/product-card';
+import { useOpenProduct } from '../../../components/shop/open-product';
 
 export function PurchaseMarks({ purchase: { size, fit } }: { purchase: NonNullable<PostTag['purchase']> }) {
   const t = useStyleText();
