@@ -121,7 +121,6 @@ export function FilterBar(props: FilterBarProps) {
         >
           {options[open].length === 0 && <Text colour="secondary">{t('noBrands')}</Text>}
           <Chips>
-            {' '}
             {options[open].map((option) => (
               <Chip key={option.label} {...option} />
             ))}

@@ -71,7 +71,6 @@ export function RaffleEntry({ release }: { release: ReleaseEvent }) {
   return (
     <Band title={t('myEntry')} hint={t('myEntryHint')}>
       <Chips columns={3}>
-        {' '}
         {RAFFLE_OUTCOMES.map((one) => (
           <Chip key={one} label={part(one)} chosen={one === outcome} onPress={() => choose(one)} />
         ))}

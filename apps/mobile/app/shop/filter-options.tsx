@@ -171,7 +171,6 @@ export function PriceOptions({ draft, onChange }: OptionsProps) {
         </Column>
       </Inline>
       <Chips>
-        {' '}
         {PRICE_RANGES.map((range) => (
           <Chip
             key={range.minPrice ?? 0}

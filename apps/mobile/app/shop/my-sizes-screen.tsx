@@ -23,7 +23,6 @@ function SizeCard({ category }: { category: Category }) {
         }
       />
       <Chips columns={4}>
-        {' '}
         {sizesOf(category).map((size) => (
           <Chip
             key={size}

@@ -149,7 +149,6 @@ export default function PricingScreen() {
         <Column>
           <Text variant="cardTitle">{t('listFor')}</Text>
           <Chips columns={3}>
-            {' '}
             {EXPIRY_DAYS.map((count) => (
               <Chip
                 key={count}

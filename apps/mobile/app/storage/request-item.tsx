@@ -49,7 +49,6 @@ export function RequestItem({ productId, quantities, onChange, onRemove }: Reque
             />
             <Text colour="secondary">{t('chooseSizes')}</Text>
             <Chips columns={4}>
-              {' '}
               {product.sizes.map((size) => (
                 <Chip
                   key={size}

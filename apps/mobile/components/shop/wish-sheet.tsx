@@ -94,7 +94,6 @@ export function WishSheet({ product, sizes, size: given, onClose }: WishSheetPro
         <Column>
           <Text variant="cardTitle">{t('size')}</Text>
           <Chips columns={4}>
-            {' '}
             {[null, ...sizes].map((option) => {
               const label = option ?? t('anySize');
               return (

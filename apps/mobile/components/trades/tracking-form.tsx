@@ -35,7 +35,6 @@ export function TrackingForm({
       <Column>
         <Text variant="cardTitle">{t('carrier')}</Text>
         <Chips>
-          {' '}
           {CARRIER_CODES.map((code) => (
             <Chip
               key={code}

@@ -34,7 +34,6 @@ export function ExpiryChoice({ side, days, onChange, keep }: ExpiryChoiceProps) 
       </Inline>
       {keep && <Chip label={keep.label} tone={tone} chosen={!days} onPress={keep.onPress} />}
       <Chips columns={3}>
-        {' '}
         {EXPIRY_DAYS.map((count) => (
           <Chip
             key={count}

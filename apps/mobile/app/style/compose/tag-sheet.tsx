@@ -45,7 +45,6 @@ function PurchaseChoice({ tag, onChange }: TagProps) {
       />
       {purchase && (
         <Chips>
-          {' '}
           {FITS.map((fit) => (
             <Chip
               key={fit}
@@ -97,7 +96,6 @@ function PinChoice({ tag, photos, onChange }: TagProps & { photos: EditedPhoto[]
       </View>
       {photos.length > 1 && (
         <Chips columns={5}>
-          {' '}
           {photos.map(({ name }, index) => (
             <Chip
               key={name}

@@ -30,7 +30,6 @@ function Hashtags({ q }: { q: string }) {
       <Loaded query={query} skeleton={<Skeleton height={34} />}>
         {({ items }) => (
           <Chips>
-            {' '}
             {items.length === 0 && <Text colour="secondary">{t('noHashtags')}</Text>}
             {items.map(({ hashtag, postCount }) => (
               <Chip
