@@ -1,5 +1,6 @@
 export * from './business-days.ts';
 export * from './categories.ts';
+export * from './date-words.ts';
 export * from './fees.ts';
 export * from './language.ts';
 export * from './photos.ts';

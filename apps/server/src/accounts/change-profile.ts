@@ -3,6 +3,7 @@ import { attachPhotos, setPhotoVisibility } from '../media/index.ts';
 import { inTransaction, type Context } from '../platform/context.ts';
 import { violates } from '../platform/database/engine.ts';
 import { Refusal } from '../platform/refusal.ts';
+import { refuseBlockedWords } from '../word-filter/index.ts';
 import { nicknameKey } from './create-user.ts';
 import { lockAccount } from './hold-account.ts';
 import { readUser } from './read-user.ts';
@@ -11,6 +12,9 @@ export function changeProfile(ctx: Context, userId: string, changes: ProfileChan
   return inTransaction(ctx, async (ctx) => {
     await lockAccount(ctx, userId);
     const before = await readUser(ctx, userId);
+    // A word listed since must not keep a member from saving the rest of the form.
+    for (const field of ['nickname', 'bio'] as const)
+      if (changes[field] && changes[field] !== before[field]) await refuseBlockedWords(ctx, changes[field]);
     const { nickname, photoUrl = before.photoUrl } = changes;
     if (photoUrl !== before.photoUrl) {
       if (photoUrl !== null) await attachPhotos(ctx, userId, [photoUrl], 'public');

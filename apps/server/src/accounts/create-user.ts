@@ -3,6 +3,7 @@ import { v7 as newId } from 'uuid';
 import type { Context } from '../platform/context.ts';
 import { violates } from '../platform/database/engine.ts';
 import { Refusal } from '../platform/refusal.ts';
+import { refuseBlockedWords } from '../word-filter/index.ts';
 import { hashPassword } from './passwords.ts';
 
 interface NewUser {
@@ -19,6 +20,7 @@ interface NewUser {
 export const nicknameKey = (nickname: string): string => nickname.toLowerCase().replace(/\s+/g, ' ');
 
 export async function createUser(ctx: Context, { password, ...user }: NewUser): Promise<string> {
+  await refuseBlockedWords(ctx, user.nickname);
   const id = newId();
   const passwordHash = password && (await hashPassword(password));
   try {

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { setPhotoVisibility } from '../media/index.ts';
 import type { Context } from '../platform/context.ts';
 import { readUser } from './read-user.ts';
@@ -21,7 +22,18 @@ export async function eraseAccountData(ctx: Context, userId: string): Promise<vo
       photoUrl: null,
       bio: '',
       deletedAt: ctx.clock.now(),
+      // Korean e-commerce law asks for this long.
+      recordsKeptUntil: sql`${ctx.clock.now()}::timestamptz + interval '5 years'`,
     })
     .where('id', '=', userId)
     .execute();
+}
+
+/** Takes deleted members whose records need be kept no longer. The caller blanks those in the same transaction. */
+export async function takeLapsedMembers({ db, clock }: Context, limit: number): Promise<string[]> {
+  const { rows } = await sql<{ id: string }>`
+    update users set records_kept_until = null where id = any(array(
+      select id from users where records_kept_until <= ${clock.now()} limit ${limit} for no key update skip locked))
+    returning id`.execute(db);
+  return rows.map(({ id }) => id);
 }

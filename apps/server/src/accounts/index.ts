@@ -8,7 +8,7 @@ import { dropEndedSessions, dropSocketsOfEndedSessions } from './sessions.ts';
 export { addAddress, findAddress, type AddressFields } from './addresses.ts';
 export { confirmIdentity } from './confirm-identity.ts';
 export { createUser } from './create-user.ts';
-export { eraseAccountData } from './erase-account.ts';
+export { eraseAccountData, takeLapsedMembers } from './erase-account.ts';
 export { accountHold, holdAccount, lockAccount } from './hold-account.ts';
 export { readUser } from './read-user.ts';
 export { authenticate, startSession } from './sessions.ts';

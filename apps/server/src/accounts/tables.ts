@@ -16,6 +16,8 @@ declare module '../platform/database/tables.ts' {
       roles: Generated<StaffRole[]>;
       createdAt: Date;
       deletedAt: Date | null;
+      /** Set while a deleted member's trade and payment records still say who they were. */
+      recordsKeptUntil: Date | null;
     };
     sessions: {
       id: string;

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { setTimeout as delay } from 'node:timers/promises';
-import { allChecksMet, ONE_TIME_CODE } from '@hanjeong/rules';
+import { allChecksMet, DAY, ONE_TIME_CODE } from '@hanjeong/rules';
 import { TEST_PASSWORD, type Member } from '@hanjeong/testing';
 import { sql } from 'kysely';
 import { afterAll, expect, test } from 'vitest';
@@ -10,7 +10,7 @@ import { auditBooks } from '../operations/index.ts';
 import { addSandboxCard } from '../payments/index.ts';
 import { codeSentTo, signUpByPhone } from '../testing/codes.ts';
 import { refusalOf, startTestServer, uploadPhoto } from '../testing/index.ts';
-import { cardStatement, inboxOf, openMarket } from '../testing/market.ts';
+import { cardStatement, inboxOf, openMarket, passTime } from '../testing/market.ts';
 import { deleteAccount } from './delete-account.ts';
 
 const server = await startTestServer();
@@ -257,4 +257,50 @@ test.each([
   }
   expect(outcomes).toEqual(new Set(['deleted', 'traded']));
   expect(await auditBooks(server.ctx)).toEqual([]);
+});
+
+test('five years on, the retained records lose address, card and bank account, and the books still hold', async () => {
+  const [leaver, friend] = [await server.member({ withPassword: true }), await server.member()];
+  const address = {
+    recipient: '홍오년',
+    phone: '010-5555-6666',
+    postcode: '06236',
+    line1: '오년길 5',
+    line2: '',
+  };
+  await leaver.api.call('POST /addresses', { body: { ...address, isDefault: true } });
+  await leaver.api.call('PUT /me/payout-account', {
+    body: {
+      bankCode: '004',
+      accountNumber: '11022233344455',
+      holderName: '홍오년',
+      proof: { password: TEST_PASSWORD },
+    },
+  });
+  const market = await openMarket(server);
+  for (const [seller, buyer] of [
+    [leaver, friend],
+    [friend, leaver],
+  ] as const) {
+    await market.ask(seller, 150_000);
+    await passAndDeliver((await market.buy(buyer, 150_000)).id);
+  }
+  const params = { id: (await staff.api.call('POST /staff/payout-batches', {})).id };
+  await staff.api.call('POST /staff/payout-batches/:id/paid', { params });
+  await leave(leaver);
+  const cardOf = ({ id }: Member) =>
+    server.ctx.db.selectFrom('payments').select('cardLast4').where('userId', '=', id).execute();
+
+  await passTime(server, 5 * 365 * DAY);
+  expect(await tablesHolding('홍오년')).toEqual(['trades', 'transfers']);
+  await passTime(server, 3 * DAY);
+  expect(await tablesHolding('홍오년', address.phone, address.line1)).toEqual([]);
+  expect([await cardOf(leaver), await cardOf(friend)]).toEqual([
+    [{ cardLast4: '' }],
+    [{ cardLast4: '4242' }],
+  ]);
+  expect(await auditBooks(server.ctx)).toEqual([]);
+  const { api } = await server.staff();
+  const file = new TextDecoder().decode(await api.download('GET /staff/payout-batches/:id/file', { params }));
+  expect(file).toContain('004,KB국민은행,,,142500');
 });

@@ -208,6 +208,16 @@ describe('the inbox', () => {
     expect(await other.api.call('GET /notifications/unread')).toMatchObject({ total: 1 });
   });
 
+  test('keeps a notification for 90 days', async () => {
+    const { id, api } = await member();
+    await tell(id, ordinary, 'old');
+    server.clock.advance(DAY);
+    await tell(id, ordinary, 'kept');
+    server.clock.advance(89 * DAY + MINUTE);
+    await server.sweep();
+    expect((await api.call('GET /notifications')).items).toMatchObject([{ body: 'kept' }]);
+  });
+
   test('pages without loss, in the reader’s language, and leaves out a type while it is off', async () => {
     const { id, tokens } = await member();
     const api = createClient({ baseUrl: server.url, tokens: tokensInMemory(tokens), language: () => 'ko' });

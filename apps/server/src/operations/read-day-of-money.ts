@@ -24,8 +24,7 @@ const STANDING = sql<DayOfMoney['standing']>`
   select
     (select coalesce(sum(price + buyer_fee + shipping_fee), 0) from trades
       where ended_at is null and status in ('awaiting_shipment', 'to_center', 'inspecting')) as held,
-    (select coalesce(sum(amount), 0) from orders join payments on payments.id = payment_id
-      where orders.status = 'active' and payments.status = 'held') as card_holds,
+    (select coalesce(sum(amount), 0) from payments where status = 'held') as card_holds,
     (select coalesce(sum(amount), 0) from refunds where due_at is not null) as refunds_due,
     (select coalesce(sum(amount), 0) from payouts where status in ('due', 'sent', 'failed')) as payouts_due,
     (select coalesce(sum(owed), 0) from seller_balances where owed > 0) as owed_by_sellers`;
@@ -35,7 +34,8 @@ function stuckAt(now: Date) {
   return sql<DayOfMoney['stuck'][number]>`
     select kind, count(*), sum(amount) as amount from (
       select case status when 'voiding' then 'late_voids' else 'unsettled_charges' end as kind, amount
-        from payments where check_at is not null and attempted_at < ${late}
+        from payments where check_at is not null
+          and case status when 'voiding' then giving_back_since else attempted_at end < ${late}
       union all select 'late_refunds', amount from refunds where due_at is not null and created_at < ${late}
       union all select 'failed_payouts', amount from payouts where status = 'failed'
       union all select 'unverified_payouts', amount from payouts

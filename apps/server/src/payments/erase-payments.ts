@@ -22,3 +22,9 @@ export async function erasePaymentsData(ctx: Context, userId: string): Promise<v
   await ctx.db.deleteFrom('cards').where('userId', '=', userId).execute();
   await ctx.db.updateTable('payments').set({ cardToken: '' }).where('userId', '=', userId).execute();
 }
+
+export async function blankPaymentCards({ db }: Context, userIds: string[]): Promise<void> {
+  await sql`update payments set card_brand = '', card_last4 = '' where user_id = any(${userIds}::uuid[])`.execute(
+    db,
+  );
+}

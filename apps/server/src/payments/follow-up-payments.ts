@@ -1,5 +1,5 @@
 import { after, DAY, MINUTE, SECOND } from '@hanjeong/rules';
-import { sql, type Selectable } from 'kysely';
+import { sql, type Selectable, type Updateable } from 'kysely';
 import type { Context } from '../platform/context.ts';
 import type { Tables } from '../platform/database/tables.ts';
 import { callGateway, logGatewayFailure } from './choose-gateway.ts';
@@ -23,9 +23,14 @@ async function resolvePending(ctx: Context, { id, attemptedAt }: Payment, status
   if (standing) await paymentSettlement(ctx, { id, status }, standing).execute(ctx.db);
 }
 
-async function giveBack(ctx: Context, { id: key, attemptedAt }: Payment) {
+async function giveBack(ctx: Context, { id: key, attemptedAt, givingBackSince }: Payment) {
   const lookUp = () => callGateway(ctx, (gateway) => gateway.lookUp(key));
+  const update = (changes: Updateable<Tables['payments']>) =>
+    ctx.db.updateTable('payments').set(changes).where('id', '=', key).execute();
   let answer = await lookUp();
+  const isKnown = answer.state !== 'unknown';
+  if (isKnown !== (givingBackSince !== null))
+    await update({ givingBackSince: isKnown ? ctx.clock.now() : null });
   if (answer.state === 'held') {
     await callGateway(ctx, (gateway) => gateway.void(key));
     // A capture that was given up may have got there first.
@@ -37,11 +42,7 @@ async function giveBack(ctx: Context, { id: key, attemptedAt }: Payment) {
     const { amount } = answer;
     await callGateway(ctx, (gateway) => gateway.refund({ key, refundKey: `reversal:${key}`, amount }));
   }
-  await ctx.db
-    .updateTable('payments')
-    .set({ status: answer.state === 'charged' ? 'reversed' : 'voided', checkAt: null })
-    .where('id', '=', key)
-    .execute();
+  await update({ status: answer.state === 'charged' ? 'reversed' : 'voided', checkAt: null });
 }
 
 /** Takes due payments by moving their next check on: by a tenth of their age, from two seconds to ten minutes. */
@@ -78,7 +79,7 @@ export async function voidHolds(ctx: Context, holdIds: string[]): Promise<void> 
   if (holdIds.length === 0) return;
   await ctx.db
     .updateTable('payments')
-    .set({ status: 'voiding', checkAt: ctx.clock.now() })
+    .set({ status: 'voiding', checkAt: ctx.clock.now(), givingBackSince: ctx.clock.now() })
     .where(sql<boolean>`id = any(${holdIds}::uuid[])`)
     .where('status', '=', 'held')
     .execute();

@@ -7,7 +7,7 @@ import { routes } from './routes.ts';
 export { askGateway, attemptCharge } from './attempt-payment.ts';
 export { auditPayments } from './audit-payments.ts';
 export { addSandboxCard, type SavedCard } from './cards.ts';
-export { erasePaymentsData, paymentsDeletionBlockers } from './erase-payments.ts';
+export { blankPaymentCards, erasePaymentsData, paymentsDeletionBlockers } from './erase-payments.ts';
 export { voidHolds } from './follow-up-payments.ts';
 export { readOutcomes, type FinalOutcome } from './outcomes.ts';
 export {

@@ -63,12 +63,15 @@ export function standingAfter(pending: PendingStatus, answer: GatewayPayment): S
 }
 
 /** The first to settle a payment decides it, and gets a row from this update. */
-export const paymentSettlement = (
+export function paymentSettlement(
   ctx: Context,
   payment: { id: string; status: PendingStatus },
   standing: Standing,
-) => sql`
-  update payments
-  set status = ${standing.status}, decline_reason = ${standing.declineReason}, lapses_at = ${standing.lapsesAt},
-    check_at = ${standing.status === 'voiding' ? ctx.clock.now() : null}
-  where id = ${payment.id} and status = ${payment.status} returning id`;
+) {
+  const voidDueAt = standing.status === 'voiding' ? ctx.clock.now() : null;
+  return sql`
+    update payments
+    set status = ${standing.status}, decline_reason = ${standing.declineReason}, lapses_at = ${standing.lapsesAt},
+      check_at = ${voidDueAt}, giving_back_since = ${voidDueAt}
+    where id = ${payment.id} and status = ${payment.status} returning id`;
+}

@@ -84,6 +84,24 @@ describe('a one-off charge', () => {
     expect(await cardStatement(server, member)).toEqual([]);
   });
 
+  test('that was given up shows as stuck only while the gateway holds money for it', async () => {
+    const { api } = await server.staff('finance');
+    const stuck = async () => (await api.call('GET /staff/money', {})).stuck;
+    await attemptCharge(ctx, await record(await memberPayingWith(server, 'timesOutBefore')));
+    for (const minutes of [3, 20]) await passTime(server, minutes * MINUTE);
+    expect(await stuck()).toEqual([]);
+
+    const refund = vi
+      .spyOn(SandboxGateway.prototype, 'refund')
+      .mockRejectedValue(new Error('Gateway is down'));
+    await attemptCharge(ctx, await record(await memberPayingWith(server, 'landsLate')));
+    for (const minutes of [3, 3, 11]) await passTime(server, minutes * MINUTE);
+    expect(await stuck()).toEqual([{ kind: 'late_voids', count: 1, amount: 3_500 }]);
+    refund.mockRestore();
+    await passTime(server, 10 * MINUTE);
+    expect(await stuck()).toEqual([]);
+  });
+
   test('is refunded only if the refund commits, once, and again after a failure', async () => {
     const member = await server.member();
     const paymentId = await record(member);

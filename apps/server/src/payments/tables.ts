@@ -30,6 +30,8 @@ declare module '../platform/database/tables.ts' {
       attemptedAt: Date;
       /** When a sweep next asks the gateway about it. */
       checkAt: Date | null;
+      /** Null for a call that was given up and that the gateway has no record of: that one is only watched. */
+      givingBackSince: Date | null;
     };
     refunds: {
       key: string;

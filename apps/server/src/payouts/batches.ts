@@ -83,7 +83,7 @@ export async function bankFile(ctx: Context, batchId: string): Promise<Download>
   const rows = transfers.map(({ bankCode, sealedNumber, sellerId, holderName, amount, number }) => [
     bankCode,
     BANKS[bankCode].ko,
-    inGroups(unsealNumber(ctx, sellerId, sealedNumber)),
+    sealedNumber && inGroups(unsealNumber(ctx, sellerId, sealedNumber)),
     holderName,
     amount,
     '한정 정산',

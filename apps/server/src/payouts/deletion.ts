@@ -15,3 +15,9 @@ export async function payoutsDeletionBlockers(ctx: Context, userId: string) {
 export async function erasePayoutsData(ctx: Context, userId: string): Promise<void> {
   await ctx.db.deleteFrom('payoutAccounts').where('userId', '=', userId).execute();
 }
+
+export async function blankTransferAccounts({ db }: Context, userIds: string[]): Promise<void> {
+  await sql`
+    update transfers set sealed_number = '', account_number_masked = '', holder_name = ''
+    from payouts where payouts.id = payout_id and seller_id = any(${userIds}::uuid[])`.execute(db);
+}

@@ -6,7 +6,7 @@ import { routes } from './routes.ts';
 export { auditPayouts } from './audit-payouts.ts';
 export { exportBatch, readyForBatch } from './batches.ts';
 export { addDebt } from './debts.ts';
-export { erasePayoutsData, payoutsDeletionBlockers } from './deletion.ts';
+export { blankTransferAccounts, erasePayoutsData, payoutsDeletionBlockers } from './deletion.ts';
 export { earnPayout, hasPayout, reversePayout } from './earn-payout.ts';
 export { readStanding } from './read-payouts.ts';
 export { assertPayoutAccount, savePayoutAccount } from './payout-accounts.ts';

@@ -6,7 +6,9 @@ import Papa from 'papaparse';
 import { afterAll, afterEach, beforeAll, describe, expect, test } from 'vitest';
 import { postEntries } from '../ledger/index.ts';
 import { auditBooks } from '../operations/index.ts';
+import { readDayOfMoney } from '../operations/read-day-of-money.ts';
 import { addSandboxCard } from '../payments/index.ts';
+import { inTransaction } from '../platform/context.ts';
 import { refusalOf, startTestServer, type TestServer } from '../testing/index.ts';
 import { cardStatement, inboxOf, openMarket } from '../testing/market.ts';
 import { matchTrade } from '../testing/trades.ts';
@@ -120,6 +122,11 @@ describe('a batch', () => {
     ]);
     await replaceAccount(seller, { accountNumber: '999999999999' });
     expect(readCsv(await fileOf(batch))).toEqual(file);
+    const trail = await (
+      await server.staff()
+    ).api.call('GET /staff/actions', { query: { subjectId: batch.id } });
+    const download = { action: 'GET /staff/payout-batches/:id/file', staffNickname: finance.nickname };
+    expect(trail.items).toMatchObject([download, download, { action: 'POST /staff/payout-batches' }]);
 
     for (const paid of [await markPaid(batch), await markPaid(batch)])
       expect(paid).toMatchObject({ unsettled: 0 });
@@ -271,6 +278,31 @@ test('the day’s money adds up what moved that KST day', async () => {
     cardHolds: 43_000,
     payoutsDue: before.standing.payoutsDue + 190_000,
   });
+});
+
+test('the day’s money reads no past payments', async () => {
+  const [market, bidder] = [await openMarket(server), await server.member()];
+  const bid = await market.bid(bidder, 40_000);
+  const rowsRead = sql<{ rows: number }>`
+    select seq_tup_read + idx_tup_fetch as rows from pg_stat_xact_user_tables where relname = 'payments'`;
+  const undone = inTransaction(server.ctx, async (ctx) => {
+    await sql`
+      with copies as (
+        insert into payments (id, user_id, purpose, amount, card_id, card_token, card_brand, card_last4, status, attempted_at)
+        select gen_random_uuid(), user_id, purpose, amount, card_id, card_token, card_brand, card_last4,
+          case when copy <= 1000 then 'held' else 'voided' end, attempted_at
+        from payments, generate_series(1, 20000) copy where id = ${bid.paymentAuthId} returning id, status)
+      insert into orders (id, side, user_id, book_id, product_id, size, price, payment_id, expires_in_days, expires_at, created_at)
+      select copies.id, side, user_id, book_id, product_id, size, price, copies.id, 1, expires_at, created_at
+      from orders, copies where orders.id = ${bid.id} and copies.status = 'held'`.execute(ctx.db);
+    await sql`analyze payments, orders`.execute(ctx.db);
+    const count = async () => (await rowsRead.execute(ctx.db)).rows[0]?.rows ?? NaN;
+    const before = await count();
+    await readDayOfMoney(ctx);
+    expect((await count()) - before).toBeLessThan(2_000);
+    throw new Error('roll back');
+  });
+  await expect(undone).rejects.toThrow('roll back');
 });
 
 describe('the books', () => {

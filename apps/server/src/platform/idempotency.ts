@@ -1,3 +1,4 @@
+import { wordRefusal, type Language, type RefusalCode } from '@hanjeong/rules';
 import { sql } from 'kysely';
 import { inTransaction, type Context } from './context.ts';
 import { asJson } from './database/tables.ts';
@@ -27,6 +28,16 @@ const toAnswer = (outcome: unknown) =>
   outcome instanceof Refusal
     ? { status: outcome.status, body: asJson(outcome.toBody()) }
     : { status: 200, body: asJson(outcome ?? null) };
+
+/** A stored answer's body. A refusal is worded afresh, for whoever asks now. */
+export function storedBodyIn(
+  language: Language,
+  { status, body }: { status: number; body: unknown },
+): unknown {
+  if (status === 200) return body;
+  const refusal = body as { code: RefusalCode };
+  return { ...refusal, message: wordRefusal(language, refusal.code, refusal) };
+}
 
 export function findRequest(ctx: Context, { userId, key }: RequestKey) {
   return ctx.db

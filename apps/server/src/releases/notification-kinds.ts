@@ -1,5 +1,5 @@
 import type { ProductBrief } from '@hanjeong/contract';
-import { kstDay, kstTime, nameIn, type KstDay, type Language } from '@hanjeong/rules';
+import { kstDay, kstTime, monthDayIn, nameIn, type KstDay, type Language } from '@hanjeong/rules';
 import { notificationKind } from '../notifications/index.ts';
 import type { NoticeKind } from './tables.ts';
 
@@ -35,23 +35,16 @@ export function about(release: Omit<About, 'product' | 'brand'> & { product: Pro
   };
 }
 
-const MONTHS = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
-
-function monthDay(language: Language, day: KstDay) {
-  const [, month = 1, date] = day.split('-').map(Number);
-  return language === 'ko' ? `${month}월 ${date}일` : `${MONTHS[month - 1]} ${date}`;
-}
-
 const clock = (moment: string | null) => (moment ? kstTime(new Date(moment)) : '');
 const subject = (language: Language, { product, retailerName }: About) =>
   `${nameIn(language, product)} · ${retailerName}`;
 
 function schedule(language: Language, { day, startsAt, closesAt, resultsAt }: About): string {
   const isKorean = language === 'ko';
-  if (!startsAt) return `${monthDay(language, day)}, ${isKorean ? '시간 미정' : 'time to be announced'}`;
+  if (!startsAt) return `${monthDayIn(language, day)}, ${isKorean ? '시간 미정' : 'time to be announced'}`;
   const step = (moment: string | null, ko: string, en: string) => {
     if (!moment) return [];
-    const when = `${monthDay(language, kstDay(new Date(moment)))} ${clock(moment)}`;
+    const when = `${monthDayIn(language, kstDay(new Date(moment)))} ${clock(moment)}`;
     return [isKorean ? `${when} ${ko}` : `${en} ${when}`];
   };
   const steps = [

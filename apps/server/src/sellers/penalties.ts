@@ -1,4 +1,4 @@
-import { addPoints, BAN_DAYS, BAN_POINTS, kstDay, standingAt, type Standing } from '@hanjeong/rules';
+import { addPoints, BAN_DAYS, BAN_POINTS, dayIn, kstDay, standingAt, type Standing } from '@hanjeong/rules';
 import { notice, notificationKind, notify } from '../notifications/index.ts';
 import { inTransaction, type Context } from '../platform/context.ts';
 import { eachAlone } from '../platform/each-alone.ts';
@@ -10,11 +10,11 @@ const banned = notificationKind<{ until: string }>({
   word: {
     ko: ({ until }) => [
       `판매가 ${BAN_DAYS}일간 제한돼요`,
-      `페널티가 ${BAN_POINTS}점이 되어 판매 입찰이 취소되고 ${until}까지 판매할 수 없어요. 진행 중인 거래와 구매는 그대로예요.`,
+      `페널티가 ${BAN_POINTS}점이 되어 판매 입찰이 취소되고 ${dayIn('ko', until)}까지 판매할 수 없어요. 진행 중인 거래와 구매는 그대로예요.`,
     ],
     en: ({ until }) => [
       `Selling is paused for ${BAN_DAYS} days`,
-      `At ${BAN_POINTS} penalty points your asks are cancelled and you cannot sell until ${until}. Open trades and buying go on.`,
+      `At ${BAN_POINTS} penalty points your asks are cancelled and you cannot sell until ${dayIn('en', until)}. Open trades and buying go on.`,
     ],
   },
 });

@@ -1,12 +1,12 @@
 import { setPhotoVisibility } from '../media/index.ts';
 import { inTransaction, type Context } from '../platform/context.ts';
 import { Refusal } from '../platform/refusal.ts';
+import { refuseBlockedWords } from '../word-filter/index.ts';
 import { indexHashtags } from './hashtags.ts';
 import { readPost } from './read-posts.ts';
 import { admit } from './standing.ts';
 import { tagProducts, type Tagging } from './tag-products.ts';
 import { lockPost } from './visibility.ts';
-import { refuseBlockedWords } from './word-filter.ts';
 
 async function lockOwnPost(ctx: Context, authorId: string, postId: string) {
   const post = await lockPost(ctx, authorId, postId);

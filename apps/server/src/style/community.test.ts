@@ -209,6 +209,19 @@ test('restoring a suspended user does not bring back what was hidden by itself',
   expect(await statusOf(bad.photoUrls[0])).toBe(404);
 });
 
+test('the word filter reads new nicknames and bios, and leaves those that a member already has', async () => {
+  const { api } = await server.member({ nickname: '되팔이왕' });
+  const word = await moderator.api.call('POST /staff/blocked-words', { body: { word: '되팔이' } });
+  const newcomer = { email: 'newcomer@example.com', password: TEST_PASSWORD, nickname: '되.팔.이' };
+  expect(await codeOf(guest.call('POST /auth/signup', { body: newcomer }))).toBe('blocked_word');
+  for (const body of [{ nickname: '되팔이2' }, { bio: '저는 되팔이예요' }])
+    expect(await codeOf(api.call('PATCH /me', { body }))).toBe('blocked_word');
+  expect(await api.call('PATCH /me', { body: { nickname: '되팔이왕', bio: '반가워요' } })).toMatchObject({
+    bio: '반가워요',
+  });
+  await moderator.api.call('DELETE /staff/blocked-words/:id', about(word));
+});
+
 test('the word filter follows staff edits, and comments are rate-limited', async () => {
   const author = await server.member();
   const post = await publish(author);

@@ -2,11 +2,11 @@ import { v7 as newId } from 'uuid';
 import { attachPhotos } from '../media/index.ts';
 import { inTransaction, type Context } from '../platform/context.ts';
 import { asJson } from '../platform/database/tables.ts';
+import { refuseBlockedWords } from '../word-filter/index.ts';
 import { indexHashtags } from './hashtags.ts';
 import { readPost } from './read-posts.ts';
 import { admit } from './standing.ts';
 import { tagProducts, type Tagging } from './tag-products.ts';
-import { refuseBlockedWords } from './word-filter.ts';
 
 interface NewPost extends Tagging {
   photoUrls: string[];

@@ -1,5 +1,6 @@
 import { route } from '../platform/http/route.ts';
 import { once } from '../platform/idempotency.ts';
+import { addBlockedWord, listBlockedWords, removeBlockedWord } from '../word-filter/index.ts';
 import { deletePost, editPost } from './change-post.ts';
 import { searchHashtags } from './hashtags.ts';
 import { setLiked } from './like-post.ts';
@@ -14,7 +15,6 @@ import { readPost } from './read-posts.ts';
 import { blockPerson, setFollowed, unblockPerson } from './relate.ts';
 import { setSaved } from './save-post.ts';
 import { readStanding } from './standing.ts';
-import { addBlockedWord, listBlockedWords, removeBlockedWord } from './word-filter.ts';
 import { addComment, deleteComment } from './write-comment.ts';
 
 const viewer = (user: { id: string } | null) => user?.id ?? null;

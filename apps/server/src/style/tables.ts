@@ -64,6 +64,5 @@ declare module '../platform/database/tables.ts' {
       updatedAt: Date;
     };
     reports: { caseId: string; reporterId: string; reason: ReportReason; note: string; createdAt: Date };
-    blockedWords: { id: string; word: string };
   }
 }

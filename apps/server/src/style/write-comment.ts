@@ -1,12 +1,12 @@
 import { v7 as newId } from 'uuid';
 import { inTransaction, type Context } from '../platform/context.ts';
 import { found, Refusal } from '../platform/refusal.ts';
+import { refuseBlockedWords } from '../word-filter/index.ts';
 import { announce } from './announce.ts';
 import { findComment } from './list-comments.ts';
 import { recountComments } from './recount.ts';
 import { admit } from './standing.ts';
 import { lockPost } from './visibility.ts';
-import { refuseBlockedWords } from './word-filter.ts';
 
 export function addComment(
   ctx: Context,

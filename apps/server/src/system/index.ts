@@ -3,7 +3,7 @@ import { after, DAY, HOUR, MINUTE } from '@hanjeong/rules';
 import { sql } from 'kysely';
 import type { Context } from '../platform/context.ts';
 import { route } from '../platform/http/route.ts';
-import { findRequest } from '../platform/idempotency.ts';
+import { findRequest, storedBodyIn } from '../platform/idempotency.ts';
 import type { ServerModule } from '../platform/module.ts';
 import { decodeCursor, toPage } from '../platform/paging.ts';
 import { siteOf } from '../platform/site.ts';
@@ -50,13 +50,13 @@ export const systemModule: ServerModule = {
       return { status: 'ready' as const };
     }),
     route('GET /site', ({ ctx }) => siteOf(ctx)),
-    route('GET /requests/:key', async ({ ctx, user, params }) => {
+    route('GET /requests/:key', async ({ ctx, user, params, language }) => {
       const request = await findRequest(ctx, { userId: user.id, key: params.key });
       if (!request) return { state: 'unknown' as const };
       const { status, body } = request;
       return status === null
         ? { state: 'in_progress' as const }
-        : { state: 'answered' as const, status, body };
+        : { state: 'answered' as const, status, body: storedBodyIn(language, { status, body }) };
     }),
     route('GET /staff/actions', async ({ ctx, query: { limit, cursor, subjectId } }) => {
       const before = decodeCursor(cursor, Id);

@@ -1,4 +1,6 @@
+import { sql } from 'kysely';
 import type { Context } from '../platform/context.ts';
+import { asJson } from '../platform/database/tables.ts';
 
 /** A trade is open until it has ended and its item, if any, has left the centre. */
 export async function tradesDeletionBlockers(ctx: Context, userId: string) {
@@ -13,4 +15,12 @@ export async function tradesDeletionBlockers(ctx: Context, userId: string) {
     )
     .executeTakeFirstOrThrow();
   return count > 0 ? [{ code: 'open_trades' as const, count }] : [];
+}
+
+export async function blankTradeAddresses({ db }: Context, userIds: string[]): Promise<void> {
+  const blank = asJson({ recipient: '', phone: '', postcode: '', line1: '', line2: '' });
+  await sql`update trades set address = ${blank} where buyer_id = any(${userIds}::uuid[])`.execute(db);
+  await sql`update trades set return_address = ${blank} where seller_id = any(${userIds}::uuid[])`.execute(
+    db,
+  );
 }

@@ -5,7 +5,7 @@ import { watchDeadlines } from './watch-deadlines.ts';
 
 export { auditTrades } from './audit-trades.ts';
 export { cancelPurchase } from './cancel-purchase.ts';
-export { tradesDeletionBlockers } from './deletion.ts';
+export { blankTradeAddresses, tradesDeletionBlockers } from './deletion.ts';
 export { enterTracking } from './enter-tracking.ts';
 export { countTrades } from './list-trades.ts';
 export { openTrade, type Match } from './open-trade.ts';

@@ -1,5 +1,6 @@
 import type { ProductBrief } from '@hanjeong/contract';
 import {
+  dayIn,
   formatWon,
   kstDay,
   kstTime,
@@ -19,14 +20,18 @@ interface Facts {
   size: string;
   price: number;
   refund: number | null;
+  /** A KST day, a space and a time. */
   deadline: string | null;
   promisedDate: string | null;
   penalized: boolean;
 }
 
 function inWords(facts: Facts, language: Language) {
+  const [dueDay, dueTime] = facts.deadline?.split(' ') ?? [];
   return {
     ...facts,
+    deadline: dueDay && `${dayIn(language, dueDay)}${language === 'en' ? ' at' : ''} ${dueTime}`,
+    promisedDate: facts.promisedDate && dayIn(language, facts.promisedDate),
     item: `${nameIn(language, facts)} (${facts.size})`,
     price: formatWon(facts.price, language),
     refund: formatWon(facts.refund ?? 0, language),

@@ -49,7 +49,7 @@ export const identityEndpoints = {
     access: 'public',
     body: z.object({ phone: MobileNumber, ticket: z.string().max(100), nickname: Nickname }),
     response: Tokens,
-    refusals: ['wrong_code', 'code_expired', 'nickname_taken'],
+    refusals: ['wrong_code', 'code_expired', 'nickname_taken', 'blocked_word'],
   },
   'POST /auth/password/request': {
     summary: 'Mail a reset code. The answer is the same for an unknown email',

@@ -24,7 +24,7 @@ export const profileEndpoints = {
     access: 'member',
     body: ProfileChanges,
     response: User,
-    refusals: ['nickname_taken', 'photo_unavailable'],
+    refusals: ['nickname_taken', 'blocked_word', 'photo_unavailable'],
   },
   'GET /me/overview': {
     summary: 'How many open bids and asks, wishes and stored units the user has',

@@ -37,7 +37,7 @@ export const signInEndpoints = {
     access: 'public',
     body: z.object({ email: Email, password: Password, nickname: Nickname }),
     response: Tokens,
-    refusals: ['email_taken', 'nickname_taken'],
+    refusals: ['email_taken', 'nickname_taken', 'blocked_word'],
   },
   'POST /auth/login': {
     summary: 'Sign in with an email and a password',

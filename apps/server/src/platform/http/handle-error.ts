@@ -1,5 +1,5 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { Replay } from '../idempotency.ts';
+import { Replay, storedBodyIn } from '../idempotency.ts';
 import { invalidInput, Refusal } from '../refusal.ts';
 import { languageOf } from './mount-route.ts';
 
@@ -25,7 +25,8 @@ function toRefusal(error: FastifyError): Refusal {
 }
 
 export function handleError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
-  if (error instanceof Replay) return void reply.code(error.status).send(error.body);
+  if (error instanceof Replay)
+    return void reply.code(error.status).send(storedBodyIn(languageOf(request), error));
   const refusal = toRefusal(error);
   if (refusal.status >= 500)
     request.log.error({ err: error, route: request.routeOptions.url }, 'request failed');

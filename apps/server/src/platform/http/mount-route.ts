@@ -100,6 +100,7 @@ export function mountRoute(
   if (endpoint.sandboxOnly && ctx.mode === 'live') return;
   const [method = '', url = ''] = operation.split(' ');
   const isStaffWrite = typeof access !== 'string' && method !== 'GET';
+  const isInTrail = isStaffWrite || (typeof access !== 'string' && endpoint.download !== undefined);
 
   async function checkAccess(request: FastifyRequest) {
     const token = request.headers.authorization?.replace(/^Bearer /i, '');
@@ -124,7 +125,7 @@ export function mountRoute(
         language: languageOf(request),
         request,
       } as never);
-      if (isStaffWrite && user) await recordStaffAction(ctx, user.id, operation, request, result);
+      if (isInTrail && user) await recordStaffAction(ctx, user.id, operation, request, result);
       return result;
     };
     try {

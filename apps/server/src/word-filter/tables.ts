@@ -1,0 +1,5 @@
+declare module '../platform/database/tables.ts' {
+  interface Tables {
+    blockedWords: { id: string; word: string };
+  }
+}
