@@ -148,6 +148,15 @@ const shots: Shot[] = [
     prepare: (page) => press(page, /^(만료|Expired)/, 'checkbox'),
   },
   { name: 'asks-empty', as: 'buyer', path: '/orders/asks' },
+  {
+    name: 'change-price-sells',
+    as: 'seller',
+    path: '/orders/asks',
+    async prepare(page, say) {
+      await tap('가격 변경', 'Change price')(page, say);
+      await typeInto(page, say('판매 희망가', 'Your ask'), '10000');
+    },
+  },
   { name: 'change-price', as: 'buyer', path: '/orders/bids', prepare: tap('가격 변경', 'Change price') },
 ];
 

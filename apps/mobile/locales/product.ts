@@ -51,9 +51,6 @@ export const useProductText = texts('product', {
   releasePrice: ['발매가', 'Release price'],
   releaseDate: ['발매일', 'Release date'],
   category: ['카테고리', 'Category'],
-  inspected: ['모든 상품은 검수 후 배송돼요', 'Every item is inspected first'],
-  inspectedHint: [
-    '불합격이면 배송비까지 전액 환불해요.',
-    'If it fails, you get everything back, shipping included.',
-  ],
+  inspected: ['모든 상품은 검수 후 배송돼요', 'Every item is inspected'],
+  inspectedHint: ['불합격이면 배송비까지 전액 환불해요.', 'A full refund if it fails, shipping included.'],
 });

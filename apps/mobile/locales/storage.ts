@@ -108,15 +108,11 @@ export const useStorageText = texts('storage', {
   nothingChosen: ['선택한 상품이 없어요', 'No items are selected'],
   priceOf: ['{{name}} {{size}} 판매가', 'Price of {{name}} {{size}}'],
   quotes: ['즉시 구매가 {{ask}} · 즉시 판매가 {{bid}}', 'Lowest ask {{ask}} · highest bid {{bid}}'],
-  priceRule: [
-    '{{min}}~{{max}} 사이, {{step}} 단위로 입력해 주세요.',
-    'Enter {{min}} to {{max}}, in steps of {{step}}.',
-  ],
   wouldSell: [
     '구매 입찰가 이하라서 바로 팔리는 가격이에요. 다음 화면에서 따로 확인해요.',
     'This price would sell at once. You will confirm that separately.',
   ],
-  listFor: ['새로 등록하는 상품의 판매 기간', 'New listings last for'],
+  priceEach: ['모든 상품의 판매가를 입력해 주세요.', 'Enter a price for every item to continue.'],
   sales: ['판매가 합계', 'Prices'],
   sellerFees: ['수수료 ({{rate}}%)', 'Seller fee ({{rate}}%)'],
   expectedPayout: ['정산 예정 금액', 'Expected payout'],

@@ -32,9 +32,6 @@ export const useTradingText = texts('trading', {
   priceHint: ['{{step}} 단위로 입력해 주세요.', 'In steps of {{step}}.'],
   priceNeeded: ['희망가를 확인해 주세요.', 'Check your price to continue.'],
   priceMissing: ['가격을 입력해 주세요.', 'Enter a price.'],
-  too_low: ['{{min}}부터 입력할 수 있어요.', 'The lowest price is {{min}}.'],
-  too_high: ['{{max}}까지 입력할 수 있어요.', 'The highest price is {{max}}.'],
-  off_step: ['{{step}} 단위로만 입력할 수 있어요.', 'Use steps of {{step}}.'],
   placeInLine: ['{{place}}번째로 체결될 가격이에요', 'Number {{place}} in line'],
   firstInLine: ['가장 먼저 체결될 가격이에요', 'First in line'],
   bidMeets: [

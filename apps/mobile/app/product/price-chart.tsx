@@ -1,5 +1,5 @@
 import type { Chart } from '@hanjeong/contract';
-import { addDays, CHART_PERIODS, DAY, startOfKstDay, type ChartPeriod } from '@hanjeong/rules';
+import { addDays, CHART_PERIODS, DAY, PRICE_STEP, startOfKstDay, type ChartPeriod } from '@hanjeong/rules';
 import { lazy, Suspense, useState } from 'react';
 import { Column, Segmented, Skeleton, Text, useAppWidth } from '../../components/kit';
 import { GUTTER } from '../../constants/theme';
@@ -27,6 +27,7 @@ function Plot({ chart: { points, daysPerPoint } }: { chart: Chart }) {
   const span = Number(line.at(-1)?.at) - Number(line[0]?.at);
   const point = scrubbed === undefined ? undefined : points[scrubbed];
   const range = (...ends: string[]) => [...new Set(ends)].join(' - ');
+  const rounded = (average: number) => format.won(Math.round(average / PRICE_STEP) * PRICE_STEP);
   return (
     <Column>
       <Text variant="caption" colour="secondary" figures>
@@ -38,9 +39,7 @@ function Plot({ chart: { points, daysPerPoint } }: { chart: Chart }) {
           : t('chartSummary', { count: points.reduce((sum, { sales }) => sum + sales, 0) })}
       </Text>
       <Text variant="section" figures>
-        {point
-          ? format.won(point.price)
-          : range(format.won(Math.min(...prices)), format.won(Math.max(...prices)))}
+        {point ? format.won(point.price) : range(rounded(Math.min(...prices)), rounded(Math.max(...prices)))}
       </Text>
       <Suspense fallback={<Skeleton height={LINE_HEIGHT} />}>
         <PriceLine

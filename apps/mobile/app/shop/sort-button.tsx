@@ -1,7 +1,7 @@
 import { PRODUCT_SORTS } from '@hanjeong/rules';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Column, Icon, Text, Touchable } from '../../components/kit';
+import { Column, Icon, RadioRow, Text, Touchable } from '../../components/kit';
 import { Sheet } from '../../components/kit/sheet';
 import { SPACE, TOUCH_TARGET } from '../../constants/theme';
 import { useShopText } from '../../locales/shop';
@@ -19,29 +19,18 @@ export function SortButton() {
         <Icon name="swap-vertical" size={16} />
       </Touchable>
       {open && (
-        <Sheet title={t('sort')} onClose={() => setOpen(false)}>
+        <Sheet title={t('sort')} flush onClose={() => setOpen(false)}>
           <Column role="radiogroup" aria-label={t('sort')}>
             {options.map((option) => (
-              <Touchable
+              <RadioRow
                 key={option}
-                role="radio"
-                aria-checked={option === sort}
-                aria-label={t(option)}
-                style={[styles.button, styles.option]}
+                label={t(option)}
+                chosen={option === sort}
                 onPress={() => {
                   setOpen(false);
                   change({ sort: option === 'best_match' ? undefined : option });
                 }}
-              >
-                <Text
-                  variant={option === sort ? 'button' : 'body'}
-                  colour={option === sort ? 'green' : 'text'}
-                  grow
-                >
-                  {t(option)}
-                </Text>
-                {option === sort && <Icon name="checkmark" colour="green" />}
-              </Touchable>
+              />
             ))}
           </Column>
         </Sheet>
@@ -52,5 +41,4 @@ export function SortButton() {
 
 const styles = StyleSheet.create({
   button: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
-  option: { minHeight: 52 },
 });

@@ -1,29 +1,10 @@
 import type { BulkAskResult } from '@hanjeong/contract';
-import {
-  crosses,
-  DEFAULT_EXPIRY_DAYS,
-  EXPIRY_DAYS,
-  MAX_PRICE,
-  MIN_PRICE,
-  PRICE_STEP,
-  priceProblem,
-  STORAGE_SELLER_RATE,
-} from '@hanjeong/rules';
+import { crosses, DEFAULT_EXPIRY_DAYS, priceProblem, STORAGE_SELLER_RATE } from '@hanjeong/rules';
 import { useState } from 'react';
-import {
-  Button,
-  Card,
-  Chip,
-  Chips,
-  Column,
-  EmptyState,
-  Figure,
-  ProductLine,
-  Screen,
-  Text,
-  WonField,
-} from '../../components/kit';
+import { Button, Card, EmptyState, Figure, ProductLine, Screen, Text, WonField } from '../../components/kit';
 import { useDiscardGuard } from '../../components/kit/form';
+import { ExpiryChoice, type ExpiryDays } from '../../components/trading/expiry-choice';
+import { usePriceProblem } from '../../components/trading/price-problem';
 import { UnsettledRequest } from '../../components/unsettled-request';
 import { useFormat } from '../../locales/format';
 import { useStorageText } from '../../locales/storage';
@@ -46,7 +27,7 @@ function GroupPrice({
 }) {
   const t = useStorageText();
   const format = useFormat();
-  const isWrong = price !== null && priceProblem(price) !== null;
+  const problem = usePriceProblem(price);
   return (
     <Card>
       <ProductLine
@@ -60,17 +41,9 @@ function GroupPrice({
         value={price}
         onChange={onChange}
         hint={t('quotes', { ask: format.won(first.lowestAsk), bid: format.won(first.highestBid) })}
-        error={
-          isWrong
-            ? t('priceRule', {
-                min: format.won(MIN_PRICE),
-                max: format.won(MAX_PRICE),
-                step: format.won(PRICE_STEP),
-              })
-            : null
-        }
+        error={problem}
       />
-      {!isWrong && crosses(first.highestBid, price) && (
+      {!problem && crosses(first.highestBid, price) && (
         <Text variant="caption" colour="warning">
           {t('wouldSell')}
         </Text>
@@ -87,7 +60,7 @@ export default function PricingScreen() {
   const { units } = useUnitsToPrice();
   const selling = useRead('GET /me/selling', {}).data;
   const [typed, setTyped] = useState<Record<string, number | null>>({});
-  const [expiresInDays, setExpiresInDays] = useState<(typeof EXPIRY_DAYS)[number]>(DEFAULT_EXPIRY_DAYS);
+  const [expiresInDays, setExpiresInDays] = useState<ExpiryDays>(DEFAULT_EXPIRY_DAYS);
   const [results, setResults] = useState<BulkAskResult[]>();
   const keyed = useKeyedSend<'POST /asks/bulk'>({
     intent: 'price-stored-units',
@@ -127,12 +100,19 @@ export default function PricingScreen() {
     selling && !selling.payoutAccount?.verified ? (
       <Button label={t('addPayoutAccount')} onPress={() => navigation.navigate('PayoutAccount')} />
     ) : (
-      <Button
-        label={t('applyPrices', { count: units.length })}
-        disabled={!online || sales.length < units.length}
-        busy={keyed.busy}
-        onPress={submit}
-      />
+      <>
+        {sales.length < units.length && (
+          <Text variant="caption" colour="secondary" align="center">
+            {t('priceEach')}
+          </Text>
+        )}
+        <Button
+          label={t('applyPrices', { count: units.length })}
+          disabled={!online || sales.length < units.length}
+          busy={keyed.busy}
+          onPress={submit}
+        />
+      </>
     );
 
   return (
@@ -146,19 +126,9 @@ export default function PricingScreen() {
         />
       ))}
       {units.some(({ ask }) => !ask) && (
-        <Column>
-          <Text variant="cardTitle">{t('listFor')}</Text>
-          <Chips columns={3}>
-            {EXPIRY_DAYS.map((count) => (
-              <Chip
-                key={count}
-                label={t('days', { count })}
-                chosen={count === expiresInDays}
-                onPress={() => setExpiresInDays(count)}
-              />
-            ))}
-          </Chips>
-        </Column>
+        <Card>
+          <ExpiryChoice side="ask" days={expiresInDays} onChange={setExpiresInDays} />
+        </Card>
       )}
       <Card edge="green">
         <Figure label={t('sales')} value={format.won(preview.price)} />

@@ -31,7 +31,8 @@ export default function RequestScreen({ route: { params } }: ScreenProps<'Storag
   const count = items.reduce((sum, { quantity }) => sum + quantity, 0);
   const isTooMuch = count > MAX_REQUEST_UNITS || items.length > MAX_REQUEST_LINES;
 
-  const { leaveBy } = useDiscardGuard(count > 0);
+  const toItems = () => setStep('stepItems');
+  const { leaveBy } = useDiscardGuard(count > 0, step === 'stepTerms' ? toItems : undefined);
   const request = useWrite('POST /storage-requests', {
     refetches: ['GET /storage-units'],
     onSuccess: ({ id }) => leaveBy(() => navigation.replace('StorageShipment', { requestId: id })),
@@ -45,7 +46,7 @@ export default function RequestScreen({ route: { params } }: ScreenProps<'Storag
           <>
             <Checkbox label={t('agree')} value={agreed} onChange={setAgreed} />
             <Inline>
-              <Button label={t('previous')} tone="neutral" onPress={() => setStep('stepItems')} />
+              <Button label={t('previous')} tone="neutral" onPress={toItems} />
               <Button
                 label={t('getLabel')}
                 detail={t('units', { count })}

@@ -78,3 +78,14 @@ test('someone without stored units is told how to get the benefits', async () =>
   expect(await screen.findByText(/3\.5% fee.*first item passes intake/)).toBeOnTheScreen();
   expect(screen.queryByText('Bulk list')).toBeNull();
 });
+
+test('Back on the terms returns to the chosen items, and only then asks about discarding them', async () => {
+  const productId = await server().product();
+  await openApp({ as: await server().member(), path: `/storage/new?productId=${productId}&size=${size}` });
+  await press('Next, 1 item');
+  await screen.findByText('Storage terms');
+  await press('Back');
+  expect(await screen.findByRole('button', { name: 'Next, 1 item' })).toBeOnTheScreen();
+  await press('Back');
+  expect(await screen.findByText('Discard what you typed?')).toBeOnTheScreen();
+});

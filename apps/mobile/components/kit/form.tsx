@@ -40,12 +40,16 @@ export function FormField<Values extends FieldValues>({
   );
 }
 
-/** Asks before leaving a screen with unsaved input. After saving, `leave` goes back without asking, and `leaveBy` goes another way. */
-export function useDiscardGuard(isDirty: boolean) {
+/**
+ * Asks before leaving a screen with unsaved input, or with `stepBack` goes to its earlier step.
+ * After saving, `leave` goes back without asking, and `leaveBy` goes another way.
+ */
+export function useDiscardGuard(isDirty: boolean, stepBack?: () => void) {
   const t = useCommonText();
   const navigation = useAppNavigation();
   const saved = useRef(false);
   usePreventRemove(isDirty, ({ data }) => {
+    if (stepBack && !saved.current && data.action.type === 'GO_BACK') return stepBack();
     const asked = saved.current
       ? Promise.resolve(true)
       : confirm({

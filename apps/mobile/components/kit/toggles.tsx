@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { SPACE, TOUCH_TARGET, type Accent } from '../../constants/theme';
+import { GUTTER, SPACE, TOUCH_TARGET, type Accent } from '../../constants/theme';
 import { useCommonText } from '../../locales/common';
 import { haptics } from '../../services/haptics';
 import { IconButton, Touchable } from './button';
@@ -39,6 +39,35 @@ export function Checkbox({
     >
       <Icon name={value ? 'checkbox' : 'square-outline'} size={24} colour={value ? tone : 'outline'} />
       {!hideLabel && <Text grow>{label}</Text>}
+    </Touchable>
+  );
+}
+
+export function RadioRow({
+  label,
+  chosen,
+  onPress,
+}: {
+  label: string;
+  chosen: boolean;
+  onPress: () => void;
+}) {
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={chosen}
+      aria-label={label}
+      onPress={onPress}
+      style={[styles.target, styles.radio]}
+    >
+      <Icon
+        name={chosen ? 'radio-button-on' : 'radio-button-off'}
+        size={22}
+        colour={chosen ? 'green' : 'outline'}
+      />
+      <Text variant="body" grow>
+        {label}
+      </Text>
     </Touchable>
   );
 }
@@ -110,6 +139,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACE.s,
   },
+  radio: { minHeight: 52, gap: SPACE.m, paddingHorizontal: GUTTER },
   track: { width: 46, height: 28, borderRadius: 14, padding: 3 },
   thumb: { width: 22, height: 22, borderRadius: 11 },
   count: { minWidth: 24 },

@@ -1,5 +1,5 @@
 import type { ProductBrief, Wish } from '@hanjeong/contract';
-import { MAX_PRICE, MIN_PRICE, PRICE_STEP, priceProblem, PRODUCT_LIMITS } from '@hanjeong/rules';
+import { PRODUCT_LIMITS } from '@hanjeong/rules';
 import { useState } from 'react';
 import { useCommonText } from '../../locales/common';
 import { useFormat } from '../../locales/format';
@@ -10,6 +10,7 @@ import { useMySize } from '../../stores/my-size';
 import { useUserId } from '../../stores/session';
 import { Button, Chip, Chips, Column, Inline, Notice, ProductLine, Text, WonField } from '../kit';
 import { Sheet } from '../kit/sheet';
+import { usePriceProblem } from '../trading/price-problem';
 
 /** The user's wishes for one product, newest first. */
 export function useProductWishes(productId: string): Wish[] {
@@ -46,8 +47,7 @@ export function WishSheet({ product, sizes, size: given, onClose }: WishSheetPro
   const wishFor = (wanted: string | null) => wishes.find((wish) => wish.size === wanted);
   const existing = wishFor(size);
   const targetPrice = typedTarget === undefined ? (existing?.targetPrice ?? null) : typedTarget;
-  const problem = targetPrice === null ? null : priceProblem(targetPrice);
-  const limits = { min: format.won(MIN_PRICE), max: format.won(MAX_PRICE), step: format.won(PRICE_STEP) };
+  const problem = usePriceProblem(targetPrice);
 
   const closeWith = (message: 'wishSaved' | 'wishRemoved') => ({
     refetches: ['GET /me/wishes' as const],
@@ -55,7 +55,7 @@ export function WishSheet({ product, sizes, size: given, onClose }: WishSheetPro
       onClose();
       toast.success(t(message));
     },
-    // A toast would lie under the sheet, so the failure shows inside it.
+    // The failure shows beside the buttons.
     onError: () => undefined,
   });
   const save = useWrite('PUT /me/wishes', closeWith('wishSaved'));
@@ -116,7 +116,7 @@ export function WishSheet({ product, sizes, size: given, onClose }: WishSheetPro
         value={targetPrice}
         onChange={setTypedTarget}
         onSubmitEditing={submit}
-        error={tried && problem ? t(problem, limits) : null}
+        error={tried ? problem : null}
       />
     </Sheet>
   );

@@ -2,7 +2,6 @@ import {
   changePercent,
   isFarFromLastSale,
   MAX_PRICE,
-  MIN_PRICE,
   PRICE_STEP,
   priceProblem,
   RECENT_SALES_DAYS,
@@ -16,6 +15,7 @@ import { useFollow } from '../../services/live-product';
 import { useVersion } from '../../stores/known-products';
 import { currentLanguage } from '../../stores/settings';
 import { Column, confirm, Icon, Inline, Text, WonField } from '../kit';
+import { usePriceProblem } from './price-problem';
 
 export const isPrice = (price: number | null): price is number =>
   price !== null && priceProblem(price) === null;
@@ -95,9 +95,8 @@ export function PriceEntry({ price, onChange, onDone, submitted, crossing, ...pl
   const t = useTradingText();
   const format = useFormat();
   const [typing, setTyping] = useState(false);
-  const limits = { min: format.won(MIN_PRICE), max: format.won(MAX_PRICE), step: format.won(PRICE_STEP) };
-  const problem = price === null ? submitted && 'priceMissing' : priceProblem(price);
-  const isFault = submitted || !typing || problem === 'too_high';
+  const problem = usePriceProblem(price) ?? (submitted && price === null ? t('priceMissing') : null);
+  const isFault = submitted || !typing || (price ?? 0) > MAX_PRICE;
   const finish = () => {
     setTyping(false);
     onDone?.();
@@ -112,8 +111,8 @@ export function PriceEntry({ price, onChange, onDone, submitted, crossing, ...pl
         onFocus={() => setTyping(true)}
         onBlur={finish}
         returnKeyType="done"
-        hint={crossing ?? t('priceHint', limits)}
-        error={problem && isFault ? t(problem, limits) : null}
+        hint={crossing ?? t('priceHint', { step: format.won(PRICE_STEP) })}
+        error={isFault ? problem : null}
       />
       {isPrice(price) && !crossing && <Outlook {...placing} price={price} />}
     </Column>

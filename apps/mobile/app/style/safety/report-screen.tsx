@@ -6,10 +6,8 @@ import {
   type ReportReason,
 } from '@hanjeong/rules';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { Button, Field, Icon, Panel, Screen, Text, Touchable } from '../../../components/kit';
+import { Button, Field, Panel, RadioRow, Screen } from '../../../components/kit';
 import { useDiscardGuard } from '../../../components/kit/form';
-import { GUTTER, SPACE } from '../../../constants/theme';
 import { useFormat } from '../../../locales/format';
 import { useStyleText } from '../../../locales/style';
 import { useSafetyText } from '../../../locales/style-safety';
@@ -48,22 +46,12 @@ export default function ReportScreen({ route: { params } }: ScreenProps<'Report'
     >
       <Panel title={t('reasonTitle')}>
         {REPORT_REASONS.map((option) => (
-          <Touchable
+          <RadioRow
             key={option}
-            role="radio"
-            aria-checked={option === reason}
+            label={REPORT_REASON_NAMES[option][language]}
+            chosen={option === reason}
             onPress={() => setReason(option)}
-            style={styles.option}
-          >
-            <Icon
-              name={option === reason ? 'radio-button-on' : 'radio-button-off'}
-              size={22}
-              colour={option === reason ? 'green' : 'outline'}
-            />
-            <Text variant="body" grow>
-              {REPORT_REASON_NAMES[option][language]}
-            </Text>
-          </Touchable>
+          />
         ))}
       </Panel>
       <Field
@@ -78,13 +66,3 @@ export default function ReportScreen({ route: { params } }: ScreenProps<'Report'
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  option: {
-    minHeight: 52,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.m,
-    paddingHorizontal: GUTTER,
-  },
-});
