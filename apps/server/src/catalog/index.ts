@@ -12,13 +12,14 @@ export { productBrief } from './product-brief.ts';
 export { FACT_FIELDS, productFacts } from './product-facts.ts';
 export { findProducts } from './product-finder.ts';
 export { loadAliases } from './search/aliases.ts';
-export { QUERIES_KEPT, readQuery, type QueryReading } from './search/read-query.ts';
+export { readAsTyped, readQuery, type QueryReading } from './search/read-query.ts';
+export { closeness, type Terms } from './search/terms.ts';
 export { compact, initialsOf, spellingOf } from './search/words.ts';
 export { choiceReader, quoted, readMoment, readText, RowProblem } from './table-file/cells.ts';
 export { importUpload } from './table-file/import-upload.ts';
 export type { Cells, FieldSpec } from './table-file/read-table.ts';
 export { runImport, type Importer, type ImportJob } from './table-file/run-import.ts';
-export { catalogMemo, catalogVersion } from './version.ts';
+export { catalogMemo, catalogVersion, lockCatalog } from './version.ts';
 export { addImportCommand, productImporter };
 
 export const catalogModule: ServerModule = {

@@ -1,7 +1,8 @@
+import { crc32 } from 'node:zlib';
 import { sql } from 'kysely';
 import type { Context } from '../platform/context.ts';
 import { BrandBook, type BrandNames } from './brand-book.ts';
-import { identityOf, selectRecords, type ProductRecord } from './product-record.ts';
+import { identityOf, selectRecords, sharingLists, type ProductRecord } from './product-record.ts';
 
 interface Described {
   nameKo?: string | null;
@@ -10,38 +11,59 @@ interface Described {
   modelNumbers?: string[];
 }
 
+const NO_IDS: string[] = [];
+
+/** A small integer, which a Map holds in a fraction of the memory of the name. */
+const hashOf = (brandId: string, identity: string) => crc32(brandId + identity) >>> 2;
+
 /** Finds products by brand, name and model number, ignoring case and spacing. */
 export class ProductFinder {
   private readonly byId = new Map<string, ProductRecord>();
-  private readonly byName = new Map<string, Set<string>>();
+  private readonly byHash = new Map<number, string | string[]>();
+  private readonly shareSizes = sharingLists();
 
-  /** Holds every product of these brands, and those with these ids. Archived ones count too. */
-  static async load(ctx: Context, brandIds: string[], ids: string[] = []): Promise<ProductFinder> {
-    const finder = new ProductFinder();
+  /** Adds the stored products that have one of these ids or names, archived ones too. What is held stays. */
+  async load(ctx: Context, wanted: (Described & { id?: string })[]): Promise<void> {
+    const given = (field: 'id' | 'nameKo' | 'nameEn') => wanted.flatMap((one) => one[field] ?? []);
+    const names = [...new Set([...given('nameKo'), ...given('nameEn')])];
     const products = await selectRecords(ctx)
       .where(
-        sql<boolean>`brand_id = any(${[...new Set(brandIds)]}::uuid[]) or id = any(${ids}::uuid[]) /* replan */`,
+        sql<boolean>`id = any(${given('id')}::uuid[] || array(
+          select named.id from unnest(${names}::text[]) name, name_key(name) key,
+            lateral (
+              select id from products where name_key(name_ko) = key
+              union all select id from products where name_key(name_en) = key offset 0) named)) /* replan */`,
       )
       .execute();
-    for (const product of products) finder.put(product);
-    return finder;
+    for (const product of products) if (!this.byId.has(product.id)) this.put(product);
   }
 
   get = (id: string): ProductRecord | undefined => this.byId.get(id);
 
+  private idsAt = (hash: number) => NO_IDS.concat(this.byHash.get(hash) ?? NO_IDS);
+
   put(product: ProductRecord): void {
-    this.byId.set(product.id, product);
-    for (const name of [product.nameKo, product.nameEn]) {
+    const { id, brandId, nameKo, nameEn } = product;
+    product.sizes = this.shareSizes(product.sizes);
+    this.byId.set(id, product);
+    for (const name of [nameKo, nameEn]) {
       if (!name) continue;
-      const key = product.brandId + identityOf(name);
-      this.byName.set(key, (this.byName.get(key) ?? new Set<string>()).add(product.id));
+      const hash = hashOf(brandId, identityOf(name));
+      const ids = this.idsAt(hash);
+      if (!ids.includes(id)) this.byHash.set(hash, ids.length > 0 ? ids.concat(id) : id);
     }
   }
 
   private named(brandId: string, name?: string | null): ProductRecord[] {
-    return name
-      ? [...(this.byName.get(brandId + identityOf(name)) ?? [])].flatMap((id) => this.get(id) ?? [])
-      : [];
+    if (!name) return [];
+    const identity = identityOf(name);
+    return this.idsAt(hashOf(brandId, identity))
+      .flatMap((id) => this.get(id) ?? [])
+      .filter(
+        (product) =>
+          product.brandId === brandId &&
+          [product.nameKo, product.nameEn].some((own) => own && identityOf(own) === identity),
+      );
   }
 
   find(brandId: string, { nameKo, nameEn, modelNumbers }: Described): ProductRecord[] {
@@ -65,7 +87,12 @@ export async function findProducts(
   wanted: (Described & { brand: BrandNames })[],
 ): Promise<string[][]> {
   const brands = await BrandBook.load(ctx);
-  const brandIds = wanted.map(({ brand }) => brands.find(brand)?.id ?? '');
-  const finder = await ProductFinder.load(ctx, brandIds.filter(Boolean));
-  return wanted.map((product, index) => finder.find(brandIds[index] ?? '', product).map(({ id }) => id));
+  const finder = new ProductFinder();
+  await finder.load(
+    ctx,
+    wanted.map(({ nameKo, nameEn }) => ({ nameKo, nameEn })),
+  );
+  return wanted.map((product) =>
+    finder.find(brands.find(product.brand)?.id ?? '', product).map(({ id }) => id),
+  );
 }

@@ -27,3 +27,13 @@ export const selectRecords = ({ db }: Context) =>
 
 /** Names and model numbers are the same when they differ only in case and spacing. */
 export const identityOf = (text: string): string => text.replace(/\s+/g, '').toLowerCase();
+
+/** Gives equal lists as one array, which nobody may then change. A large import holds few distinct ones. */
+export function sharingLists(): (list: string[]) => string[] {
+  const known = new Map<string, string[]>();
+  return (list) => {
+    const key = list.join('\0');
+    if (!known.has(key)) known.set(key, list);
+    return known.get(key) as string[];
+  };
+}

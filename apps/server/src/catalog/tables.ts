@@ -32,6 +32,8 @@ declare module '../platform/database/tables.ts' {
     importedPhotos: { productId: string; digest: string };
     productSearch: {
       productId: string;
+      popularity: number;
+      shelfId: number;
       koLength: number | null;
       enLength: number | null;
       keys: string;

@@ -13,7 +13,7 @@ export async function lockCatalog({ db }: Context): Promise<number> {
 }
 
 /** Remembers up to `max` answers that depend on nothing but the catalog, until its version changes. */
-export function catalogMemo<T>(max: number) {
+export function catalogMemo<T>(max: number, isWorthKeeping: (answer: T) => boolean = () => true) {
   const cacheOf = perServer(() => new LRUCache<string, Promise<T>>({ max }));
   return (ctx: Context, version: number, key: string, work: () => Promise<T>): Promise<T> => {
     const cache = cacheOf(ctx);
@@ -22,7 +22,8 @@ export function catalogMemo<T>(max: number) {
     if (known) return known;
     const answer = work();
     cache.set(versioned, answer);
-    answer.catch(() => cache.delete(versioned));
+    const forget = () => cache.delete(versioned);
+    answer.then((value) => isWorthKeeping(value) || forget(), forget);
     return answer;
   };
 }

@@ -13,6 +13,7 @@ import { shop } from './0011-shop.ts';
 import { wishes } from './0012-wishes.ts';
 import { releases } from './0013-releases.ts';
 import { style } from './0014-style.ts';
+import { shelves } from './0015-shelves.ts';
 import { moneyAndTrails } from './0016-money-and-trails.ts';
 
 /** A released migration is never edited: a change is a new entry at the end. */
@@ -31,5 +32,6 @@ export const migrations: Migrations = {
   '0012-wishes': wishes,
   '0013-releases': releases,
   '0014-style': style,
+  '0015-shelves': shelves,
   '0016-money-and-trails': moneyAndTrails,
 };

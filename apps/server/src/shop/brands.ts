@@ -33,8 +33,7 @@ const directory = (ctx: Context, version: number) =>
         coalesce(json_agg(json_build_object('category', category, 'count', count) order by count desc, category)
           filter (where count > 0), '[]') categories
       from brands left join (
-        select id, category, sum(count) count
-        from (select brand_ids, category, count(*) count from product_listings group by 1, 2) groups, unnest(brand_ids) id
+        select brand.id, category, sum(products) count from shelves, unnest(brand_ids) brand (id)
         group by 1, 2) counted using (id)
       where archived_at is null group by id order by product_count desc, id`.execute(ctx.db);
     return rows.map((brand) => {

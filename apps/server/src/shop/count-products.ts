@@ -1,106 +1,113 @@
 import type { Brand } from '@hanjeong/contract';
 import { compareSizes, type Category } from '@hanjeong/rules';
 import { sql } from 'kysely';
-import { catalogMemo } from '../catalog/index.ts';
 import type { Context } from '../platform/context.ts';
+import { ALL_SIZES, pricedOnShelves } from './price-counts.ts';
 import {
   dependsOnPrices,
-  selection,
+  onShelves,
+  pricesOf,
+  runOn,
   startSearch,
-  unlessPriced,
+  withFilters,
   type Filters,
   type Search,
 } from './selection.ts';
+import { shelfFilters, type Shelf } from './shelves.ts';
+import { tallyShelves, type Tally } from './tally.ts';
 import { readVersions } from './versions.ts';
 
 const BRANDS_IN_SHEET = 300;
 const SIZES_IN_SHEET = 200;
 
-interface Counts {
-  total: number;
-  categories: { category: Category; count: number }[];
-  brands: { brand: Brand; count: number }[];
+const add = <Key>(counts: Map<Key, number>, key: Key, count: number) =>
+  counts.set(key, (counts.get(key) ?? 0) + count);
+
+const byText = (one: string, other: string) => (one < other ? -1 : 1);
+
+function forEachShelf({ shelves }: Search, tally: Tally, visit: (shelf: Shelf, count: number) => void) {
+  tally.shelfIds.forEach((id, index) => {
+    // A shelf is unknown only if the catalog changed during this request.
+    const shelf = shelves.get(id);
+    if (shelf) visit(shelf, tally.counts[index] ?? 0);
+  });
 }
 
-const rememberedBrands = catalogMemo<Map<string, Brand>>(1);
-
-/** Remembered counts share these objects, which keeps each of them small. */
-const brandsById = (ctx: Context, version: number) =>
-  rememberedBrands(ctx, version, '', async () => {
-    const { rows } = await sql<Brand>`
-      select id, coalesce(name_ko, name_en) name, name_ko, name_en, logo_url from brands`.execute(ctx.db);
-    return new Map(rows.map((brand) => [brand.id, brand]));
+/** Each facet leaves out its own filter. A chosen brand is always listed. */
+export function countProducts(search: Search, tally: Tally, brandLimit: number) {
+  const { isChosen, inCategory, ofBrand, hasSize } = shelfFilters(search.filters);
+  const [categories, brands] = [new Map<Category, number>(), new Map<Brand, number>()];
+  let total = 0;
+  forEachShelf(search, tally, (shelf, count) => {
+    if (!hasSize(shelf)) return;
+    if (ofBrand(shelf)) add(categories, shelf.category, count);
+    if (!inCategory(shelf)) return;
+    for (const brand of shelf.brands) add(brands, brand, count);
+    if (ofBrand(shelf)) total += count;
   });
-
-/** One pass groups the matches, and each facet then leaves out its own filter. A chosen brand is always listed. */
-async function count(ctx: Context, search: Search, brandLimit: number): Promise<Counts> {
-  const { from, inCategory, ofBrand, isPriced } = selection(search);
-  const { rows } = await sql<Omit<Counts, 'brands'> & { brands: [id: string, count: number][] }>`
-    with groups as materialized (
-      select category, brand_ids, count(*) count
-      from (select listing.category, listing.brand_ids from ${from} where ${isPriced}) matches group by 1, 2)
-    select
-      (select coalesce(sum(count), 0) from groups listing where ${inCategory} and ${ofBrand}) total,
-      (select coalesce(json_agg(facet order by count desc, category), '[]') from (
-        select category, sum(count) count from groups listing where ${ofBrand} group by 1) facet) categories,
-      (select coalesce(json_agg(json_build_array(id, count) order by count desc, id), '[]') from (
-        select id, sum(count) count from groups listing, unnest(brand_ids) id where ${inCategory} group by 1
-        order by id = any(${search.filters.brandId ?? []}::uuid[]) desc, 2 desc, 1 limit ${brandLimit}) facet) brands`.execute(
-    ctx.db,
+  const largest = Array.from(brands, ([brand, count]) => ({ brand, count })).sort(
+    (one, other) => other.count - one.count || byText(one.brand.id, other.brand.id),
   );
-  const counts = rows[0] as (typeof rows)[number];
-  const known = await brandsById(ctx, search.version);
+  let room = brandLimit - largest.filter(({ brand }) => isChosen(brand)).length;
   return {
-    ...counts,
-    // A brand is unknown only if it was added during this request.
-    brands: counts.brands.flatMap(([id, count]) => {
-      const brand = known.get(id);
-      return brand ? [{ brand, count }] : [];
-    }),
+    total,
+    categories: Array.from(categories, ([category, count]) => ({ category, count })).sort(
+      (one, other) => other.count - one.count || byText(one.category, other.category),
+    ),
+    brands: largest
+      .filter(({ brand }) => isChosen(brand) || room-- > 0)
+      .map(({ brand, count }) => ({ count, ...brand })),
   };
 }
 
-export async function countProducts(ctx: Context, search: Search, brandLimit: number) {
-  const { total, categories, brands } = await unlessPriced(ctx, search, `brands ${brandLimit}`, () =>
-    count(ctx, search, brandLimit),
-  );
-  return { total, categories, brands: brands.map(({ brand, count }) => ({ count, ...brand })) };
+interface SizeCount {
+  size: string;
+  count: number;
 }
 
-async function countWith({ db }: Context, search: Search, added: Filters): Promise<number> {
-  const { from, inCategory, ofBrand, isPriced } = selection({
-    ...search,
-    filters: { ...search.filters, ...added },
+/** Under a price filter a size counts by its own prices. */
+const countPricedSizes = (ctx: Context, search: Search) =>
+  runOn(ctx, search, 'sizes', (slot) => {
+    const { filters, reading } = search;
+    return reading
+      ? sql<SizeCount>`
+          select size, count(*) from product_search search join size_listings sized using (product_id)
+          where tokens @@ ${slot('query')}::tsquery and ${onShelves(filters, slot, 'search.shelf_id')}
+            and ${pricesOf(filters, 'sized').isPriced} group by 1`
+      : sql<SizeCount>`
+          select size, sum(count) count from (${pricedOnShelves(filters)}) counted
+          where size <> ${ALL_SIZES} and ${onShelves(filters, slot, 'shelf_id')} group by 1`;
   });
-  const { rows } = await sql<{
-    count: number;
-  }>`select count(*) from ${from} where ${inCategory} and ${ofBrand} and ${isPriced}`.execute(db);
-  return rows[0]?.count ?? 0;
-}
 
-async function countSizes({ db }: Context, search: Search) {
-  const { filters } = search;
-  const { from, inCategory, ofBrand } = selection({ ...search, filters: { ...filters, size: undefined } });
-  // Under a price filter a size counts by its own book. Otherwise products are grouped by size run, of which there are few.
-  const sizes = dependsOnPrices(filters)
-    ? sql`select book.size, count(*) count from ${from} join books book on book.product_id = listing.product_id
-        where ${inCategory} and ${ofBrand} and ${selection({ ...search, filters: { ...filters, size: 'each' } }).isPriced} group by 1`
-    : sql`select size, sum(count) count from (
-          select sizes, count(*) count from ${from} join products on products.id = listing.product_id
-          where ${inCategory} and ${ofBrand} group by 1) runs, unnest(sizes) size group by 1`;
-  const { rows } = await sql<{
-    size: string;
-    count: number;
-  }>`${sizes} order by 2 desc, 1 limit ${SIZES_IN_SHEET}`.execute(db);
-  return rows.sort((one, other) => compareSizes(one.size, other.size));
+function countListedSizes(search: Search, tally: Tally): SizeCount[] {
+  const { passes } = shelfFilters(search.filters);
+  const sizes = new Map<string, number>();
+  forEachShelf(search, tally, (shelf, count) => {
+    if (passes(shelf)) for (const size of shelf.sizes) add(sizes, size, count);
+  });
+  return Array.from(sizes, ([size, count]) => ({ size, count }));
 }
 
 export async function countFacets(ctx: Context, filters: Filters) {
   const search = await startSearch(ctx, await readVersions(ctx), filters);
+  const totalWith = async (added: Filters) => {
+    const narrowed = withFilters(search, added);
+    return countProducts(narrowed, await tallyShelves(ctx, narrowed), 0).total;
+  };
+  const tally = await tallyShelves(ctx, search);
+  const anySize = withFilters(search, { size: undefined });
+  const sizes = dependsOnPrices(filters)
+    ? await countPricedSizes(ctx, anySize)
+    : countListedSizes(anySize, tally);
+  const counts = countProducts(search, tally, BRANDS_IN_SHEET);
   return {
-    ...(await countProducts(ctx, search, BRANDS_IN_SHEET)),
-    sizes: await unlessPriced(ctx, search, 'sizes', () => countSizes(ctx, search)),
-    fast: await countWith(ctx, search, { fast: true }),
-    belowRelease: await countWith(ctx, search, { belowRelease: true }),
+    ...counts,
+    sizes: sizes
+      .filter(({ count }) => count > 0)
+      .sort((one, other) => other.count - one.count || byText(one.size, other.size))
+      .slice(0, SIZES_IN_SHEET)
+      .sort((one, other) => compareSizes(one.size, other.size)),
+    fast: filters.fast ? counts.total : await totalWith({ fast: true }),
+    belowRelease: filters.belowRelease ? counts.total : await totalWith({ belowRelease: true }),
   };
 }

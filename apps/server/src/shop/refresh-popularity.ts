@@ -1,5 +1,6 @@
 import { addDays, kstDay, startOfKstDay } from '@hanjeong/rules';
 import { sql } from 'kysely';
+import { lockCatalog } from '../catalog/index.ts';
 import { inTransaction, type Context } from '../platform/context.ts';
 import { asJson } from '../platform/database/tables.ts';
 import { lockListings } from './refresh-listings.ts';
@@ -7,6 +8,7 @@ import { lockListings } from './refresh-listings.ts';
 const HALF_LIFE_DAYS = 7;
 const WINDOW_DAYS = 60;
 const WISHES_PER_SALE = 3;
+const BATCH = 500;
 
 /**
  * A sale or wish counts half as much as one made a week later. The score is the logarithm of their sum, measured
@@ -29,16 +31,20 @@ export async function refreshPopularity(ctx: Context): Promise<void> {
       from events group by 1)
     select product_id id, coalesce(score, 0) score
     from scores full join (select product_id, popularity from product_listings where popularity > 0) scored using (product_id)
-    where score is distinct from popularity /* replan */`.execute(ctx.db);
-  if (changes.length === 0) return;
-  await inTransaction(ctx, async (ctx) => {
-    await lockListings(ctx);
-    await sql`
-      with moved as (
-        update product_listings set popularity = score
-        from json_to_recordset(${asJson(changes)}) as changes (id uuid, score float8) where product_id = id returning 1)
-      update popularity_version set version = version + 1 where exists (select from moved) /* replan */`.execute(
-      ctx.db,
-    );
-  });
+    where score is distinct from popularity order by hashtext(product_id::text) /* replan */`.execute(ctx.db);
+  // Short, so that list prices hardly wait, and scattered, so that each page of search rows has room for its change.
+  for (let done = 0; done < changes.length; done += BATCH)
+    await inTransaction(ctx, async (ctx) => {
+      // Popularity is copied to the search rows, which catalog writers change too.
+      await lockCatalog(ctx);
+      await lockListings(ctx);
+      await sql`
+        with moved as (
+          update product_listings set popularity = score
+          from json_to_recordset(${asJson(changes.slice(done, done + BATCH))}) as changes (id uuid, score float8)
+          where product_id = id returning 1)
+        update popularity_version set version = version + 1 where exists (select from moved) /* replan */`.execute(
+        ctx.db,
+      );
+    });
 }

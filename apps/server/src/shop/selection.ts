@@ -1,78 +1,118 @@
 import type { ProductFilters } from '@hanjeong/contract';
+import { MAX_PRICE } from '@hanjeong/rules';
 import { sql, type RawBuilder } from 'kysely';
+import { LRUCache } from 'lru-cache';
 import type { z } from 'zod';
-import { catalogMemo, QUERIES_KEPT, readQuery, type QueryReading } from '../catalog/index.ts';
+import { catalogMemo, readQuery, type QueryReading, type Terms } from '../catalog/index.ts';
 import type { Context } from '../platform/context.ts';
+import { compileOnce, type Slots } from '../platform/database/compile-once.ts';
+import { loadShelves, shelfFilters, type Shelves } from './shelves.ts';
 import type { Versions } from './versions.ts';
+
+const STATEMENTS_KEPT = 200;
+const ANSWERS_KEPT = 200;
+
+/** The indexes sort a missing ask as this. */
+export const NO_ASK = 2_000_000_000;
 
 export type Filters = z.output<typeof ProductFilters>;
 
 export interface Search extends Versions {
   filters: Filters;
+  shelves: Shelves;
   reading?: QueryReading;
 }
 
-export async function startSearch(ctx: Context, versions: Versions, filters: Filters): Promise<Search> {
-  const reading = filters.q ? await readQuery(ctx, versions.version, filters.q, filters.verbatim) : undefined;
-  return { ...versions, filters, reading };
+export async function startSearch(
+  ctx: Context,
+  versions: Versions,
+  filters: Filters,
+  read = readQuery,
+): Promise<Search> {
+  const reading = filters.q ? await read(ctx, versions.version, filters.q, filters.verbatim) : undefined;
+  return { ...versions, filters, reading, shelves: await loadShelves(ctx, versions.version) };
 }
+
+export const withFilters = (search: Search, added: Filters): Search => ({
+  ...search,
+  filters: { ...search.filters, ...added },
+});
 
 export const dependsOnPrices = ({ minPrice, maxPrice, fast, belowRelease }: Filters): boolean =>
   !!(fast || belowRelease) || minPrice !== undefined || maxPrice !== undefined;
 
-// A query has its counts and its order.
-const remembered = catalogMemo<unknown>(2 * QUERIES_KEPT);
+const choosesShelves = ({ category, brandId, size }: Filters) =>
+  !!(category?.length || brandId?.length || size);
 
-/** Work that no price affects holds until the catalog changes. `name` tells apart the kinds of work on one search. */
-export function unlessPriced<T>(
-  ctx: Context,
-  { version, filters }: Search,
-  name: string,
-  work: () => Promise<T>,
-): Promise<T> {
-  if (dependsOnPrices(filters)) return work();
-  const { q, verbatim, category, brandId, size } = filters;
-  return remembered(
-    ctx,
-    version,
-    JSON.stringify([name, q, verbatim, category, brandId, size]),
-    work,
-  ) as Promise<T>;
+/** Remembers work that no price affects, until the catalog changes. `name` tells apart its kinds on one search. */
+export function unpricedMemo<T>(isWorthKeeping?: (answer: T) => boolean) {
+  const remembered = catalogMemo(ANSWERS_KEPT, isWorthKeeping);
+  return (ctx: Context, { version, filters, reading }: Search, name: unknown, work: () => Promise<T>) =>
+    dependsOnPrices(filters)
+      ? work()
+      : remembered(ctx, version, JSON.stringify([name, filters, reading?.terms.query]), work);
 }
 
-/** The tables and conditions of a search, over `product_listings listing`. */
-export function selection({ filters, reading }: Search) {
-  const { category = [], brandId = [], size, minPrice, maxPrice, fast, belowRelease } = filters;
-  const quote = sql.raw(size ? 'book' : 'listing');
-  const ask = sql`${quote}.${sql.raw(fast ? 'fast_ask' : 'lowest_ask')}`;
-  const when = (applies: unknown, condition: RawBuilder<unknown>) => (applies ? condition : sql`true`);
-  const from = sql`product_listings listing
-    ${reading ? sql`join product_search search on search.product_id = listing.product_id and ${reading.matches()}` : sql``}
-    ${
-      size
-        ? sql`join products sized on sized.id = listing.product_id and sized.sizes @> array[${size}::text]
-            left join books book on book.product_id = listing.product_id and book.size = ${size}`
-        : sql``
-    }
-    ${reading || size || brandId.length > 0 || dependsOnPrices(filters) ? sql`/* replan */` : sql``}`;
-  return {
-    from,
-    ask,
-    bid: sql`${quote}.highest_bid`,
-    // Only equality lets an index that starts with the category give the order too.
-    inCategory: when(
-      category.length,
-      category.length > 1 ? sql`listing.category = any(${category})` : sql`listing.category = ${category[0]}`,
-    ),
-    ofBrand: when(brandId.length, sql`listing.brand_ids && ${brandId}::uuid[]`),
-    isPriced: sql.join(
-      [
-        when(fast, sql`${ask} is not null`),
-        when(belowRelease, sql`${ask} < listing.release_price`),
-        when(minPrice !== undefined, sql`${ask} >= ${minPrice}`),
-        when(maxPrice !== undefined, sql`${ask} <= ${maxPrice}`),
-      ],
-      sql` and `,
-    ),
+type Values = Terms & { shelfIds: number[] };
+export type SearchSlots = Slots<Values>;
+
+/** SQL by the request less its text. It holds no data, and building it costs more than running it. */
+const statements = new LRUCache<string, ReturnType<typeof compileOnce<Values, unknown>>>({
+  max: STATEMENTS_KEPT,
+});
+
+/** Runs a statement on a search. Its SQL may depend on `name`, the filters and whether there is a query. */
+export function runOn<Row>(
+  ctx: Context,
+  { filters, reading, shelves }: Search,
+  name: unknown,
+  build: (slot: SearchSlots) => RawBuilder<Row>,
+): Promise<Row[]> {
+  const key = JSON.stringify([name, { ...filters, q: !!reading }]);
+  const statement = statements.get(key) ?? compileOnce(build);
+  statements.set(key, statement);
+  const values = {
+    ...(reading?.terms as Terms),
+    get shelfIds() {
+      return [...shelves.values()].filter(shelfFilters(filters).passes).map(({ id }) => id);
+    },
   };
+  return statement(ctx, values) as Promise<Row[]>;
+}
+
+/** Whether the shelf in `column` passes the filters. */
+export const onShelves = (filters: Filters, slot: SearchSlots, column: string) =>
+  choosesShelves(filters)
+    ? sql`${sql.ref(column)} = any(${slot('shelfIds')}::int[]) /* replan */`
+    : sql`true`;
+
+/** The price keys and the price filter, over the listing of a product or size. The expressions are the indexes'. */
+export function pricesOf(filters: Filters, table: 'listing' | 'sized') {
+  const { minPrice, maxPrice, fast, belowRelease } = filters;
+  const ask = sql.ref(`${table}.${fast ? 'fast_ask' : 'lowest_ask'}`);
+  const askKey = sql`-coalesce(${ask}, ${sql.lit(NO_ASK)})`;
+  const conditions = [
+    dependsOnPrices(filters) ? sql`${ask} is not null /* replan */` : sql`true`,
+    belowRelease && sql`${ask} < ${sql.ref(`${table}.release_price`)}`,
+    (minPrice ?? maxPrice) !== undefined &&
+      sql`${askKey} between ${-(maxPrice ?? MAX_PRICE)} and ${-(minPrice ?? 0)}`,
+  ];
+  return {
+    askKey,
+    bidKey: sql`coalesce(${sql.ref(`${table}.highest_bid`)}, 0)`,
+    isPriced: sql.join(conditions.filter(Boolean), sql` and `),
+  };
+}
+
+export const joinSize = (size: string) =>
+  sql`join (select * from size_listings where size = ${size}) sized using (product_id)`;
+
+/** The rows of `product_search search` that match the query and pass the price filter. */
+export function pricedMatches(filters: Filters, slot: SearchSlots) {
+  const { size } = filters;
+  // Hiding the query in a subquery keeps one plan for every word: through the index.
+  if (!dependsOnPrices(filters))
+    return sql`product_search search where search.tokens @@ (select ${slot('query')}::tsquery)`;
+  return sql`product_search search ${size ? joinSize(size) : sql`join product_listings listing using (product_id)`}
+    where search.tokens @@ ${slot('query')}::tsquery and ${pricesOf(filters, size ? 'sized' : 'listing').isPriced}`;
 }

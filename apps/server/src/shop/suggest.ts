@@ -1,12 +1,21 @@
 import type { Context } from '../platform/context.ts';
 import { brandsMatching } from './brands.ts';
-import { pageOfProducts } from './list-products.ts';
+import { pageOfCards, quotePlaces } from './page-of-cards.ts';
+import { rankSuggestions } from './rank-matches.ts';
+import { startSearch } from './selection.ts';
+import { onCurrentVersions } from './versions.ts';
 
 const SUGGESTIONS = 8;
 const BRAND_SUGGESTIONS = 2;
 
 export async function suggest(ctx: Context, q: string) {
-  const { search, items } = await pageOfProducts(ctx, { q }, { limit: SUGGESTIONS });
+  const paging = { limit: SUGGESTIONS };
+  const { search, quotes } = await onCurrentVersions(ctx, async (assumed) => {
+    const search = await startSearch(ctx, assumed, { q });
+    const { places } = await rankSuggestions(ctx, search, paging);
+    return { search, quotes: await quotePlaces(ctx, places) };
+  });
+  const { items } = await pageOfCards(ctx, quotes, paging);
   const correctedQuery = search.reading?.correctedQuery ?? null;
   const brands = (await brandsMatching(ctx, search.version, correctedQuery ?? q)).slice(0, BRAND_SUGGESTIONS);
   return { brands, products: items.slice(0, SUGGESTIONS - brands.length), correctedQuery };

@@ -7,7 +7,7 @@ declare module '../platform/database/tables.ts' {
       productId: string;
       category: Category;
       brandId: string;
-      brandIds: string[];
+      shelfId: number;
       releasePrice: number | null;
       releaseDate: string | null;
       lowestAsk: number | null;
@@ -24,6 +24,5 @@ declare module '../platform/database/tables.ts' {
       count: number;
       lastAt: Date;
     };
-    staleListings: { productId: string };
   }
 }

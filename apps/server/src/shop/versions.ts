@@ -17,16 +17,17 @@ const lastSeen = perServer((): { versions?: Versions } => ({}));
 
 /**
  * Saves asking for the versions first. `work` runs on those last seen and reports the true ones, which it selects
- * along with its rows. If they have moved, it runs again on the true ones.
+ * along with its quotes. If they have moved, it runs again on the true ones.
  */
-export async function onCurrentVersions<Result extends { versions: Versions }>(
+export async function onCurrentVersions<Result extends { quotes: Versions }>(
   ctx: Context,
   work: (versions: Versions) => Promise<Result>,
 ): Promise<Result> {
   const memory = lastSeen(ctx);
   const assumed = memory.versions ?? (await readVersions(ctx));
   const result = await work(assumed);
-  const { version, popularityVersion } = (memory.versions = result.versions);
+  const { version, popularityVersion } = result.quotes;
+  memory.versions = { version, popularityVersion };
   const haveHeld = version === assumed.version && popularityVersion === assumed.popularityVersion;
-  return haveHeld ? result : work(result.versions);
+  return haveHeld ? result : work({ version, popularityVersion });
 }

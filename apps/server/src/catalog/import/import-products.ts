@@ -22,7 +22,10 @@ export const productImporter: Importer<ProductField> = {
     const version = await catalogVersion(ctx);
     const { brands, plans } = await planProducts(ctx, job);
     const photos = await storeImportedPhotos(ctx, plans, job);
-    const changed = plans.filter(isChanged);
+    // Changing a listed product makes list prices wait for the commit, so new products go first.
+    const changed = plans
+      .filter(isChanged)
+      .sort((one, other) => Number(!!one.before) - Number(!!other.before));
     if (!job.dryRun && changed.length > 0)
       await inTransaction(ctx, async (ctx) => {
         if (

@@ -3,11 +3,11 @@ import { defaultSizes, PRODUCT_LIMITS, wordRefusal, type Bilingual } from '@hanj
 import { v7 as newId } from 'uuid';
 import type { Context } from '../../platform/context.ts';
 import { BrandBook } from '../brand-book.ts';
+import { inTurns } from '../in-turns.ts';
 import { ProductFinder } from '../product-finder.ts';
-import { identityOf, type ProductRecord } from '../product-record.ts';
+import { identityOf, sharingLists, type ProductRecord } from '../product-record.ts';
 import { removedSizesInUse } from '../sizes-in-use.ts';
-import { inTurns } from '../table-file/in-turns.ts';
-import type { ImportJob } from '../table-file/run-import.ts';
+import type { ImportJob, ReadRow } from '../table-file/run-import.ts';
 import { readProductRow, type ProductField, type ProductRow } from './product-fields.ts';
 
 /** What the file makes of one product. */
@@ -16,7 +16,14 @@ export interface Planned {
   before?: ProductRecord;
   after: ProductRecord;
   photoNames: string[];
+  /** The fields and facts that its rows have given so far. */
+  stated: string[];
 }
+
+// Every product of a file is held until it is written, so they share what is empty.
+const NONE: string[] = [];
+const NO_FACTS = {};
+const orNone = (list: string[]) => (list.length > 0 ? list.slice() : NONE);
 
 const lacks = (ko: string, field: string): Bilingual => ({
   ko: `새 상품에는 ${ko} 값이 필요해요`,
@@ -40,7 +47,7 @@ function withRow(product: ProductRecord, row: ProductRow, brands: BrandBook): Pr
   return {
     ...product,
     brandId,
-    collaboratorIds: [...new Set(collaboratorIds)].filter((other) => other !== brandId),
+    collaboratorIds: orNone([...new Set(collaboratorIds)].filter((other) => other !== brandId)),
     nameKo: name(row.nameKo, product.nameKo),
     nameEn: name(row.nameEn, product.nameEn),
     modelNumbers:
@@ -55,7 +62,7 @@ function withRow(product: ProductRecord, row: ProductRow, brands: BrandBook): Pr
     releasePrice: row.releasePrice ?? product.releasePrice,
     releaseDate: row.releaseDate ?? product.releaseDate,
     sizes: row.sizes ?? product.sizes,
-    facts: { ...product.facts, ...row.facts },
+    facts: Object.keys(row.facts).length > 0 ? { ...product.facts, ...row.facts } : product.facts,
   };
 }
 
@@ -70,34 +77,33 @@ function newProduct(row: ProductRow, brands: BrandBook): ProductRecord | Bilingu
     collaboratorIds: [],
     nameKo: null,
     nameEn: null,
-    aliases: [],
+    aliases: NONE,
     modelNumbers: [],
     category: row.category,
     releasePrice: null,
     releaseDate: null,
-    imageUrls: [],
+    imageUrls: NONE,
     sizes: defaultSizes(row.category, name),
-    facts: {},
+    facts: NO_FACTS,
     archivedAt: null,
   };
 }
 
+const statedIn = ({ facts, ...fields }: ProductRow) =>
+  Object.entries({ ...fields, ...facts }).flatMap(([field, value]) => (value === undefined ? [] : field));
+
 /** Of two rows for one product the earlier wins, and the later adds what the earlier left out. */
-function combine(earlier: ProductRow, later: ProductRow): ProductRow {
-  const stated = Object.entries(earlier).filter(([, value]) => value !== undefined);
-  return { ...later, ...Object.fromEntries(stated), facts: { ...later.facts, ...earlier.facts } };
+function leaveOut(row: ProductRow, stated: string[]): ProductRow {
+  const rest = (values: object) =>
+    Object.fromEntries(Object.entries(values).filter(([field]) => !stated.includes(field)));
+  return { ...rest(row), facts: rest(row.facts) } as ProductRow;
 }
 
 /** Works out every change without writing any. */
 export async function planProducts(ctx: Context, job: ImportJob<ProductField>) {
-  const rows = await job.readRows((cells) => readProductRow(cells, job.dateOrder));
   const brands = await BrandBook.load(ctx);
-  const finder = await ProductFinder.load(
-    ctx,
-    rows.flatMap(({ value: { brand } }) => (brand && brands.find(brand)?.id) ?? []),
-    rows.flatMap(({ value }) => value.id ?? []),
-  );
-  const hasModels = rows.some(({ value }) => value.modelNumbers);
+  const finder = new ProductFinder();
+  const hasModels = job.hasValues('modelNumber');
   const fitting = (value: ProductRow): ProductRecord[] => {
     const carried = value.id && finder.get(value.id);
     if (carried) return [carried];
@@ -106,31 +112,42 @@ export async function planProducts(ctx: Context, job: ImportJob<ProductField>) {
     return brand ? finder.find(brand.id, { ...value, modelNumbers }) : [];
   };
 
-  const plans = new Map<string, Planned & { said: ProductRow }>();
-  await inTurns(rows, ({ row, value }) => {
+  const plans = new Map<string, Planned>();
+  const share = sharingLists();
+  function planRow({ row, value }: ReadRow<ProductRow>) {
     const fits = fitting(value);
     const product = fits.length > 1 ? SEVERAL_FIT : (fits[0] ?? newProduct(value, brands));
     if (!('id' in product)) return job.refuse(row, product);
     const earlier = plans.get(product.id);
-    const said = earlier ? combine(earlier.said, value) : value;
+    const said = earlier ? leaveOut(value, earlier.stated) : value;
     const after = withRow(product, said, brands);
     finder.put(after);
-    const plan = earlier ?? { rows: [row], before: fits[0], after, said, photoNames: [] };
-    plans.set(product.id, Object.assign(plan, { after, said, photoNames: said.photos ?? [] }));
+    plans.set(product.id, {
+      rows: earlier?.rows ?? [row],
+      before: earlier ? earlier.before : fits[0],
+      after,
+      photoNames: said.photos ?? earlier?.photoNames ?? NONE,
+      stated: share([...(earlier?.stated ?? []), ...statedIn(said)]),
+    });
     if (!earlier) return;
     earlier.rows.push(row);
     job.note({
       ko: `${row}행은 ${earlier.rows[0]}행과 같은 상품이에요. 값이 다르면 앞의 행을 따라요.`,
       en: `Row ${row} repeats the product of row ${earlier.rows[0]}. Where they differ, the earlier row wins.`,
     });
-  });
+  }
+  for await (const rows of job.readBatches((cells) => readProductRow(cells, job.dateOrder))) {
+    await finder.load(
+      ctx,
+      rows.map(({ value }) => value),
+    );
+    await inTurns(rows, planRow);
+  }
 
-  await inTurns([...plans.values()], ({ before, after, said }) => {
-    if (before || said.collaborators) return;
-    const named = brands.collaboratorsIn(after);
-    after.collaboratorIds = [...new Set(named)]
-      .filter((id) => id !== after.brandId)
-      .slice(0, PRODUCT_LIMITS.collaborators);
+  await inTurns([...plans.values()], ({ before, after, stated }) => {
+    if (before || stated.includes('collaborators')) return;
+    const named = [...new Set(brands.collaboratorsIn(after))].filter((id) => id !== after.brandId);
+    after.collaboratorIds = orNone(named.slice(0, PRODUCT_LIMITS.collaborators));
   });
   for (const [id, sizes] of await removedSizesInUse(ctx, sizeChanges([...plans.values()]))) {
     const cause = {
@@ -140,7 +157,7 @@ export async function planProducts(ctx: Context, job: ImportJob<ProductField>) {
     for (const row of plans.get(id)?.rows ?? []) job.refuse(row, cause);
     plans.delete(id);
   }
-  return { brands, plans: [...plans.values()] as Planned[] };
+  return { brands, plans: [...plans.values()] };
 }
 
 export const sizeChanges = (plans: Planned[]) =>

@@ -2,18 +2,10 @@ import { sql } from 'kysely';
 import type { Context } from '../../platform/context.ts';
 import { asJson } from '../../platform/database/tables.ts';
 import type { BrandBook } from '../brand-book.ts';
-import type { ProductRecord } from '../product-record.ts';
-import {
-  canJoin,
-  compact,
-  hasHangul,
-  initialsOf,
-  isNumber,
-  pairsOf,
-  slipsOf,
-  spellingOf,
-  wordsOf,
-} from './words.ts';
+import { batchesOf, inTurns } from '../in-turns.ts';
+import { selectRecords, type ProductRecord } from '../product-record.ts';
+import { learnWords } from './learn-words.ts';
+import { canJoin, compact, hasHangul, initialsOf, isNumber, pairsOf, wordsOf } from './words.ts';
 
 /** Each token, and whether it starts a word. */
 type Tokens = Map<string, boolean>;
@@ -76,42 +68,40 @@ function searchRow(product: ProductRecord, brands: BrandBook, uses: Map<string, 
   };
 }
 
-/** Adds words to the vocabulary that queries are mended from. The caller holds the catalog's lock. */
-export async function learnWords({ db }: Context, uses: Map<string, number>): Promise<void> {
-  const words = [...uses.keys()].filter((word) => word.length > 1 && !isNumber(word));
-  const { rows: known } = await sql<{ word: string }>`
-    update search_words set uses = search_words.uses + seen.uses
-    from unnest(${words}::text[], ${words.map((word) => uses.get(word))}::int[]) seen (word, uses)
-    where search_words.word = seen.word returning seen.word /* replan */`.execute(db);
-  const isKnown = new Set(known.map(({ word }) => word));
-  const rows = words
-    .filter((word) => !isKnown.has(word))
-    .map((word) => ({
-      word,
-      uses: uses.get(word),
-      spelling: spellingOf(word),
-      slips: slipsOf(spellingOf(word)),
-    }));
-  if (rows.length === 0) return;
+/** The search rows of the products on sale. Their words are counted into `uses`, for `learnWords`. */
+export async function searchRowsOf(products: ProductRecord[], brands: BrandBook, uses: Map<string, number>) {
+  const rows: ReturnType<typeof searchRow>[] = [];
+  await inTurns(products, (product) => product.archivedAt ?? rows.push(searchRow(product, brands, uses)));
+  return asJson(rows);
+}
+
+/** The products are already listed. */
+export async function storeSearchRows({ db }: Context, rows: string): Promise<void> {
   await sql`
-    insert into search_words select * from json_populate_recordset(null::search_words, ${asJson(rows)})`.execute(
+    insert into product_search
+    select id, popularity, shelf_id, ko, en, keys, tokens
+    from json_to_recordset(${rows}) as given (id uuid, ko smallint, en smallint, keys text, tokens tsvector),
+      lateral (select popularity, shelf_id from product_listings where product_id = id limit 1) listing
+    on conflict (product_id) do update set (shelf_id, ko_length, en_length, keys, tokens) =
+      (excluded.shelf_id, excluded.ko_length, excluded.en_length, excluded.keys, excluded.tokens) /* replan */`.execute(
     db,
   );
 }
 
-export async function indexProducts(
-  ctx: Context,
-  products: ProductRecord[],
-  brands: BrandBook,
-): Promise<void> {
+/** Until this runs, every search reads the index's unsorted tail. */
+export async function settleSearchIndex({ db }: Context): Promise<void> {
+  await sql`select gin_clean_pending_list('product_search_tokens')`.execute(db);
+}
+
+/** Indexes stored products again. The caller holds the catalog's lock. */
+export async function indexProducts(ctx: Context, ids: string[], brands: BrandBook): Promise<void> {
   const uses = new Map<string, number>();
-  const rows = products
-    .filter(({ archivedAt }) => !archivedAt)
-    .map((product) => searchRow(product, brands, uses));
-  await sql`
-    insert into product_search
-    select * from json_to_recordset(${asJson(rows)}) as given (id uuid, ko smallint, en smallint, keys text, tokens tsvector)
-    on conflict (product_id) do update set (ko_length, en_length, keys, tokens) =
-      (excluded.ko_length, excluded.en_length, excluded.keys, excluded.tokens)`.execute(ctx.db);
+  for (const batch of batchesOf(ids)) {
+    const products = await selectRecords(ctx)
+      .where(sql<boolean>`id = any(${batch}::uuid[]) /* replan */`)
+      .execute();
+    await storeSearchRows(ctx, await searchRowsOf(products, brands, uses));
+  }
   await learnWords(ctx, uses);
+  await settleSearchIndex(ctx);
 }

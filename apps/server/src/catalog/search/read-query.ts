@@ -1,20 +1,18 @@
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import type { Context } from '../../platform/context.ts';
 import { catalogMemo } from '../version.ts';
 import { loadAliases, type Aliases } from './aliases.ts';
 import { mendQuery } from './mend-query.ts';
-import { formsOf, textQuery, type Strictness } from './text-query.ts';
-import { hasHangul, typedWordsOf } from './words.ts';
+import { termsOf, type Terms } from './terms.ts';
+import { textQuery, type Strictness } from './text-query.ts';
+import { hasHangul, typedWordsOf, wordsOf } from './words.ts';
 
-export const QUERIES_KEPT = 4000;
+const READINGS_KEPT = 200;
 const MAX_WORDS = 30;
 const MAX_MENDED_WORDS = 16;
 
-/** Its SQL is over `product_search search`, and built on demand, since thousands of readings are remembered. */
 export interface QueryReading {
-  matches: () => RawBuilder<boolean>;
-  /** A whole number that is higher for a closer match. */
-  closeness: () => RawBuilder<number>;
+  terms: Terms;
   /** No product has all of its words, in any reading. */
   isMiss: boolean;
   correctedQuery: string | null;
@@ -39,29 +37,6 @@ async function firstToFind({ db }: Context, candidates: Candidate[]): Promise<Ca
     index: number | null;
   }>`select case ${sql.join(tries, sql` `)} end index /* replan */`.execute(db);
   return candidates[rows[0]?.index ?? -1];
-}
-
-/**
- * A whole name, alias or model number comes first; then matches at the starts of words, in the typed order, and
- * that cover at least half of the name. A short query thus ties over many products, and popularity decides.
- */
-function closenessTo(words: string[], aliases: Aliases): RawBuilder<number> {
-  const { typed, ko, en } = formsOf(words, aliases);
-  const forms = [...new Set([typed, ko, en])];
-  const holds = (texts: string[]) =>
-    sql.join(
-      texts.map((text) => sql`strpos(search.keys, ${text}) > 0`),
-      sql` or `,
-    );
-  // Each form is measured against the name in its own language, and a product without that name against its other.
-  const lengths = { ko: hasHangul(ko) ? ko.length : null, en: hasHangul(en) ? null : en.length };
-  const tenths = sql`coalesce(
-    greatest(10 * ${lengths.ko}::int / search.ko_length, 10 * ${lengths.en}::int / search.en_length),
-    10 * ${typed.length}::int / coalesce(search.ko_length, search.en_length))`;
-  return sql`(
-    case when ${holds(forms)} then case when ${holds(forms.map((form) => `|${form}|`))} then 100 else 5 end else 0 end
-    + case when search.tokens @@ ${textQuery(words, aliases, 'whole')}::tsquery then 20 else 0 end
-    + 2 * (least(greatest(${tenths}, 4), 10) - 4))`;
 }
 
 async function interpret(
@@ -101,11 +76,9 @@ function readingOf(
   text: string,
   typed: string[],
 ): QueryReading {
-  if (!chosen)
-    return { matches: () => sql`false`, closeness: () => sql`0::int`, isMiss: true, correctedQuery: null };
+  if (!chosen) return { terms: termsOf([], aliases, null), isMiss: true, correctedQuery: null };
   return {
-    matches: () => sql`search.tokens @@ ${chosen.query}::tsquery`,
-    closeness: () => closenessTo(chosen.words, aliases),
+    terms: termsOf(chosen.words, aliases, chosen.query),
     isMiss: chosen.isShortened === true,
     correctedQuery: chosen.words.join('') === typed.join('') ? null : rewrite(text, chosen.words),
   };
@@ -123,7 +96,16 @@ function rewrite(typed: string, words: string[]): string {
     .join('');
 }
 
-const remembered = catalogMemo<QueryReading>(QUERIES_KEPT);
+/** The first reading that `readQuery` tries, for a caller whose own statement shows whether it finds anything. */
+export async function readAsTyped(ctx: Context, version: number, text: string): Promise<QueryReading> {
+  const aliases = await loadAliases(ctx, version);
+  const words = wordsOf(text).slice(0, MAX_WORDS);
+  const typed = words.length > 0 ? { words, query: textQuery(words, aliases, 'typed') } : undefined;
+  return readingOf(typed, aliases, text, words);
+}
+
+// Each page and each filter sheet of a search would otherwise mend it again.
+const remembered = catalogMemo<QueryReading>(READINGS_KEPT);
 
 /** Works out what a typed query means. It is corrected only when it finds nothing as typed. */
 export const readQuery = (

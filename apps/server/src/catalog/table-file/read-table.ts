@@ -1,8 +1,8 @@
 import type { ImportOptions } from '@hanjeong/contract';
 import { IMPORT_LIMITS, type Bilingual } from '@hanjeong/rules';
 import { invalidInput, Refusal } from '../../platform/refusal.ts';
+import { BATCH, inTurns } from '../in-turns.ts';
 import { FOREIGN_MONEY, labelKey } from './cells.ts';
-import { inTurns } from './in-turns.ts';
 import { HEADER_SEARCH_ROWS, readGrid, tooManyRows, type Grid } from './read-grid.ts';
 
 export interface FieldSpec {
@@ -19,8 +19,9 @@ export interface Table<Field extends string> {
   columns: { header: string; field: Field | null; sample: string }[];
   /** Fields that have a column or a set value. */
   given: Set<Field>;
-  /** Empty cells, and those that say "none", are left out. */
-  rows: { row: number; cells: Cells<Field>; overflows: boolean }[];
+  hasValues: (field: Field) => boolean;
+  /** The next rows, which the table then lets go of. Empty cells, and those that say "none", are left out. */
+  takeRows: () => { row: number; cells: Cells<Field>; overflows: boolean }[];
 }
 
 const NONE = /^([-–—]+|n\/a|#n\/a|null|없음|미정)$/i;
@@ -106,20 +107,23 @@ export async function readTable<Field extends string>(
   }
 
   const defaults = Object.fromEntries([...set].filter(([, value]) => value)) as Cells<Field>;
-  const rows: Table<Field>['rows'] = [];
+  const lines: { row: number; line: string[] }[] = [];
   await inTurns(grid, (line, index) => {
     const repeatsHeader = () => headers.every((header, at) => header === tidy(line[at] ?? ''));
-    if (index <= headerIndex || !line.some((cell) => cell.trim()) || repeatsHeader()) return;
+    if (index > headerIndex && line.some((cell) => cell.trim()) && !repeatsHeader())
+      lines.push({ row: index + 1, line });
+  });
+  if (lines.length > IMPORT_LIMITS.rows) throw tooManyRows();
+  const cellsOf = (line: string[]) => {
     const cells = { ...defaults };
     for (const [at, field] of fieldAt) {
       const value = valueOf(line[at]);
       if (value) cells[field] = value;
     }
-    rows.push({ row: index + 1, cells, overflows: line.slice(headers.length).some((cell) => cell.trim()) });
-  });
-  if (rows.length > IMPORT_LIMITS.rows) throw tooManyRows();
+    return cells;
+  };
 
-  const firstLines = rows.slice(0, 20).map(({ row }) => grid[row - 1] ?? []);
+  const firstLines = lines.slice(0, 20).map(({ line }) => line);
   const columns = headers.map((header, at) => ({
     header,
     field: fieldAt.get(at) ?? null,
@@ -132,6 +136,15 @@ export async function readTable<Field extends string>(
   return {
     columns: columns.filter(({ header, sample }) => header || sample),
     given: new Set([...fieldAt.values(), ...(Object.keys(defaults) as Field[])]),
-    rows,
+    hasValues(field) {
+      const [at = -1] = [...fieldAt].find(([, held]) => held === field) ?? [];
+      return field in defaults || (at >= 0 && lines.some(({ line }) => valueOf(line[at])));
+    },
+    takeRows: () =>
+      lines.splice(0, BATCH).map(({ row, line }) => ({
+        row,
+        cells: cellsOf(line),
+        overflows: line.slice(headers.length).some((cell) => cell.trim()),
+      })),
   };
 }

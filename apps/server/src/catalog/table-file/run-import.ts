@@ -2,21 +2,30 @@ import type { ImportOptions, ImportReport } from '@hanjeong/contract';
 import type { Bilingual, DateOrder, Language } from '@hanjeong/rules';
 import type { Context } from '../../platform/context.ts';
 import { Refusal } from '../../platform/refusal.ts';
+import { inTurns } from '../in-turns.ts';
 import { RowProblem } from './cells.ts';
-import { inTurns } from './in-turns.ts';
 import { readTable, type Cells, type FieldSpec } from './read-table.ts';
 import type { PackedFile } from './zip.ts';
 
 const REFUSALS_LISTED = 1000;
 const NOTES_LISTED = 200;
 
+export interface ReadRow<T> {
+  row: number;
+  value: T;
+}
+
 export interface ImportJob<Field extends string> {
   /** Nothing may be written. */
   dryRun: boolean;
   dateOrder?: DateOrder;
   photos: PackedFile[];
-  /** Reads every row. One whose reader throws a RowProblem is refused and left out. */
-  readRows: <T>(read: (cells: Cells<Field>) => T) => Promise<{ row: number; value: T }[]>;
+  /** Whether any row that is still unread gives this field. */
+  hasValues: (field: Field) => boolean;
+  /** Reads every row, once. One whose reader throws a RowProblem is refused and left out. */
+  readBatches: <T>(read: (cells: Cells<Field>) => T) => AsyncIterable<ReadRow<T>[]>;
+  /** The same, all at once. */
+  readRows: <T>(read: (cells: Cells<Field>) => T) => Promise<ReadRow<T>[]>;
   refuse: (row: number, cause: Bilingual) => void;
   note: (note: Bilingual) => void;
   onProgress?: (done: number, total: number) => void;
@@ -44,7 +53,7 @@ export async function runImport<Field extends string>(
   options: RunOptions = {},
 ): Promise<ImportReport> {
   const { dryRun = false, language = 'en', photos = [], dateOrder, onProgress } = options;
-  const { columns, given, rows } = await readTable(bytes, importer.fields, options);
+  const { columns, given, hasValues, takeRows } = await readTable(bytes, importer.fields, options);
   const missingFields = importer.required.flatMap((group) =>
     group.some((field) => given.has(field)) ? [] : group.slice(0, 1),
   );
@@ -64,27 +73,35 @@ export async function runImport<Field extends string>(
     onProgress,
     refuse,
     note: (note) => void (notes.size < NOTES_LISTED && notes.add(note[language])),
+    hasValues,
     async readRows<T>(read: (cells: Cells<Field>) => T) {
-      const values: { row: number; value: T }[] = [];
-      await inTurns(rows, ({ row, cells, overflows }) => {
-        try {
-          if (overflows)
-            throw new RowProblem(
-              '머리글보다 칸이 많아요. 쉼표가 든 값은 따옴표로 감싸 주세요',
-              'It has more cells than the header. Put values that hold a separator in quotes',
-            );
-          if (Object.values<string | undefined>(cells).some((cell) => cell?.includes('\ufffd')))
-            throw new RowProblem(
-              '깨진 글자가 있어요. UTF-8로 다시 저장해 주세요',
-              'It has broken characters. Save it again as UTF-8',
-            );
-          values.push({ row, value: read(cells) });
-        } catch (error) {
-          if (!(error instanceof RowProblem)) throw error;
-          refuse(row, error.wording);
-        }
-      });
+      const values: ReadRow<T>[] = [];
+      for await (const batch of job.readBatches(read)) values.push(...batch);
       return values;
+    },
+    async *readBatches<T>(read: (cells: Cells<Field>) => T) {
+      for (let rows = takeRows(); rows.length > 0; rows = takeRows()) {
+        const values: ReadRow<T>[] = [];
+        await inTurns(rows, ({ row, cells, overflows }) => {
+          try {
+            if (overflows)
+              throw new RowProblem(
+                '머리글보다 칸이 많아요. 쉼표가 든 값은 따옴표로 감싸 주세요',
+                'It has more cells than the header. Put values that hold a separator in quotes',
+              );
+            if (Object.values<string | undefined>(cells).some((cell) => cell?.includes('\ufffd')))
+              throw new RowProblem(
+                '깨진 글자가 있어요. UTF-8로 다시 저장해 주세요',
+                'It has broken characters. Save it again as UTF-8',
+              );
+            values.push({ row, value: read(cells) });
+          } catch (error) {
+            if (!(error instanceof RowProblem)) throw error;
+            refuse(row, error.wording);
+          }
+        });
+        yield values;
+      }
     },
   };
   const counts =

@@ -4,7 +4,7 @@ import { inTransaction, type Context } from '../../platform/context.ts';
 import { readFact, settleFact } from '../../platform/database/store-facts.ts';
 import { decodeCursor, toPage } from '../../platform/paging.ts';
 import { found, invalidInput } from '../../platform/refusal.ts';
-import { learnWords } from '../search/index-products.ts';
+import { learnWords } from '../search/learn-words.ts';
 import { STARTER_ALIASES } from '../search/starter-words.ts';
 import { compact, wordsOf } from '../search/words.ts';
 import { lockCatalog } from '../version.ts';

@@ -31,9 +31,9 @@ export async function listProductsForStaff(
   if (before) products = products.where('id', '<', before);
   if (q && archived) products = products.where(holdsText('name_ko, name_en, model_numbers', q));
   if (q && !archived) {
-    const { matches } = await readQuery(ctx, await catalogVersion(ctx), q);
+    const { terms } = await readQuery(ctx, await catalogVersion(ctx), q);
     products = products.where(
-      sql<boolean>`id in (select product_id from product_search search where ${matches()}) /* replan */`,
+      sql<boolean>`id in (select product_id from product_search where tokens @@ ${terms.query}::tsquery) /* replan */`,
     );
   }
   const rows = await products

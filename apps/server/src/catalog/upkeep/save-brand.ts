@@ -4,23 +4,24 @@ import { v7 as newId } from 'uuid';
 import type { Context } from '../../platform/context.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
 import { BrandBook } from '../brand-book.ts';
-import { selectRecords } from '../product-record.ts';
 import { indexProducts } from '../search/index-products.ts';
 import { lockCatalog } from '../version.ts';
-import { WRITE_BATCH } from '../write-products.ts';
 import { replacePhotos } from './replace-photos.ts';
 
 /** Saves the book, and makes the products of the renamed brands findable by the new names. */
 export async function reindexBrands(ctx: Context, brands: BrandBook, renamedIds: string[]): Promise<void> {
   await brands.save(ctx);
   if (renamedIds.length === 0) return;
-  const products = await selectRecords(ctx)
-    .where(
-      sql<boolean>`id in (select product_id from product_listings where brand_ids && ${renamedIds}::uuid[])`,
-    )
-    .execute();
-  for (let done = 0; done < products.length; done += WRITE_BATCH)
-    await indexProducts(ctx, products.slice(done, done + WRITE_BATCH), brands);
+  const { rows } = await sql<{ id: string }>`
+    select product_id id from product_listings
+    where shelf_id = any(array(select id from shelves where brand_ids && ${renamedIds}::uuid[]))`.execute(
+    ctx.db,
+  );
+  await indexProducts(
+    ctx,
+    rows.map(({ id }) => id),
+    brands,
+  );
 }
 
 /** Runs in the transaction of the staff request. */
@@ -43,9 +44,8 @@ export async function saveBrand(ctx: Context, staffId: string, input: BrandInput
 
 export async function setBrandArchived(ctx: Context, id: string, archived: boolean): Promise<void> {
   await lockCatalog(ctx);
-  // Counted, because with a limit PostgreSQL expects an early match and scans the table instead of the index.
-  const { rows } = await sql<{ onSale: number }>`
-    select count(*) on_sale from product_listings where brand_ids @> array[${id}::uuid]`.execute(ctx.db);
+  const { rows } = await sql<{ onSale: number | null }>`
+    select sum(products) on_sale from shelves where ${id}::uuid = any(brand_ids)`.execute(ctx.db);
   if (archived && rows[0]?.onSale) throw new Refusal('brand_in_use');
   found(
     await ctx.db

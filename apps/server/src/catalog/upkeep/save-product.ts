@@ -23,7 +23,8 @@ export async function saveProduct(ctx: Context, staffId: string, input: ProductI
   const brands = await BrandBook.load(ctx);
   if (![brandId, ...input.collaboratorIds].every(brands.get)) throw invalidInput('brandId', 'is not a brand');
 
-  const finder = await ProductFinder.load(ctx, [brandId]);
+  const finder = new ProductFinder();
+  await finder.load(ctx, [input]);
   const twins = finder.find(brandId, input);
   if (twins[0] && !twins.some((twin) => twin.id === id))
     throw new Refusal('product_exists', { productId: twins[0].id });
@@ -48,5 +49,5 @@ export async function setProductArchived(ctx: Context, id: string, archived: boo
   await ctx.db.updateTable('products').set({ archivedAt: product.archivedAt }).where('id', '=', id).execute();
   await ctx.db.deleteFrom('productSearch').where('productId', '=', id).execute();
   await reviveBrands(ctx, [product]);
-  await indexProducts(ctx, [product], await BrandBook.load(ctx));
+  await indexProducts(ctx, [id], await BrandBook.load(ctx));
 }

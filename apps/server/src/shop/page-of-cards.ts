@@ -1,0 +1,46 @@
+import type { ListingCard } from '@hanjeong/contract';
+import { sql, type Expression } from 'kysely';
+import { productFacts } from '../catalog/index.ts';
+import type { Context } from '../platform/context.ts';
+import { compileOnce } from '../platform/database/compile-once.ts';
+import { toPage } from '../platform/paging.ts';
+import { joinQuote } from './listing-card.ts';
+import { sortName, type Paging } from './places.ts';
+import { VERSION_COLUMNS, type Versions } from './versions.ts';
+
+type Price = number | null;
+export type Quoted = Versions & {
+  rows: [place: [id: string, keys: number[]], lowestAsk: Price, fastAsk: Price, highestBid: Price][];
+};
+
+/** Adds the present prices to the places of a ranking. One JSON value is cheaper to read than a row for each. */
+export const quoted = (places: Expression<unknown>, size?: string | Expression<string>) => sql<Quoted>`
+  select ${VERSION_COLUMNS},
+    coalesce(json_agg(json_build_array(place, lowest_ask, fast_ask, highest_bid) order by position), '[]') "rows"
+  from json_array_elements((${places})::json) with ordinality page (place, position), lateral (
+    select lowest_ask, fast_ask, highest_bid from cast(place ->> 0 as uuid) ranked (id) ${joinQuote('ranked.id', size)}
+    limit 1) prices`;
+
+const quoteProducts = compileOnce<{ places: string }, Quoted>((slot) => quoted(slot('places')));
+const quoteSize = compileOnce<{ places: string; size: string }, Quoted>((slot) =>
+  quoted(slot('places'), slot('size')),
+);
+
+export const quotePlaces = async (ctx: Context, places: string, size?: string) =>
+  (await (size ? quoteSize(ctx, { places, size }) : quoteProducts(ctx, { places })))[0] as Quoted;
+
+export async function pageOfCards(ctx: Context, { rows, version }: Quoted, { limit, sort }: Paging) {
+  const page = toPage(rows, limit, ([[id, keys]]) => [sortName(sort), keys, id]);
+  const factsOf = await productFacts(
+    ctx,
+    version,
+    page.items.map(([[id]]) => id),
+  );
+  const items = page.items.map(([[id], lowestAsk, fastAsk, highestBid]): ListingCard => ({
+    lowestAsk,
+    fastAsk,
+    highestBid,
+    ...factsOf(id),
+  }));
+  return { items, nextCursor: page.nextCursor };
+}

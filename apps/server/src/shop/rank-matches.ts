@@ -1,0 +1,66 @@
+import { sql } from 'kysely';
+import { closeness } from '../catalog/index.ts';
+import type { Context } from '../platform/context.ts';
+import { ordering, type Paging } from './places.ts';
+import { onShelves, pricedMatches, runOn, unpricedMemo, type Search, type SearchSlots } from './selection.ts';
+import { isCostly, selectTally, type Tally } from './tally.ts';
+
+/** How many matches, and then how many of the most popular products, compete to be suggested. */
+const CANDIDATES = sql.lit(1000);
+
+const byCloseness = (slot: SearchSlots, paging: Paging) =>
+  ordering(
+    [
+      [closeness(slot), 'int'],
+      [sql`search.popularity`, 'float8'],
+      [sql`-coalesce(search.ko_length, search.en_length, 0)`, 'int'],
+    ],
+    paging,
+  );
+
+type Ranked = Tally & { places: string };
+
+const rememberedRankings = unpricedMemo<Ranked>(isCostly);
+
+/** No index holds the order by closeness, so one pass over the matches both ranks and counts them. */
+export const rankMatches = (ctx: Context, search: Search, paging: Paging): Promise<Ranked> =>
+  rememberedRankings(ctx, search, [search.popularityVersion, paging], async () => {
+    const rows = await runOn(ctx, search, ['matches', paging], (slot) => {
+      const { columns, pageOf, placesOf } = byCloseness(slot, paging);
+      const chosen = sql`select * from matches where ${onShelves(search.filters, slot, 'shelf_id')}`;
+      return sql<Ranked>`
+        with matches as materialized (select ${columns}, search.shelf_id from ${pricedMatches(search.filters, slot)})
+        select ${placesOf(pageOf(chosen))} places, tally.*
+        from (${selectTally(sql`select shelf_id, count(*) from matches group by 1`)}) tally`;
+    });
+    return rows[0] as Ranked;
+  });
+
+interface Suggested {
+  places: string;
+  isCommon: boolean;
+}
+
+const rememberedSuggestions = unpricedMemo<Suggested>(({ isCommon }) => isCommon);
+
+/** A word's first letters can match half the catalog. Only some matches are then ranked, and the popular ones. */
+export const rankSuggestions = (ctx: Context, search: Search, paging: Paging): Promise<Suggested> =>
+  rememberedSuggestions(ctx, search, search.popularityVersion, async () => {
+    const rows = await runOn(ctx, search, ['suggestions', paging], (slot) => {
+      const { columns, pageOf, placesOf } = byCloseness(slot, paging);
+      const matches = pricedMatches(search.filters, slot);
+      const candidates = sql`
+        select * from sample union
+        select hit.*
+        from (select product_id id from product_listings order by popularity desc, product_id desc limit ${CANDIDATES}) popular,
+          lateral (select ${columns} from ${matches} and product_id = popular.id offset 0) hit
+        where (select is_common from sampled)`;
+      // Without MATERIALIZED the planner expects early hits, and scans the table for a query that has few.
+      return sql<Suggested>`
+        with matches as materialized (select ${columns} from ${matches}),
+        sample as (select * from matches limit ${CANDIDATES}),
+        sampled as (select count(*) = ${CANDIDATES} is_common from sample)
+        select ${placesOf(pageOf(candidates))} places, is_common from sampled`;
+    });
+    return rows[0] as Suggested;
+  });
