@@ -1,11 +1,12 @@
-import { Day, Id, MomentInput } from '@hanjeong/contract';
-import { addDays, kstDay, weekStartOf, type KstDay, type ReleaseStatus } from '@hanjeong/rules';
+import { Day, Id, MomentInput, ReleaseEvent } from '@hanjeong/contract';
+import { addDays, kstDay, SECOND, weekStartOf, type KstDay, type ReleaseStatus } from '@hanjeong/rules';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Context } from '../platform/context.ts';
+import { pageEncoder } from '../platform/http/encoded-page.ts';
 import { decodeCursor, toPage } from '../platform/paging.ts';
 import { invalidInput } from '../platform/refusal.ts';
-import { selectReleases, showReleases, type ReleaseQuery } from './show-releases.ts';
+import { selectReleases, showReleases, type Figures, type ReleaseQuery } from './show-releases.ts';
 
 interface Range {
   from: KstDay;
@@ -26,15 +27,26 @@ async function pageOf(ctx: Context, chosen: ReleaseQuery, { from, productId, lim
     );
   }
   const rows = await releases
+    .select([
+      'day',
+      sql<number | null>`date_part('epoch', starts_at)`.as('startSeconds'),
+      sql<number>`(select version from catalog_version)`.as('catalogVersion'),
+    ])
     .orderBy('day')
     .orderBy('startsAt')
     .orderBy('id')
     .limit(limit + 1)
     .execute();
-  return toPage(await showReleases(ctx, rows), limit, ({ day, startsAt, id }) => [day, startsAt, id]);
+  return toPage(rows, limit, ({ day, startSeconds, id }) => [
+    day,
+    startSeconds && new Date(Math.round(startSeconds * SECOND)),
+    id,
+  ]);
 }
 
-export function listReleases(
+const encodePage = pageEncoder(ReleaseEvent, (row: Figures) => Object.values(row).join(), showReleases);
+
+export async function listReleases(
   ctx: Context,
   userId: string | null,
   query: Omit<Range, 'from'> & { from?: KstDay; to?: KstDay },
@@ -43,10 +55,11 @@ export function listReleases(
   const to = query.to ?? addDays(from, 6);
   if (to < from) throw invalidInput('to', 'must not be before from');
   const shown = selectReleases(ctx, userId).where('status', '<>', 'draft').where('day', '<=', to);
-  return pageOf(ctx, shown, { ...query, from });
+  return encodePage(ctx, await pageOf(ctx, shown, { ...query, from }));
 }
 
-export function listForStaff(ctx: Context, { status, ...range }: Range & { status?: ReleaseStatus }) {
+export async function listForStaff(ctx: Context, { status, ...range }: Range & { status?: ReleaseStatus }) {
   const all = selectReleases(ctx, null);
-  return pageOf(ctx, status ? all.where('status', '=', status) : all, range);
+  const { items, nextCursor } = await pageOf(ctx, status ? all.where('status', '=', status) : all, range);
+  return { items: await showReleases(ctx, items), nextCursor };
 }

@@ -7,6 +7,7 @@ import { sql } from 'kysely';
 import { afterAll, describe, expect, test } from 'vitest';
 import { inTransaction } from '../platform/context.ts';
 import { refusalOf, startTestServer } from '../testing/index.ts';
+import { openMarket } from '../testing/market.ts';
 import { eraseReleasesData } from './index.ts';
 
 type Terms = RequestOf<'POST /staff/releases'>['body'];
@@ -105,6 +106,27 @@ describe('the calendar', () => {
       alert: false,
       alertCount: 0,
     });
+  });
+
+  test('a list that was read before shows each later change, and nobody else’s alert', async () => {
+    const market = await openMarket(server);
+    const { productId } = market;
+    const release = await publish({ productId });
+    const listedFor = async (api = server.guest) =>
+      (await api.call('GET /releases', { query: { productId, from: release.day } })).items[0];
+    expect(await listedFor()).toMatchObject({ retailerName: 'Corner Shop', lowestAsk: null });
+
+    await release.edit({ retailerName: '모퉁이 "가게" 🙂' });
+    expect(await listedFor()).toMatchObject({ retailerName: '모퉁이 "가게" 🙂' });
+    await market.ask(await server.member(), 200_000);
+    await server.sweep('refresh listings');
+    expect(await listedFor()).toMatchObject({ lowestAsk: 200_000 });
+    await sql`update products set name_ko = '새 이름' where id = ${productId}`.execute(server.ctx.db);
+    expect(await listedFor()).toMatchObject({ product: { name: '새 이름' } });
+    expect(await listedFor((await watcherOf(release)).api)).toMatchObject({ alert: true, alertCount: 1 });
+    expect(await listedFor()).toEqual(
+      await server.guest.call('GET /releases/:id', { params: release.params }),
+    );
   });
 
   test('a draft is hidden until its set time, when open apps hear of it', async () => {
@@ -223,7 +245,7 @@ describe('alerts', () => {
     await release.edit({ startsAt: fromNow(3 * HOUR) });
     await pass(HOUR);
     expect(await kindsIn(member)).toEqual(['starting', 'moved']);
-    expect(await member.api.call('GET /releases/:id', release)).toMatchObject({
+    expect(await member.api.call('GET /releases/:id', { params: release.params })).toMatchObject({
       moved: { startsAt: release.startsAt },
     });
     await pass(90 * MINUTE);
@@ -372,6 +394,9 @@ test("erasing a member's data takes their alerts out of the counts and ends thei
   const [member] = [await watcherOf(release), await watcherOf(release)];
   const { path } = await member.api.call('PUT /me/release-calendar');
   await inTransaction(server.ctx, (ctx) => eraseReleasesData(ctx, member.id));
-  expect(await member.api.call('GET /releases/:id', release)).toMatchObject({ alert: false, alertCount: 1 });
+  expect(await member.api.call('GET /releases/:id', { params: release.params })).toMatchObject({
+    alert: false,
+    alertCount: 1,
+  });
   expect((await fetch(server.url + path)).status).toBe(404);
 });

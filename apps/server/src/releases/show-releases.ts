@@ -1,12 +1,9 @@
 import type { ReleaseEvent } from '@hanjeong/contract';
-import { SECOND, type RaffleOutcome } from '@hanjeong/rules';
+import type { RaffleOutcome } from '@hanjeong/rules';
 import { sql } from 'kysely';
 import { productBrief } from '../catalog/index.ts';
-import { perServer, type Context } from '../platform/context.ts';
+import type { Context } from '../platform/context.ts';
 import { found } from '../platform/refusal.ts';
-
-/** How long a product's new name or photo may take to reach the calendar. */
-const FACTS_LIFETIME = 10 * SECOND;
 
 /** "A x B", for partners that are no brand of the catalog. A console's "Series X" is not one. */
 const CROSSED_NAMES = /(?<!series|시리즈)\s[x×]\s/i;
@@ -25,7 +22,7 @@ export const selectReleases = (ctx: Context, userId: string | null) =>
     ]);
 
 export type ReleaseQuery = ReturnType<typeof selectReleases>;
-type Figures = Awaited<ReturnType<ReleaseQuery['executeTakeFirstOrThrow']>>;
+export type Figures = Awaited<ReturnType<ReleaseQuery['executeTakeFirstOrThrow']>>;
 
 const iso = (moment: Date | null) => moment?.toISOString() ?? null;
 
@@ -51,27 +48,16 @@ async function readFacts(ctx: Context, ids: string[]) {
   }));
 }
 
-type Facts = Awaited<ReturnType<typeof readFacts>>[number];
-
-const factsCache = perServer(() => ({ since: 0, byId: new Map<string, Facts>() }));
-
-function knownFacts(ctx: Context): Map<string, Facts> {
-  // What a transaction reads may yet be rolled back.
-  if (ctx.db.isTransaction) return new Map();
-  const cache = factsCache(ctx);
-  if (performance.now() - cache.since > FACTS_LIFETIME)
-    Object.assign(cache, { since: performance.now(), byId: new Map() });
-  return cache.byId;
-}
-
-/** Everyone reads the same week, so a release's times and product are kept until its revision changes. */
+/** Completes the rows, in their order. Only a draft that was deleted meanwhile is left out. */
 export async function showReleases(ctx: Context, rows: Figures[]) {
-  const facts = knownFacts(ctx);
-  const stale = rows.filter(({ id, revision }) => facts.get(id)?.revision !== revision).map(({ id }) => id);
-  if (stale.length > 0) for (const fresh of await readFacts(ctx, stale)) facts.set(fresh.id, fresh);
+  const facts = await readFacts(
+    ctx,
+    rows.map(({ id }) => id),
+  );
+  const byId = new Map(facts.map((release) => [release.id, release]));
   return rows.flatMap((row) => {
-    const known = facts.get(row.id);
-    return known ? [{ ...known, ...row } satisfies ReleaseEvent] : [];
+    const known = byId.get(row.id);
+    return known ? [{ ...row, ...known, alertCount: row.alertCount } satisfies ReleaseEvent] : [];
   });
 }
 

@@ -31,6 +31,26 @@ test('acceptance check 8: a first post of 2 photos and 1 product shows in Newest
   expect(await walkFeed(server.guest, { productId: await server.product() })).toEqual([]);
 });
 
+test('a feed that was read before shows each later change, and nobody else’s like', async () => {
+  const [author, market] = [await server.member(), await openMarket(server)];
+  const { productId } = market;
+  const post = await publish(author, { productIds: [productId] });
+  const shownTo = async (api = server.guest) =>
+    (await api.call('GET /posts', { query: { productId } })).items[0];
+  expect(await shownTo()).toEqual(post);
+
+  await market.ask(author, 200_000);
+  await server.sweep('refresh listings');
+  expect(await shownTo()).toMatchObject({ tags: [{ lowestAsk: 200_000 }] });
+  await sql`update products set name_ko = '새 이름' where id = ${productId}`.execute(server.ctx.db);
+  expect(await shownTo()).toMatchObject({ tags: [{ product: { name: '새 이름' } }] });
+  await author.api.call('PATCH /me', { body: { nickname: '바뀐이름' } });
+  expect(await shownTo()).toMatchObject({ author: { nickname: '바뀐이름' } });
+  await author.api.call('PUT /posts/:id/like', about(post));
+  expect(await shownTo(author.api)).toMatchObject({ liked: true, likeCount: 1 });
+  expect(await shownTo()).toMatchObject({ liked: false, likeCount: 1 });
+});
+
 test('a repeated request makes one post', async () => {
   const author = await server.member();
   const [body, key] = [{ photoUrls: [await uploadPhoto(author)] }, randomUUID()];

@@ -1,5 +1,7 @@
+import { StylePost } from '@hanjeong/contract';
 import { z } from 'zod';
 import type { Context } from '../platform/context.ts';
+import { pageEncoder } from '../platform/http/encoded-page.ts';
 import { decodeCursor, toPage } from '../platform/paging.ts';
 import { Refusal } from '../platform/refusal.ts';
 import { choosePosts, type Scope } from './choose-posts.ts';
@@ -49,16 +51,12 @@ async function entriesOf(ctx: Context, scope: Scope, query: FeedQuery): Promise<
   return posts.map((post) => ({ post, position: post.position }));
 }
 
+const encodePage = pageEncoder(StylePost, ({ stored }: PostRow) => stored, showPosts);
+
 export async function listPosts(ctx: Context, viewerId: ViewerId, query: FeedQuery) {
   if (!viewerId && (query.feed === 'following' || query.feed === 'saved'))
     throw new Refusal('unauthenticated');
   const entries = await entriesOf(ctx, { ...query, viewerId }, query);
   const { items, nextCursor } = toPage(entries, query.limit, ({ position }) => position);
-  return {
-    items: await showPosts(
-      ctx,
-      items.map(({ post }) => post),
-    ),
-    nextCursor,
-  };
+  return encodePage(ctx, { items: items.map(({ post }) => post), nextCursor });
 }

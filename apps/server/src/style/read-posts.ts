@@ -5,7 +5,7 @@ import type { Context } from '../platform/context.ts';
 import { found } from '../platform/refusal.ts';
 import { authorBrief, findPost, followedBy, type ViewerId } from './visibility.ts';
 
-export interface PostRow {
+interface StoredPost {
   id: string;
   authorId: string;
   author: StyleAuthor;
@@ -15,12 +15,17 @@ export interface PostRow {
   commentCount: number;
   edited: boolean;
   hidden: boolean;
-  createdAt: Date;
+  createdAt: string;
   tags: (Omit<PostTag, 'product'> & { productId: string })[];
   followed: boolean;
   liked: boolean;
   saved: boolean;
   catalogVersion: number;
+}
+
+/** All that the database says of a post for one viewer, as the JSON of a StoredPost. */
+export interface PostRow {
+  stored: string;
 }
 
 const tagsOfPost = sql`(
@@ -37,24 +42,27 @@ const markedBy = (viewerId: Expression<ViewerId>, table: 'post_likes' | 'post_sa
   sql<boolean>`coalesce((select true from ${sql.table(table)} where post_seq = posts.seq and user_id = ${viewerId}), false)`;
 
 /** Selects a PostRow from `posts`. */
-export const postColumns = (viewerId: Expression<ViewerId>) => sql`
-  id, author_id, photos, caption, like_count, comment_count, edited, hidden, created_at,
-  ${authorBrief('posts.authorId')} author, ${tagsOfPost} tags, ${followedBy(viewerId, 'posts.authorId')} followed,
-  ${markedBy(viewerId, 'post_likes')} liked, ${markedBy(viewerId, 'post_saves')} saved,
-  (select version from catalog_version) catalog_version`;
+export const postColumns = (viewerId: Expression<ViewerId>) => sql`(
+  select to_json(post)::text from (
+    select id, author_id "authorId", photos, caption, like_count "likeCount", comment_count "commentCount", edited, hidden,
+      created_at "createdAt", ${authorBrief('posts.authorId')} author, ${tagsOfPost} tags,
+      ${followedBy(viewerId, 'posts.authorId')} followed,
+      ${markedBy(viewerId, 'post_likes')} liked, ${markedBy(viewerId, 'post_saves')} saved,
+      (select version from catalog_version) "catalogVersion") post) as stored`;
 
 /** Completes the rows with their tagged products. */
-export async function showPosts(ctx: Context, rows: PostRow[]) {
-  const productIdsOf = ({ tags }: PostRow) => tags.map(({ productId }) => productId);
+export async function showPosts(ctx: Context, postRows: PostRow[]) {
+  const rows = postRows.map(({ stored }) => JSON.parse(stored) as StoredPost);
+  const productIdsOf = ({ tags }: StoredPost) => tags.map(({ productId }) => productId);
   const factsOf = await productFacts(ctx, rows[0]?.catalogVersion ?? 0, rows.flatMap(productIdsOf));
-  return rows.map((post) =>
-    Object.assign(post, {
-      author: { followed: post.followed, ...post.author },
-      photoUrls: post.photos.map(({ url }) => url),
-      productIds: productIdsOf(post),
-      tags: post.tags.map((tag) => ({ product: factsOf(tag.productId), ...tag })),
-    }),
-  );
+  return rows.map((post) => ({
+    ...post,
+    createdAt: new Date(post.createdAt),
+    author: { followed: post.followed, ...post.author },
+    photoUrls: post.photos.map(({ url }) => url),
+    productIds: productIdsOf(post),
+    tags: post.tags.map((tag) => ({ product: factsOf(tag.productId), ...tag })),
+  }));
 }
 
 export async function readPost(ctx: Context, viewerId: ViewerId, postId: string) {

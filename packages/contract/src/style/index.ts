@@ -6,7 +6,7 @@ import { postEndpoints } from './posts.ts';
 export type { PostComment } from './comments.ts';
 export type { ModerationCase, ReportSubject } from './moderation.ts';
 export type { StyleAuthor, StyleProfile } from './people.ts';
-export type { PostPin, PostTag, StylePost } from './posts.ts';
+export { StylePost, type PostPin, type PostTag } from './posts.ts';
 
 export const styleEndpoints = {
   ...postEndpoints,

@@ -21,7 +21,7 @@ const PostTag = z.object({
 });
 export type PostTag = Wire<typeof PostTag>;
 
-const StylePost = z.object({
+export const StylePost = z.object({
   id: Id,
   authorId: Id,
   author: StyleAuthor.extend({ followed: z.boolean() }),

@@ -4,10 +4,11 @@ import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
 import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, jsonSchemaTransformObject, validatorCompiler } from 'fastify-type-provider-zod';
-import { z } from 'zod';
+import type { z } from 'zod';
 import manifest from '../../../../../package.json' with { type: 'json' };
 import type { Context } from '../context.ts';
 import { invalidInput, Refusal } from '../refusal.ts';
+import { serializerOf } from './encoded-page.ts';
 import { handleError } from './handle-error.ts';
 import { mountRoute, type Authenticate } from './mount-route.ts';
 import type { Route } from './route.ts';
@@ -43,11 +44,7 @@ export async function createHttp(
   }) as unknown as FastifyInstance;
   app.decorateRequest('caller', null);
   app.setValidatorCompiler(validatorCompiler);
-  // Parsing drops every field that the contract does not name, so a wide row cannot leak.
-  app.setSerializerCompiler<z.ZodType>(({ schema }) => {
-    let compiled: z.ZodType | undefined;
-    return (data) => JSON.stringify((compiled ??= z.compile(schema)).parse(data));
-  });
+  app.setSerializerCompiler<z.ZodType>(({ schema }) => serializerOf(schema));
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(() => {
     throw new Refusal('not_found');

@@ -8,6 +8,7 @@ import { asJson } from '../database/tables.ts';
 import { beginRequest, Replay, type KeyedRequest } from '../idempotency.ts';
 import { Refusal } from '../refusal.ts';
 import { digest } from '../secrets.ts';
+import { EncodedPage } from './encoded-page.ts';
 import type { Caller, Download, Route } from './route.ts';
 
 export type Authenticate = (ctx: Context, accessToken: string) => Promise<Caller | undefined>;
@@ -150,6 +151,8 @@ export function mountRoute(
         if (error instanceof Replay && error.status === 200) return error.body;
         throw error;
       });
+      if (result instanceof EncodedPage)
+        return reply.type('application/json; charset=utf-8').send(result.bytes);
       if (endpoint.download) return sendFile(reply, endpoint.download, result as Download);
       return endpoint.response ? result : reply.code(204 as never).send();
     },

@@ -4,6 +4,7 @@ import type { FastifyRequest } from 'fastify';
 import type { z } from 'zod';
 import type { Context } from '../context.ts';
 import type { KeyedRequest } from '../idempotency.ts';
+import type { EncodedPage } from './encoded-page.ts';
 
 export interface Caller {
   id: string;
@@ -37,7 +38,7 @@ export interface Call<Spec> {
 }
 
 type Answer<Spec> = Spec extends { response: infer Schema }
-  ? z.input<Schema>
+  ? z.input<Schema> | (z.input<Schema> extends { nextCursor: unknown } ? EncodedPage : never)
   : Spec extends { download: string }
     ? Download
     : unknown;
