@@ -38,6 +38,7 @@ export const brandNamed = (name: string): BrandNames =>
 export class BrandBook {
   private readonly byId = new Map<string, BrandRecord>();
   private readonly byName = new Map<string, BrandRecord>();
+  private readonly answers = new Map<string, BrandRecord | undefined>();
   private readonly unsaved = new Set<BrandRecord>();
 
   static async load({ db }: Context): Promise<BrandBook> {
@@ -48,6 +49,7 @@ export class BrandBook {
   }
 
   private enter(brand: BrandRecord) {
+    this.answers.clear();
     this.byId.set(brand.id, brand);
     for (const name of namesIn(brand)) if (!this.byName.has(keyOf(name))) this.byName.set(keyOf(name), brand);
   }
@@ -59,6 +61,13 @@ export class BrandBook {
   namesOf = (id: string): string[] => namesIn(this.byId.get(id) ?? {});
 
   find(names: BrandNames): BrandRecord | undefined {
+    // An import asks for the same few brands on every row.
+    const asked = `${names.nameEn}\0${names.nameKo}`;
+    if (!this.answers.has(asked)) this.answers.set(asked, this.lookUp(names));
+    return this.answers.get(asked);
+  }
+
+  private lookUp(names: BrandNames): BrandRecord | undefined {
     const given = namesIn(names).map(keyOf);
     const translated = given.flatMap((key) => namesIn(WELL_KNOWN.get(key) ?? {}).map(keyOf));
     return [...given, ...translated].map((key) => this.byName.get(key)).find(Boolean);

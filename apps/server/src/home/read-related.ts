@@ -8,6 +8,8 @@ import { listingCard } from '../shop/index.ts';
 const NEIGHBOURS_EACH_WAY = 24;
 const RAIL_LENGTH = 12;
 const FROM_SAME_BRAND = 6;
+/** One brand can be nearly all of a category, so the look for others stops after so many products. */
+const POPULAR_CANDIDATES = 1000;
 
 const SORT_NAME = sql`coalesce(products.name_en, products.name_ko) collate "C"`;
 
@@ -38,10 +40,16 @@ async function popularFromOtherBrands(
   ctx: Context,
   { category, brandId }: ListingCard,
 ): Promise<ListingCard[]> {
-  const rows = await ctx.db
+  const candidates = ctx.db
     .selectFrom('productListings')
-    .select(listingCard('productListings.productId').as('card'))
+    .select(['productId', 'brandId', 'popularity'])
     .where('category', '=', category)
+    .orderBy('popularity', 'desc')
+    .orderBy('productId', 'desc')
+    .limit(POPULAR_CANDIDATES);
+  const rows = await ctx.db
+    .selectFrom(candidates.as('candidate'))
+    .select(listingCard('candidate.productId').as('card'))
     .where('brandId', '!=', brandId)
     .orderBy('popularity', 'desc')
     .orderBy('productId', 'desc')

@@ -28,10 +28,11 @@ insert into product_listings
   select product_id, category, brand_id, release_price, release_date, lowest_ask, fast_ask, highest_bid, popularity, shelf_id
   from old_listings order by product_id;
 drop index product_listings_fast_ask_idx, product_listings_popularity_idx;
-create index on product_listings (shelf_id);
 create index on product_listings (category, popularity, product_id);
-create index on product_listings (category, (coalesce(highest_bid, 0)), product_id);
-create index on product_listings (category, (coalesce(release_date - date '1900-01-01', -1)), product_id);
+create index on product_listings (shelf_id, popularity, product_id);
+create index on product_listings (shelf_id, (-coalesce(lowest_ask, 2000000000)), product_id);
+create index on product_listings (shelf_id, (coalesce(highest_bid, 0)), product_id);
+create index on product_listings (shelf_id, (coalesce(release_date - date '1900-01-01', -1)), product_id);
 create index on product_listings ((-coalesce(fast_ask, 2000000000)), product_id) where fast_ask is not null;
 create index product_listings_fast on product_listings (popularity, product_id) where fast_ask is not null;
 create index product_listings_below on product_listings (popularity, product_id) where lowest_ask < release_price;
@@ -169,5 +170,10 @@ create index on products using hash (name_key(name_en));
 -- Each repeats another index.
 drop index products_brand_id_idx, archived_products;
 
+-- No plan depends on these, and sorting their samples is most of the analyze that ends an import.
+alter table products alter name_ko set statistics 0, alter name_en set statistics 0, alter aliases set statistics 0,
+  alter model_numbers set statistics 0, alter image_urls set statistics 0, alter sizes set statistics 0,
+  alter facts set statistics 0;
+alter table product_search alter keys set statistics 0;
 analyze products, shelves, product_listings, product_search;
 `;

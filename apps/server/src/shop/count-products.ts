@@ -8,13 +8,13 @@ import {
   onShelves,
   pricesOf,
   runOn,
-  startSearch,
+  searchWith,
   withFilters,
   type Filters,
   type Search,
 } from './selection.ts';
 import { shelfFilters, type Shelf } from './shelves.ts';
-import { tallyShelves, type Tally } from './tally.ts';
+import { isEmpty, tallyShelves, type Tally } from './tally.ts';
 import { readVersions } from './versions.ts';
 
 const BRANDS_IN_SHEET = 300;
@@ -89,12 +89,18 @@ function countListedSizes(search: Search, tally: Tally): SizeCount[] {
 }
 
 export async function countFacets(ctx: Context, filters: Filters) {
-  const search = await startSearch(ctx, await readVersions(ctx), filters);
+  const versions = await readVersions(ctx);
+  const { search, found: tally } = await searchWith(
+    ctx,
+    versions,
+    filters,
+    (search) => tallyShelves(ctx, search),
+    isEmpty,
+  );
   const totalWith = async (added: Filters) => {
     const narrowed = withFilters(search, added);
     return countProducts(narrowed, await tallyShelves(ctx, narrowed), 0).total;
   };
-  const tally = await tallyShelves(ctx, search);
   const anySize = withFilters(search, { size: undefined });
   const sizes = dependsOnPrices(filters)
     ? await countPricedSizes(ctx, anySize)

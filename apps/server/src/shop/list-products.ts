@@ -1,42 +1,44 @@
 import type { ProductQuery } from '@hanjeong/contract';
 import type { z } from 'zod';
-import { readAsTyped } from '../catalog/index.ts';
 import type { Context } from '../platform/context.ts';
 import { countProducts } from './count-products.ts';
 import { recordDemand } from './demand.ts';
-import { pageOfCards, quoted, quotePlaces, type Quoted } from './page-of-cards.ts';
+import { pageOfCards } from './page-of-cards.ts';
 import type { Paging } from './places.ts';
 import { rankMatches } from './rank-matches.ts';
-import { runOn, startSearch, unpricedMemo, type Filters } from './selection.ts';
-import { sortedPlaces } from './sort-products.ts';
-import { tallyShelves } from './tally.ts';
+import { searchWith, unpricedMemo, type Filters, type Search } from './selection.ts';
+import { quoteSorted } from './sort-products.ts';
+import { isEmpty, tallyShelves } from './tally.ts';
 import { onCurrentVersions, type Versions } from './versions.ts';
 
 const BRANDS_IN_LIST = 20;
 
-/** Most queries find something as typed, so the ranking itself is the test of that. */
 async function bestMatches(ctx: Context, versions: Versions, filters: Filters, paging: Paging) {
-  let search = await startSearch(ctx, versions, filters, readAsTyped);
-  let ranked = await rankMatches(ctx, search, paging);
-  if (ranked.counts.length === 0) {
-    search = await startSearch(ctx, versions, filters);
-    ranked = await rankMatches(ctx, search, paging);
-  }
-  const quotes = await quotePlaces(ctx, ranked.places, filters.size);
-  return { search, quotes, counts: countProducts(search, ranked, BRANDS_IN_LIST) };
+  const { search, found } = await searchWith(
+    ctx,
+    versions,
+    filters,
+    (search) => rankMatches(ctx, search, paging),
+    isEmpty,
+  );
+  return { search, quotes: found.quotes, counts: countProducts(search, found, BRANDS_IN_LIST) };
 }
 
 const rememberedCounts = unpricedMemo<ReturnType<typeof countProducts>>();
 
 async function sorted(ctx: Context, versions: Versions, filters: Filters, paging: Paging) {
-  const search = await startSearch(ctx, versions, filters);
-  const counts = await rememberedCounts(ctx, search, '', async () =>
-    countProducts(search, await tallyShelves(ctx, search), BRANDS_IN_LIST),
+  const count = (search: Search) =>
+    rememberedCounts(ctx, search, '', async () =>
+      countProducts(search, await tallyShelves(ctx, search), BRANDS_IN_LIST),
+    );
+  const { search, found: counts } = await searchWith(
+    ctx,
+    versions,
+    filters,
+    count,
+    ({ total }) => total === 0,
   );
-  const rows = await runOn(ctx, search, ['sorted', paging], (slot) =>
-    quoted(sortedPlaces(search, paging, slot), filters.size),
-  );
-  return { search, quotes: rows[0] as Quoted, counts };
+  return { search, quotes: await quoteSorted(ctx, search, paging), counts };
 }
 
 export async function listProducts(

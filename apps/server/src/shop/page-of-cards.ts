@@ -3,14 +3,15 @@ import { sql, type Expression } from 'kysely';
 import { productFacts } from '../catalog/index.ts';
 import type { Context } from '../platform/context.ts';
 import { compileOnce } from '../platform/database/compile-once.ts';
+import { asJson } from '../platform/database/tables.ts';
 import { toPage } from '../platform/paging.ts';
 import { joinQuote } from './listing-card.ts';
-import { sortName, type Paging } from './places.ts';
+import { sortName, type Paging, type Place } from './places.ts';
 import { VERSION_COLUMNS, type Versions } from './versions.ts';
 
 type Price = number | null;
 export type Quoted = Versions & {
-  rows: [place: [id: string, keys: number[]], lowestAsk: Price, fastAsk: Price, highestBid: Price][];
+  rows: [place: Place, lowestAsk: Price, fastAsk: Price, highestBid: Price][];
 };
 
 /** Adds the present prices to the places of a ranking. One JSON value is cheaper to read than a row for each. */
@@ -26,8 +27,10 @@ const quoteSize = compileOnce<{ places: string; size: string }, Quoted>((slot) =
   quoted(slot('places'), slot('size')),
 );
 
-export const quotePlaces = async (ctx: Context, places: string, size?: string) =>
-  (await (size ? quoteSize(ctx, { places, size }) : quoteProducts(ctx, { places })))[0] as Quoted;
+export async function quotePlaces(ctx: Context, ranked: Place[], size?: string): Promise<Quoted> {
+  const places = asJson(ranked);
+  return (await (size ? quoteSize(ctx, { places, size }) : quoteProducts(ctx, { places })))[0] as Quoted;
+}
 
 export async function pageOfCards(ctx: Context, { rows, version }: Quoted, { limit, sort }: Paging) {
   const page = toPage(rows, limit, ([[id, keys]]) => [sortName(sort), keys, id]);

@@ -13,6 +13,8 @@ export interface Paging {
 /** Every order runs descending over keys that are never null, and then over the product's id. */
 export type SortKey = [expression: RawBuilder<unknown>, type: 'int' | 'float8'];
 
+export type Place = [productId: string, keys: number[]];
+
 const KEY_SHAPES = {
   int: z.int32(),
   float8: z.number().refine((value) => value === 0 || Math.abs(value) > 1e-9),
@@ -46,9 +48,9 @@ export function ordering(keys: SortKey[], { sort, limit, cursor }: Paging) {
     /** Of rows that have the `columns`, a page and at least one more. */
     pageOf: (rows: RawBuilder<unknown>) =>
       sql`(select * from (${rows}) keyed where ${isAfterCursor} order by ${order} limit ${size})`,
-    /** A JSON array that holds `[product id, [its sort keys]]`. A later page is read only if the earlier leave room. */
-    placesOf: (...pages: RawBuilder<unknown>[]) => sql<string>`(
-      select coalesce(json_agg(json_build_array(product_id, json_build_array(${sql.join(names)})) order by ${order}), '[]')::text
+    /** A JSON array that holds the places. A later page is read only if the earlier leave room. */
+    placesOf: (...pages: RawBuilder<unknown>[]) => sql<Place[]>`(
+      select coalesce(json_agg(json_build_array(product_id, json_build_array(${sql.join(names)})) order by ${order}), '[]')
       from (select * from (${sql.join(pages, sql` union all `)}) pages limit ${size}) ranked)`,
   };
 }

@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
 import { closeness } from '../catalog/index.ts';
 import type { Context } from '../platform/context.ts';
-import { ordering, type Paging } from './places.ts';
+import { quoted, quotePlaces, type Quoted } from './page-of-cards.ts';
+import { ordering, type Paging, type Place } from './places.ts';
 import { onShelves, pricedMatches, runOn, unpricedMemo, type Search, type SearchSlots } from './selection.ts';
 import { isCostly, selectTally, type Tally } from './tally.ts';
 
@@ -18,26 +19,35 @@ const byCloseness = (slot: SearchSlots, paging: Paging) =>
     paging,
   );
 
-type Ranked = Tally & { places: string };
-
-const rememberedRankings = unpricedMemo<Ranked>(isCostly);
+const rememberedRankings = unpricedMemo<Tally & { places: Place[] }>(isCostly);
 
 /** No index holds the order by closeness, so one pass over the matches both ranks and counts them. */
-export const rankMatches = (ctx: Context, search: Search, paging: Paging): Promise<Ranked> =>
-  rememberedRankings(ctx, search, [search.popularityVersion, paging], async () => {
-    const rows = await runOn(ctx, search, ['matches', paging], (slot) => {
-      const { columns, pageOf, placesOf } = byCloseness(slot, paging);
-      const chosen = sql`select * from matches where ${onShelves(search.filters, slot, 'shelf_id')}`;
-      return sql<Ranked>`
-        with matches as materialized (select ${columns}, search.shelf_id from ${pricedMatches(search.filters, slot)})
-        select ${placesOf(pageOf(chosen))} places, tally.*
-        from (${selectTally(sql`select shelf_id, count(*) from matches group by 1`)}) tally`;
-    });
-    return rows[0] as Ranked;
-  });
+export async function rankMatches(ctx: Context, search: Search, paging: Paging) {
+  const { filters } = search;
+  let quotes: Quoted | undefined;
+  const { places, ...tally } = await rememberedRankings(
+    ctx,
+    search,
+    [search.popularityVersion, paging],
+    async () => {
+      const rows = await runOn(ctx, search, ['matches', paging], (slot) => {
+        const { columns, pageOf, placesOf } = byCloseness(slot, paging);
+        const chosen = sql`select * from matches where ${onShelves(filters, slot, 'shelf_id')}`;
+        return sql<Quoted & Tally>`
+        with matches as materialized (select ${columns}, search.shelf_id from ${pricedMatches(filters, slot)})
+        select * from (${quoted(placesOf(pageOf(chosen)), filters.size)}) quotes,
+          (${selectTally(sql`select shelf_id, count(*) from matches group by 1`)}) tally`;
+      });
+      const found = (quotes = rows[0] as Quoted & Tally);
+      return { places: found.rows.map(([place]) => place), shelfIds: found.shelfIds, counts: found.counts };
+    },
+  );
+  // What is remembered holds no price.
+  return { ...tally, quotes: quotes ?? (await quotePlaces(ctx, places, filters.size)) };
+}
 
 interface Suggested {
-  places: string;
+  places: Place[];
   isCommon: boolean;
 }
 

@@ -3,7 +3,7 @@ import { MAX_PRICE } from '@hanjeong/rules';
 import { sql, type RawBuilder } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { z } from 'zod';
-import { catalogMemo, readQuery, type QueryReading, type Terms } from '../catalog/index.ts';
+import { catalogMemo, readAsTyped, readQuery, type QueryReading, type Terms } from '../catalog/index.ts';
 import type { Context } from '../platform/context.ts';
 import { compileOnce, type Slots } from '../platform/database/compile-once.ts';
 import { loadShelves, shelfFilters, type Shelves } from './shelves.ts';
@@ -23,15 +23,33 @@ export interface Search extends Versions {
   reading?: QueryReading;
 }
 
-export async function startSearch(
+/**
+ * Runs `attempt` on the query as typed, which nearly always finds something. Only if it does not is the query probed
+ * and mended, and `attempt` run on that reading.
+ */
+export async function searchWith<Found>(
   ctx: Context,
   versions: Versions,
   filters: Filters,
-  read = readQuery,
-): Promise<Search> {
-  const reading = filters.q ? await read(ctx, versions.version, filters.q, filters.verbatim) : undefined;
-  return { ...versions, filters, reading, shelves: await loadShelves(ctx, versions.version) };
+  attempt: (search: Search) => Promise<Found>,
+  isEmpty: (found: Found) => boolean,
+): Promise<{ search: Search; found: Found }> {
+  const { q, verbatim } = filters;
+  const { version, popularityVersion } = versions;
+  const shelves = await loadShelves(ctx, version);
+  const attemptOn = async (reading?: QueryReading) => {
+    const search = { version, popularityVersion, filters, shelves, reading };
+    return { search, found: await attempt(search) };
+  };
+  if (!q) return attemptOn();
+  const asTyped = await attemptOn(await readAsTyped(ctx, version, q));
+  if (!isEmpty(asTyped.found)) return asTyped;
+  const reading = await readQuery(ctx, version, q, verbatim);
+  return reading.terms.query === asTyped.search.reading?.terms.query ? asTyped : attemptOn(reading);
 }
+
+export const chosenShelfIds = ({ shelves, filters }: Search): number[] =>
+  [...shelves.values()].filter(shelfFilters(filters).passes).map(({ id }) => id);
 
 export const withFilters = (search: Search, added: Filters): Search => ({
   ...search,
@@ -41,7 +59,7 @@ export const withFilters = (search: Search, added: Filters): Search => ({
 export const dependsOnPrices = ({ minPrice, maxPrice, fast, belowRelease }: Filters): boolean =>
   !!(fast || belowRelease) || minPrice !== undefined || maxPrice !== undefined;
 
-const choosesShelves = ({ category, brandId, size }: Filters) =>
+export const choosesShelves = ({ category, brandId, size }: Filters) =>
   !!(category?.length || brandId?.length || size);
 
 /** Remembers work that no price affects, until the catalog changes. `name` tells apart its kinds on one search. */
@@ -64,17 +82,18 @@ const statements = new LRUCache<string, ReturnType<typeof compileOnce<Values, un
 /** Runs a statement on a search. Its SQL may depend on `name`, the filters and whether there is a query. */
 export function runOn<Row>(
   ctx: Context,
-  { filters, reading, shelves }: Search,
+  search: Search,
   name: unknown,
   build: (slot: SearchSlots) => RawBuilder<Row>,
 ): Promise<Row[]> {
+  const { filters, reading } = search;
   const key = JSON.stringify([name, { ...filters, q: !!reading }]);
   const statement = statements.get(key) ?? compileOnce(build);
   statements.set(key, statement);
   const values = {
     ...(reading?.terms as Terms),
     get shelfIds() {
-      return [...shelves.values()].filter(shelfFilters(filters).passes).map(({ id }) => id);
+      return chosenShelfIds(search);
     },
   };
   return statement(ctx, values) as Promise<Row[]>;

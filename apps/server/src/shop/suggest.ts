@@ -2,7 +2,7 @@ import type { Context } from '../platform/context.ts';
 import { brandsMatching } from './brands.ts';
 import { pageOfCards, quotePlaces } from './page-of-cards.ts';
 import { rankSuggestions } from './rank-matches.ts';
-import { startSearch } from './selection.ts';
+import { searchWith, type Search } from './selection.ts';
 import { onCurrentVersions } from './versions.ts';
 
 const SUGGESTIONS = 8;
@@ -11,9 +11,15 @@ const BRAND_SUGGESTIONS = 2;
 export async function suggest(ctx: Context, q: string) {
   const paging = { limit: SUGGESTIONS };
   const { search, quotes } = await onCurrentVersions(ctx, async (assumed) => {
-    const search = await startSearch(ctx, assumed, { q });
-    const { places } = await rankSuggestions(ctx, search, paging);
-    return { search, quotes: await quotePlaces(ctx, places) };
+    const rank = (search: Search) => rankSuggestions(ctx, search, paging);
+    const { search, found } = await searchWith(
+      ctx,
+      assumed,
+      { q },
+      rank,
+      ({ places }) => places.length === 0,
+    );
+    return { search, quotes: await quotePlaces(ctx, found.places) };
   });
   const { items } = await pageOfCards(ctx, quotes, paging);
   const correctedQuery = search.reading?.correctedQuery ?? null;

@@ -17,6 +17,8 @@ export const selectTally = (rows: RawBuilder<unknown>) => sql<Tally>`
   select to_json(coalesce(array_agg(shelf_id), '{}')) shelf_ids, to_json(coalesce(array_agg(count), '{}')) counts
   from (${rows}) counted where count > 0`;
 
+export const isEmpty = ({ counts }: Tally): boolean => counts.length === 0;
+
 export const isCostly = ({ counts }: Tally): boolean =>
   counts.reduce((sum, count) => sum + count, 0) >= MATCHES_WORTH_REMEMBERING;
 

@@ -89,8 +89,10 @@ function newProduct(row: ProductRow, brands: BrandBook): ProductRecord | Bilingu
   };
 }
 
-const statedIn = ({ facts, ...fields }: ProductRow) =>
-  Object.entries({ ...fields, ...facts }).flatMap(([field, value]) => (value === undefined ? [] : field));
+const statedIn = (row: ProductRow) =>
+  Object.keys(row)
+    .filter((field) => row[field as keyof ProductRow] !== undefined)
+    .concat(Object.keys(row.facts));
 
 /** Of two rows for one product the earlier wins, and the later adds what the earlier left out. */
 function leaveOut(row: ProductRow, stated: string[]): ProductRow {
