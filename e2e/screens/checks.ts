@@ -66,10 +66,32 @@ const sidewaysOverflow = (page: Page): Promise<string[]> =>
     return found;
   });
 
+/** Prices, dates and plain words that a narrow box breaks in the middle. Addresses and hashtags may break. */
+const brokenWords = (page: Page): Promise<string[]> =>
+  page.evaluate(() => {
+    const found: string[] = [];
+    const range = document.createRange();
+    const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+    while (texts.nextNode()) {
+      const text = texts.currentNode as Text;
+      if (text.parentElement?.closest('[aria-hidden=true]')) continue;
+      for (const { 0: word, index } of text.data.matchAll(
+        /(?<!\S)(₩?\d[\d,.]*\d원?|[A-Za-z]{2,12}\d*)(?!\S)/g,
+      )) {
+        range.setStart(text, index);
+        range.setEnd(text, index + word.length);
+        if (new Set([...range.getClientRects()].map(({ top }) => top)).size > 1)
+          found.push(`broken word: "${word}"`);
+      }
+    }
+    return found;
+  });
+
 /** Everything wrong with the page as it stands. The console is used with a mouse, so its targets may be small. */
 export async function findingsOn(page: Page, { isApp }: { isApp: boolean }): Promise<string[]> {
   const findings = [
     ...(await sidewaysOverflow(page)),
+    ...(await brokenWords(page)),
     ...(isApp ? await smallTargets(page) : []),
     ...(await accessFindings(page)),
   ];

@@ -1,25 +1,23 @@
 import { explain } from '@hanjeong/client';
 import {
   DAY,
+  dayIn,
   formatNumber,
   formatWon,
   HOUR,
   kstDay,
   kstTime,
   MINUTE,
+  monthDayIn,
   nameIn,
   SECOND,
-  weekdayOf,
+  weekdayIn,
   type KstDay,
   type Language,
 } from '@hanjeong/rules';
 import { serverNow } from '../services/server-time';
 import { useLanguage } from '../stores/settings';
 import { useCommonText } from './common';
-
-// Hermes has only part of Intl, so dates are put together here.
-const WEEKDAYS = { ko: [...'일월화수목금토'], en: ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'] };
-const MONTHS = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
 
 /** An ISO moment, a Date, or a KST day. */
 type When = string | Date;
@@ -29,15 +27,11 @@ const dayOf = (when: When): KstDay =>
 const twoDigits = (value: number) => String(Math.floor(value)).padStart(2, '0');
 
 function formatsFor(language: Language) {
-  const weekday = (when: When) => WEEKDAYS[language][weekdayOf(dayOf(when))] ?? '';
+  const weekday = (when: When) => weekdayIn(language, dayOf(when));
   const time = (when: When) => kstTime(new Date(when));
   const date = (when: When) => dayOf(when).replaceAll('-', '.');
-  const monthDay = (when: When) => {
-    const [, month = 1, day] = dayOf(when).split('-').map(Number);
-    return language === 'ko' ? `${month}월 ${day}일` : `${MONTHS[month - 1]} ${day}`;
-  };
-  const day = (when: When) =>
-    language === 'ko' ? `${monthDay(when)} (${weekday(when)})` : `${weekday(when)}, ${monthDay(when)}`;
+  const monthDay = (when: When) => monthDayIn(language, dayOf(when));
+  const day = (when: When) => dayIn(language, dayOf(when));
   return {
     language,
     /** A missing price shows as a dash. */

@@ -30,7 +30,7 @@ function Wordmark() {
   const isDemo = useSite()?.mode === 'demo';
   return (
     <Inline>
-      <Text variant="tabTitle" colour="green" role="heading">
+      <Text variant="tabTitle" colour="green" role="heading" maxFontSizeMultiplier={1}>
         {t('wordmark')}
       </Text>
       {isDemo && <Badge label={t('demo')} spoken={t('demoSpoken')} tone="warning" />}

@@ -18,7 +18,7 @@ export function Heading({ product }: { product: ProductBrief }) {
           onPress={() => navigation.push('Brand', { brandId: product.brand.id })}
           style={styles.brand}
         >
-          <Text variant="cardTitle" weight="bold" style={styles.brandName}>
+          <Text variant="cardTitle" weight="bold" numberOfLines={1} style={styles.brandName}>
             {format.name(product.brand)}
           </Text>
           <Icon name="chevron-forward" size={14} colour="secondary" />

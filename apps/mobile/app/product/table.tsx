@@ -1,7 +1,7 @@
 import type { Pages } from '@hanjeong/client/query';
 import { StyleSheet } from 'react-native';
-import { Icon, Inline, Text, UnderlineTabs, type TextProps } from '../../components/kit';
-import { SPACE } from '../../constants/theme';
+import { Icon, Inline, Text, UnderlineTabs, useAppWidth, type TextProps } from '../../components/kit';
+import { GUTTER, SPACE } from '../../constants/theme';
 import { useCommonText } from '../../locales/common';
 import { useFormat } from '../../locales/format';
 import { useProductText } from '../../locales/product';
@@ -56,8 +56,12 @@ interface CellProps {
   children: string;
 }
 
+const WIDE_CELL = 2.2;
+const FAST_MARK = 16;
+
 export function Cell({ first, heading, fast, weight, children }: CellProps) {
   const common = useCommonText();
+  const unit = (useAppWidth() - 2 * (GUTTER + SPACE.s)) / (1 + 2 * WIDE_CELL);
   return (
     <Inline gap="xs" justify={first ? 'flex-start' : 'flex-end'} style={first ? styles.first : styles.cell}>
       {fast && (
@@ -71,6 +75,7 @@ export function Cell({ first, heading, fast, weight, children }: CellProps) {
         weight={weight}
         figures
         confined
+        within={first ? unit : unit * WIDE_CELL - FAST_MARK}
         style={styles.words}
       >
         {children}
@@ -118,6 +123,6 @@ export function TableRow({ row }: { row: TableRowData }) {
 const styles = StyleSheet.create({
   row: { paddingVertical: SPACE.s },
   first: { flex: 1 },
-  cell: { flex: 2.2 },
+  cell: { flex: WIDE_CELL },
   words: { flexShrink: 1 },
 });

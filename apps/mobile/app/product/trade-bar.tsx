@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
-import { Button, Inline, Text } from '../../components/kit';
+import { Button, Inline, Text, useAppWidth } from '../../components/kit';
 import { WishButton } from '../../components/shop/wish-button';
 import { PriceAge } from '../../components/trading/price-age';
 import { TONES, type TradeAction } from '../../components/trading/trade-action';
 import { bestOf } from '../../components/trading/takeable-quotes';
-import { SPACE } from '../../constants/theme';
+import { GUTTER, SPACE, TOUCH_TARGET } from '../../constants/theme';
 import { useFormat } from '../../locales/format';
 import { useProductText } from '../../locales/product';
 import { useTradingText } from '../../locales/trading';
@@ -26,6 +26,7 @@ const SIDES = {
 function TradeButton({ product, size, action, onTrade }: TradeBarProps & { action: TradeAction }) {
   const t = useTradingText();
   const format = useFormat();
+  const width = (useAppWidth() - 2 * GUTTER - TOUCH_TARGET) / 2 - SPACE.s;
   const isLive = usePricesAreLive(product.id);
   const price = useKnownProducts(
     (known) => bestOf(known[product.id]?.quotes ?? [], size)[SIDES[action].price],
@@ -34,6 +35,7 @@ function TradeButton({ product, size, action, onTrade }: TradeBarProps & { actio
     <Button
       label={t(action)}
       detail={price === null ? t(SIDES[action].without) : format.won(price)}
+      detailWithin={width - 2 * SPACE.xs}
       tone={TONES[action]}
       grow
       disabled={!isLive || product.archived}

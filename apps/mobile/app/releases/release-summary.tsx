@@ -68,8 +68,8 @@ export function ReleaseSummary({ release }: { release: ReleaseEvent }) {
     <>
       <Photo url={product.imageUrl} width={width} height={Math.round(width * PHOTO_SHAPE)} fit="contain" />
       <Band>
-        <Inline>
-          <Text variant="button" grow>
+        <Inline wrap justify="space-between">
+          <Text variant="button" numberOfLines={1}>
             {format.name(product.brand)}
           </Text>
           <FollowBrandButton brandId={product.brand.id} />

@@ -47,6 +47,8 @@ export function BrandRow({ brand, value }: { brand: Brand; value?: string }) {
   );
 }
 
+const TILE_WIDTH = 70;
+
 export function BrandRail({ brands }: { brands: Brand[] }) {
   const format = useFormat();
   const navigation = useAppNavigation();
@@ -60,7 +62,7 @@ export function BrandRail({ brands }: { brands: Brand[] }) {
           onPress={() => navigation.push('Brand', { brandId: brand.id })}
         >
           <BrandLogo brand={brand} size={56} />
-          <Text variant="caption" align="center" numberOfLines={2}>
+          <Text variant="caption" align="center" numberOfLines={2} confined within={TILE_WIDTH}>
             {format.name(brand)}
           </Text>
         </Touchable>
@@ -71,5 +73,5 @@ export function BrandRail({ brands }: { brands: Brand[] }) {
 
 const styles = StyleSheet.create({
   logo: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden', borderWidth: 1 },
-  tile: { width: 70, alignItems: 'center', gap: SPACE.xs },
+  tile: { width: TILE_WIDTH, alignItems: 'center', gap: SPACE.xs },
 });

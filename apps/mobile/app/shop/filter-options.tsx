@@ -105,7 +105,7 @@ export function SizeOptions({ draft, facets, onChange }: OptionsProps) {
     <>
       <Text colour="secondary">{t(sizes.length > 0 ? 'sizeHint' : 'noOptions')}</Text>
       {sizes.some(({ size }) => mine.includes(size)) && (
-        <Inline wrap>
+        <Chips>
           {sizes
             .filter(({ size }) => mine.includes(size))
             .map(({ size }) => (
@@ -117,7 +117,7 @@ export function SizeOptions({ draft, facets, onChange }: OptionsProps) {
                 onPress={() => choose(size)}
               />
             ))}
-        </Inline>
+        </Chips>
       )}
       <Inline wrap align="stretch" role="radiogroup" aria-label={t('size')}>
         {sizes.map(({ size, count }) => (
@@ -129,7 +129,12 @@ export function SizeOptions({ draft, facets, onChange }: OptionsProps) {
             onPress={() => choose(size)}
             style={[styles.size, { width }, size === draft.size && styles.chosenSize]}
           >
-            <Text variant="cardTitle" align="center" colour={size === draft.size ? 'green' : 'text'}>
+            <Text
+              variant="cardTitle"
+              align="center"
+              colour={size === draft.size ? 'green' : 'text'}
+              within={width - SPACE.m}
+            >
               {size}
             </Text>
             <Text variant="caption" colour="secondary" figures>

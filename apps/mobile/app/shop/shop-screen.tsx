@@ -101,7 +101,7 @@ export default function ShopScreen({ route }: ScreenProps<'Shop'>) {
         </>
       }
     >
-      <Column pad="sides" style={styles.searchBar}>
+      <Column pad="sides" style={styles.queryRow}>
         {searchField}
       </Column>
       {whileTyping}
@@ -110,6 +110,6 @@ export default function ShopScreen({ route }: ScreenProps<'Shop'>) {
 }
 
 const useStyles = themedStyles((colours) => ({
-  searchBar: { backgroundColor: colours.card, paddingTop: SPACE.m, paddingBottom: SPACE.xs },
+  queryRow: { backgroundColor: colours.card, paddingTop: SPACE.m, paddingBottom: SPACE.xs },
   resultsBar: { marginLeft: -SPACE.s, paddingVertical: SPACE.xs },
 }));

@@ -34,19 +34,16 @@ function CategoryTile({ category, count }: { category: Category; count?: number 
   const format = useFormat();
   const navigation = useAppNavigation();
   const width = useGridCardWidth();
+  const photoWidth = Math.min(MAX_TILE_PHOTO, width - TILE_WORDS_WIDTH);
   return (
     <Touchable style={[styles.tile, { width }]} onPress={() => navigation.navigate('Category', { category })}>
-      <Photo
-        url={`/drawings/${category}`}
-        width={Math.min(MAX_TILE_PHOTO, width - TILE_WORDS_WIDTH)}
-        radius={RADIUS.field}
-      />
+      <Photo url={`/drawings/${category}`} width={photoWidth} radius={RADIUS.field} />
       <Column grow>
-        <Text variant={width < 160 ? 'chip' : 'cardTitle'} confined>
+        <Text variant={width < 160 ? 'chip' : 'cardTitle'} within={width - photoWidth - SPACE.l}>
           {CATEGORY_NAMES[category][format.language]}
         </Text>
         {count !== undefined && (
-          <Text variant="caption" colour="secondary" figures>
+          <Text variant="caption" colour="secondary" figures confined>
             {format.number(count)}
           </Text>
         )}

@@ -23,7 +23,7 @@ function Fact({ label, value, warns }: { label: string; value: string; warns?: b
       <Text variant="caption" colour="secondary" confined>
         {label}
       </Text>
-      <Text variant="cardTitle" colour={warns ? 'warning' : 'text'} figures>
+      <Text variant="cardTitle" colour={warns ? 'warning' : 'text'} figures confined>
         {value}
       </Text>
     </Column>

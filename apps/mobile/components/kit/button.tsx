@@ -30,6 +30,8 @@ interface ButtonProps extends TouchableProps {
   label: string;
   /** A second, smaller line, such as a price. */
   detail?: string;
+  /** The width left for `detail`, where buttons share a row. */
+  detailWithin?: number;
   icon?: IconName;
   tone?: Tone;
   kind?: 'filled' | 'tinted' | 'outlined';
@@ -41,6 +43,7 @@ interface ButtonProps extends TouchableProps {
 export function Button({
   label,
   detail,
+  detailWithin,
   icon,
   tone = 'green',
   kind = 'filled',
@@ -77,7 +80,7 @@ export function Button({
               {label}
             </Text>
             {detail ? (
-              <Text variant="chip" colour={ink} align="center" figures>
+              <Text variant="chip" colour={ink} align="center" figures within={detailWithin}>
                 {detail}
               </Text>
             ) : null}
@@ -96,7 +99,7 @@ export function TextButton({
 }: TouchableProps & { label: string; colour?: keyof Palette }) {
   return (
     <Touchable {...rest} style={[styles.target, style]}>
-      <Text variant="cardTitle" colour={colour} align="center">
+      <Text variant="cardTitle" colour={colour} align="center" confined>
         {label}
       </Text>
     </Touchable>
@@ -137,6 +140,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.l,
     paddingVertical: SPACE.xs,
     flexDirection: 'row',
+    maxWidth: '100%',
     gap: SPACE.s,
     alignItems: 'center',
     justifyContent: 'center',

@@ -43,7 +43,7 @@ export function Chip({
     >
       <View style={[styles.chip, chosen && { backgroundColor: colours[tone], borderColor: colours[tone] }]}>
         {icon && <Icon name={icon} size={14} colour={ink} />}
-        <Text variant="chip" colour={ink} numberOfLines={1}>
+        <Text variant="chip" colour={ink} align="center" style={styles.chipLabel}>
           {label}
         </Text>
         {trailingIcon && <Icon name={trailingIcon} size={14} colour={ink} />}
@@ -177,7 +177,8 @@ const useStyles = themedStyles((colours) => ({
   // A chip's target is taller than its pill, which already spaces the rows.
   chips: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -SPACE.xs },
   chipCell: { maxWidth: '100%', paddingHorizontal: SPACE.xs },
-  chipTarget: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: 'center' },
+  chipLabel: { flexShrink: 1 },
+  chipTarget: { maxWidth: '100%', minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: 'center' },
   chip: {
     minHeight: 34,
     paddingHorizontal: 14,

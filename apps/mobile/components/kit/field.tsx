@@ -8,6 +8,7 @@ import { IconButton } from './button';
 import { Icon } from './icon';
 import { Column, Inline } from './layout';
 import { Text } from './text';
+import { CONFINED_GROWTH, growsUpTo } from './text-growth';
 import { themedStyles, useColours } from './theme';
 
 export interface FieldProps extends TextInputProps {
@@ -58,6 +59,7 @@ export function Field({
             setFocused(false);
             onBlur?.(event);
           }}
+          {...growsUpTo(CONFINED_GROWTH)}
           {...input}
           style={[styles.input, input.multiline && styles.multiline, style]}
         />
@@ -66,7 +68,7 @@ export function Field({
             icon={revealed ? 'eye-off-outline' : 'eye-outline'}
             size={20}
             colour="secondary"
-            label={t(revealed ? 'hidePassword' : 'showPassword')}
+            label={t(revealed ? 'conceal' : 'reveal')}
             onPress={() => setRevealed(!revealed)}
             style={styles.atEdge}
           />
@@ -140,6 +142,7 @@ export function SearchField({
       <Icon name="search" colour="secondary" />
       <TextInput
         role="searchbox"
+        {...growsUpTo(CONFINED_GROWTH)}
         aria-label={label}
         placeholder={label}
         placeholderTextColor={colours.secondary}

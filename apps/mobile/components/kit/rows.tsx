@@ -73,7 +73,8 @@ export function Figure({
   colour?: keyof Palette;
 }) {
   return (
-    <Inline gap="m" justify="space-between" align={total ? 'center' : 'flex-start'}>
+    // A value that does not fit moves under its label whole, so a price never breaks.
+    <View style={[styles.figure, total && styles.total]}>
       <Text
         variant={total ? 'button' : 'small'}
         colour={total ? 'text' : 'secondary'}
@@ -86,12 +87,12 @@ export function Figure({
         colour={colour}
         align="right"
         figures
-        grow
         confined={total}
+        style={styles.figureValue}
       >
         {value}
       </Text>
-    </Inline>
+    </View>
   );
 }
 
@@ -134,7 +135,7 @@ export function StatTiles({
               <Text variant="section" colour={colour} align="center" figures confined>
                 {value}
               </Text>
-              <Text variant="caption" colour="secondary" align="center">
+              <Text variant="caption" colour="secondary" align="center" confined>
                 {label}
               </Text>
             </Wrapper>
@@ -154,6 +155,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: GUTTER,
     paddingVertical: SPACE.s,
   },
+  figure: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', columnGap: SPACE.m },
+  total: { alignItems: 'center' },
   figureLabel: { maxWidth: '60%' },
+  figureValue: { flexGrow: 1, flexShrink: 1 },
   stat: { flexGrow: 1, paddingVertical: SPACE.m, paddingHorizontal: SPACE.xs, gap: 2 },
 });

@@ -72,7 +72,7 @@ export function Screen({ title, tab, actions, layout = 'padded', footer, onRefre
           <Inline gap="xs" style={[styles.header, tab && styles.tabHeader]}>
             {!tab && <BackButton />}
             {typeof title === 'string' ? (
-              <Text variant={tab ? 'tabTitle' : 'header'} role="heading" numberOfLines={1} grow>
+              <Text variant={tab ? 'tabTitle' : 'header'} role="heading" numberOfLines={1} grow confined>
                 {title}
               </Text>
             ) : (

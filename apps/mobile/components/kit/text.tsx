@@ -6,6 +6,7 @@ import {
   type TextStyle,
 } from 'react-native';
 import { FONTS, TYPE, type Palette } from '../../constants/theme';
+import { CONFINED_GROWTH, growsUpTo, growthWithin, MOST_GROWTH } from './text-growth';
 import { useColours } from './theme';
 
 export interface TextProps extends PlainTextProps {
@@ -17,9 +18,13 @@ export interface TextProps extends PlainTextProps {
   figures?: boolean;
   /** Takes the free width of its row. */
   grow?: boolean;
-  /** Sits in a cell of fixed width, so large text grows it by half at most and a price stays in one piece. */
+  /** Shares a row, so large text grows it by half at most. Titles, being large already, always do. */
   confined?: boolean;
+  /** The width of its cell. Large text grows it only while its longest word stays in one piece. */
+  within?: number;
 }
+
+const TITLE_SIZE = TYPE.productName.fontSize;
 
 export function Text({
   variant = 'small',
@@ -30,16 +35,20 @@ export function Text({
   grow,
   style,
   confined,
-  maxFontSizeMultiplier = confined ? 1.5 : 2,
+  within,
+  maxFontSizeMultiplier,
   ...rest
 }: TextProps) {
   const colours = useColours();
+  const { fontSize } = TYPE[variant];
+  const growth = Math.min(
+    maxFontSizeMultiplier ?? (confined || fontSize >= TITLE_SIZE ? CONFINED_GROWTH : MOST_GROWTH),
+    within === undefined ? MOST_GROWTH : growthWithin(within, String(rest.children), fontSize),
+  );
   return (
     <PlainText
       lineBreakStrategyIOS="hangul-word"
-      maxFontSizeMultiplier={maxFontSizeMultiplier}
-      // The web has no such limit, so the large-text pictures read it from the page.
-      {...(Platform.OS === 'web' && { dataSet: { maxScale: maxFontSizeMultiplier } })}
+      {...growsUpTo(growth)}
       {...rest}
       style={[
         styles.base,

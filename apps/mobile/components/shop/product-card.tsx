@@ -19,6 +19,7 @@ import {
 import { useOpenProduct } from './open-product';
 
 const RAIL_CARD_WIDTH = 140;
+const PADDING = 10;
 
 /** The width of a card in a two-column grid. */
 export const useGridCardWidth = (): number => Math.floor((useAppWidth() - GUTTER * 2 - SPACE.m) / 2);
@@ -26,7 +27,15 @@ export const useGridCardWidth = (): number => Math.floor((useAppWidth() - GUTTER
 /** What a list is about, and so which price its cards show. */
 export type Featured = 'ask' | 'fast' | 'bid' | 'saving';
 
-function CardPrice({ product, featured }: { product: ListingCard; featured: Featured }) {
+function CardPrice({
+  product,
+  featured,
+  width,
+}: {
+  product: ListingCard;
+  featured: Featured;
+  width: number;
+}) {
   const common = useCommonText();
   const t = useProductsText();
   const format = useFormat();
@@ -38,10 +47,10 @@ function CardPrice({ product, featured }: { product: ListingCard; featured: Feat
     featured === 'bid' ? [t('highestBid'), t('noBid')] : [common('buyNowPrice'), common('noAsk')];
   return (
     <Column>
-      <Text variant="button" figures confined>
+      <Text variant="button" figures confined within={width}>
         {format.won(price)}
       </Text>
-      <Inline gap="xs" justify="space-between" wrap style={useStyles().priceNote}>
+      <Inline gap="xs" justify="space-between" wrap style={useStyles().underPrice}>
         <Text variant="caption" colour={saving > 0 ? 'green' : 'secondary'}>
           {saving > 0 ? t('underRelease', { percent: saving }) : price === null ? unpriced : priced}
         </Text>
@@ -61,6 +70,7 @@ interface ProductCardProps {
 export function ProductCard({ product, width, featured = 'ask' }: ProductCardProps) {
   const styles = useStyles();
   const format = useFormat();
+  const wordsWidth = width - 2 * (PADDING + 1);
   const open = useOpenProduct();
   return (
     <Touchable onPress={() => open(product)} style={[styles.card, { width }]}>
@@ -70,11 +80,11 @@ export function ProductCard({ product, width, featured = 'ask' }: ProductCardPro
           <Text variant="caption" colour="secondary" numberOfLines={1}>
             {format.name(product.brand)}
           </Text>
-          <Text variant={width > RAIL_CARD_WIDTH ? 'cardTitle' : 'chip'} numberOfLines={2}>
+          <Text variant={width > RAIL_CARD_WIDTH ? 'cardTitle' : 'chip'} numberOfLines={2} confined>
             {format.name(product)}
           </Text>
         </Column>
-        {'lowestAsk' in product && <CardPrice product={product} featured={featured} />}
+        {'lowestAsk' in product && <CardPrice product={product} featured={featured} width={wordsWidth} />}
       </View>
     </Touchable>
   );
@@ -121,6 +131,6 @@ const useStyles = themedStyles((colours) => ({
     borderColor: colours.divider,
     overflow: 'hidden',
   },
-  words: { flexGrow: 1, justifyContent: 'space-between', gap: SPACE.s, padding: 10 },
-  priceNote: { minHeight: 19, rowGap: 0 },
+  words: { flexGrow: 1, justifyContent: 'space-between', gap: SPACE.s, padding: PADDING },
+  underPrice: { minHeight: 19, rowGap: 0 },
 }));

@@ -9,6 +9,9 @@ import { LikeButton } from './like-button';
 
 export const TILE_RATIO = 4 / 5;
 
+/** The price mark's icon, padding and distance from the edges. */
+const PRICE_MARK_EXTRA = 36;
+
 /** A post in a grid or a rail. */
 export function PostTile({
   post,
@@ -50,7 +53,7 @@ export function PostTile({
         {price ? (
           <Inline gap="xs" style={[styles.mark, styles.price]}>
             <Icon name="pricetag" size={11} colour="onScrim" />
-            <Text variant="badge" colour="onScrim" figures>
+            <Text variant="badge" colour="onScrim" figures confined within={width - PRICE_MARK_EXTRA}>
               {format.won(price)}
             </Text>
           </Inline>

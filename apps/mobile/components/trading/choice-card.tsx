@@ -36,7 +36,7 @@ export function ChoiceCard({ title, hint, value, badge, tone, chosen, onPress }:
       />
       <Column grow gap="xs">
         <Inline wrap justify="space-between" gap="xs">
-          <Inline gap="xs">
+          <Inline gap="xs" style={styles.title}>
             <Text variant="body" weight="semibold">
               {title}
             </Text>
@@ -55,6 +55,7 @@ export function ChoiceCard({ title, hint, value, badge, tone, chosen, onPress }:
 }
 
 const useStyles = themedStyles((colours) => ({
+  title: { flexShrink: 1 },
   card: {
     minHeight: 56,
     flexDirection: 'row',

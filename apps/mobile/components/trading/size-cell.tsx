@@ -48,7 +48,7 @@ export function SizeCell({ quote, action, chosen, isMine, onPress }: CellProps) 
           {t('mySize')}
         </Text>
       )}
-      <Text variant="cardTitle" align="center">
+      <Text variant="cardTitle" align="center" within={width - SPACE.s}>
         {quote.size}
       </Text>
       <Text
@@ -57,7 +57,7 @@ export function SizeCell({ quote, action, chosen, isMine, onPress }: CellProps) 
         colour={price === null ? 'secondary' : tone}
         align="center"
         figures
-        confined
+        within={width - SPACE.s}
       >
         {priceText}
       </Text>
@@ -65,7 +65,7 @@ export function SizeCell({ quote, action, chosen, isMine, onPress }: CellProps) 
       {fastPrice !== null && fastPrice !== price && (
         <Inline wrap justify="center" style={styles.fastPrice}>
           <Icon name="flash" size={11} colour="blue" />
-          <Text variant="badge" colour="blue" figures confined>
+          <Text variant="badge" colour="blue" figures within={width - SPACE.xxl}>
             {format.won(fastPrice)}
           </Text>
         </Inline>

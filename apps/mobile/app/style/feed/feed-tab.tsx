@@ -12,7 +12,7 @@ import { api } from '../../../services/api';
 import { useUserId } from '../../../stores/session';
 import { PeopleToFollow } from './people-to-follow';
 import { PostList } from './post-list';
-import { useFeed } from './use-feed';
+import { usePostPages } from './use-post-pages';
 import { WornReleases } from './worn-releases';
 
 export type FeedName = 'popular' | 'newest' | 'following';
@@ -44,7 +44,7 @@ export function FeedTab({ feed, layout, shown, rewinds }: FeedTabProps) {
   const list = useRef<FlashListRef<StylePost>>(null);
   const canRead = useUserId() !== null || feed !== 'following';
   const isInView = useIsFocused() && shown && canRead;
-  const pages = useFeed({ feed }, isInView);
+  const pages = usePostPages({ feed }, isInView);
   const hasNewer = useHasNewer(feed, pages.items[0], feed !== 'popular' && isInView);
   const toTop = () => list.current?.scrollToOffset({ offset: 0, animated: false });
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [rewinds]);

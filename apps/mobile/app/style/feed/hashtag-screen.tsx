@@ -1,10 +1,10 @@
 import { Screen } from '../../../components/kit';
 import type { ScreenProps } from '../../../services/navigation';
 import { PostList } from './post-list';
-import { useFeed } from './use-feed';
+import { usePostPages } from './use-post-pages';
 
 export default function HashtagScreen({ route: { params } }: ScreenProps<'Hashtag'>) {
-  const pages = useFeed({ hashtag: params.hashtag });
+  const pages = usePostPages({ hashtag: params.hashtag });
   return (
     <Screen title={`#${params.hashtag}`} layout="fixed">
       <PostList pages={pages} />

@@ -4,7 +4,7 @@ import { useStyleText } from '../../../locales/style';
 import { useAppNavigation, type ScreenProps } from '../../../services/navigation';
 import { TagRow } from '../post/tag-row';
 import { PostList } from './post-list';
-import { useFeed } from './use-feed';
+import { usePostPages } from './use-post-pages';
 
 export default function ProductPostsScreen({
   route: {
@@ -13,7 +13,7 @@ export default function ProductPostsScreen({
 }: ScreenProps<'ProductPosts'>) {
   const t = useStyleText();
   const navigation = useAppNavigation();
-  const pages = useFeed({ productId });
+  const pages = usePostPages({ productId });
   const tag = pages.items[0]?.tags.find(({ product }) => product.id === productId);
   return (
     <Screen

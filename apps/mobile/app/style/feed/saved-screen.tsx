@@ -1,11 +1,11 @@
 import { Screen } from '../../../components/kit';
 import { useStyleText } from '../../../locales/style';
 import { PostList } from './post-list';
-import { useFeed } from './use-feed';
+import { usePostPages } from './use-post-pages';
 
 export default function SavedScreen() {
   const t = useStyleText();
-  const pages = useFeed({ feed: 'saved' });
+  const pages = usePostPages({ feed: 'saved' });
   return (
     <Screen title={t('savedPosts')} layout="fixed">
       <PostList

@@ -22,7 +22,7 @@ import { useAppNavigation, type ScreenProps } from '../../../services/navigation
 import { shareLink } from '../../../services/share';
 import { useUserId } from '../../../stores/session';
 import { PostList } from '../feed/post-list';
-import { useFeed } from '../feed/use-feed';
+import { usePostPages } from '../feed/use-post-pages';
 import { Unavailable } from '../post/unavailable';
 import { OptionsMenu, type MenuItem } from '../safety/options-menu';
 import { useBlockItem, useUnblock } from '../safety/use-blocking';
@@ -125,7 +125,7 @@ export default function ProfileScreen({
   const navigation = useAppNavigation();
   const isOwn = useUserId() === userId;
   const query = useRead('GET /users/:id/profile', { params: { id: userId } });
-  const posts = useFeed({ authorId: userId });
+  const posts = usePostPages({ authorId: userId });
   const unblock = useUnblock();
   const isGone = isRefusal(query.error, 'not_found');
   const invitation = {

@@ -32,6 +32,7 @@ export function PriceTag({ tag, style }: { tag: PostTag; style: StyleProp<ViewSt
             figures
             numberOfLines={1}
             maxFontSizeMultiplier={1.3}
+            within={PINNED_WIDTH - SPACE.xxxl}
           >
             {tag.lowestAsk === null ? common('noAsk') : format.won(tag.lowestAsk)}
           </Text>
@@ -86,7 +87,7 @@ const useStyles = themedStyles((colours) => ({
     minHeight: TOUCH_TARGET,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingHorizontal: 10,
+    paddingHorizontal: SPACE.s,
     borderRadius: RADIUS.field,
     backgroundColor: colours.scrim,
   },

@@ -4,7 +4,7 @@ import { reloadFeeds, type FeedQuery } from '../../../components/style/post-cach
 import { usePages } from '../../../services/api';
 
 /** A feed that changes only when asked to, so that it never moves under the reader. */
-export function useFeed(query: FeedQuery, enabled = true) {
+export function usePostPages(query: FeedQuery, enabled = true) {
   const pages = usePages('GET /posts', { query }, { staleTime: Infinity, gcTime: 0, enabled });
   const identity = JSON.stringify(query);
   const refetch = () => reloadFeeds((other) => JSON.stringify(other) === identity);
