@@ -36,7 +36,8 @@ test('an editor adds a product, edits it and archives it', async () => {
   const page = await staffConsole({ as: await server.staff('editor'), path: '/products' });
   await press(page, 'Add product');
   await press(page, 'Save');
-  await see(page, 'This is missing, or outside its limits.');
+  await see(page, 'Give a Korean or an English name');
+  await see(page, 'Choose a brand.');
   await typeInto(page, 'English name', 'Ridge Parka');
   await page.getByRole('textbox', { name: 'Brand' }).click();
   await press(page, /Northfield/, 'option');

@@ -1,10 +1,10 @@
-import { explain } from '@hanjeong/client';
 import { holdsRole } from '@hanjeong/rules';
 import { Alert, AppShell, Badge, Box, Button, Group, NavLink, Stack, Text, Title } from '@mantine/core';
 import { Navigate, Route, NavLink as RouterLink, Routes } from 'react-router';
 import { saveTokens, useRead, useWrite } from './kit/api.ts';
-import { language, say, switchLanguage } from './kit/language.ts';
+import { say, switchLanguage } from './kit/language.ts';
 import { fulfilmentPages } from './fulfilment/index.ts';
+import { ReadState } from './kit/read-state.tsx';
 import { warehousePages } from './warehouse/index.ts';
 import { catalogPages } from './catalog/index.ts';
 import { releasesPages } from './releases/index.ts';
@@ -72,7 +72,7 @@ export function Shell() {
         })}
       </AppShell.Navbar>
       <AppShell.Main>
-        {error && <Alert color="red">{explain(error, language)}</Alert>}
+        <ReadState error={error} />
         {me && !menu[0] && (
           <Alert>{say('이 계정에는 운영 권한이 없습니다.', 'This account has no staff role.')}</Alert>
         )}

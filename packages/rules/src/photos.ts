@@ -9,3 +9,14 @@ export function photoAtWidth(url: string, pixels: number): string {
   const width = PHOTO_WIDTHS.find((offered) => offered >= pixels);
   return width ? `${url}${url.includes('?') ? '&' : '?'}w=${width}` : url;
 }
+
+export interface PixelSize {
+  width: number;
+  height: number;
+}
+
+/** The size at which a photo is uploaded. */
+export function sizeWithinLimit({ width, height }: PixelSize): PixelSize {
+  const scale = Math.min(1, MAX_PHOTO_EDGE / Math.max(width, height));
+  return { width: Math.max(1, Math.round(width * scale)), height: Math.max(1, Math.round(height * scale)) };
+}

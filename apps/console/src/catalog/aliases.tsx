@@ -11,16 +11,7 @@ export function Aliases() {
   const [editing, setEditing] = useState<AliasDraft>();
   const pages = usePages('GET /staff/aliases', { query: { q, limit: 50 } }, { keepPrevious: true });
   const remove = useWrite('DELETE /staff/aliases/:id', { refetches: ['GET /staff/aliases'] });
-  const actions = (alias: Required<AliasDraft>) => (
-    <Group gap="xs">
-      <Button size="xs" variant="default" onClick={() => setEditing(alias)}>
-        {say('수정', 'Edit')}
-      </Button>
-      <Button size="xs" variant="default" onClick={() => remove.mutate({ params: { id: alias.id } })}>
-        {say('삭제', 'Remove')}
-      </Button>
-    </Group>
-  );
+
   return (
     <Stack>
       <Text>
@@ -35,9 +26,10 @@ export function Aliases() {
       </Group>
       <PagedTable
         pages={pages}
-        columns={[
-          [say('같은 뜻의 단어', 'Words that mean the same'), ({ words }) => words.join(' = ')],
-          [say('작업', 'Actions'), actions],
+        columns={[[say('같은 뜻의 단어', 'Words that mean the same'), ({ words }) => words.join(' = ')]]}
+        actions={(alias) => [
+          [say('수정', 'Edit'), () => setEditing(alias)],
+          [say('삭제', 'Remove'), () => remove.mutate({ params: { id: alias.id } })],
         ]}
       />
       {editing && <AliasDialog alias={editing} onClose={() => setEditing(undefined)} />}

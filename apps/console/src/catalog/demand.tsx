@@ -1,5 +1,5 @@
 import { formatNumber } from '@hanjeong/rules';
-import { Button, Group, SegmentedControl, Stack } from '@mantine/core';
+import { SegmentedControl, Stack } from '@mantine/core';
 import { useState } from 'react';
 import { usePages, useWrite } from '../kit/api.ts';
 import { dateTime, say } from '../kit/language.ts';
@@ -11,16 +11,7 @@ export function Demand() {
   const [alias, setAlias] = useState<AliasDraft>();
   const pages = usePages('GET /staff/demand', { query: { kind, limit: 50 } });
   const clear = useWrite('DELETE /staff/demand/:id', { refetches: ['GET /staff/demand'] });
-  const actions = ({ id, text }: { id: string; text: string }) => (
-    <Group gap="xs">
-      <Button size="xs" variant="default" onClick={() => setAlias({ words: [text] })}>
-        {say('별칭으로 추가', 'Add as alias')}
-      </Button>
-      <Button size="xs" variant="default" onClick={() => clear.mutate({ params: { id } })}>
-        {say('처리 완료', 'Done')}
-      </Button>
-    </Group>
-  );
+
   return (
     <Stack>
       <SegmentedControl
@@ -38,7 +29,10 @@ export function Demand() {
           [say('내용', 'Text'), ({ text }) => <span style={{ overflowWrap: 'anywhere' }}>{text}</span>],
           [say('횟수', 'Times'), ({ count }) => formatNumber(count)],
           [say('마지막', 'Last'), ({ lastAt }) => dateTime(lastAt)],
-          [say('작업', 'Actions'), actions],
+        ]}
+        actions={({ id, text }) => [
+          [say('별칭으로 추가', 'Add as alias'), () => setAlias({ words: [text] })],
+          [say('처리 완료', 'Done'), () => clear.mutate({ params: { id } })],
         ]}
       />
       {alias && <AliasDialog alias={alias} onClose={() => setAlias(undefined)} />}

@@ -1,8 +1,9 @@
 import type { StaffProduct } from '@hanjeong/contract';
 import { CATEGORY_NAMES, photoAtWidth } from '@hanjeong/rules';
-import { Button, Checkbox, Group, Image, Modal, Stack, Text } from '@mantine/core';
+import { Button, Checkbox, Group, Image, Stack, Text } from '@mantine/core';
 import { useState } from 'react';
 import { usePages, useWrite } from '../kit/api.ts';
+import { Confirmation } from '../kit/confirmation.tsx';
 import { language, nameOf, say, won } from '../kit/language.ts';
 import { PagedTable } from '../kit/paged-table.tsx';
 import { ProductForm } from './product-form.tsx';
@@ -18,24 +19,8 @@ export function Products() {
     refetches: ['GET /staff/products'],
     onSuccess: () => setArchiving(undefined),
   });
-  const actions = (product: StaffProduct) => (
-    <Group gap="xs" wrap="nowrap" w="max-content">
-      <Button size="xs" variant="default" onClick={() => setEditing(product)}>
-        {say('수정', 'Edit')}
-      </Button>
-      <Button
-        size="xs"
-        variant="default"
-        onClick={() =>
-          product.archived
-            ? archive.mutate({ params: { id: product.id }, body: { archived: false } })
-            : setArchiving(product)
-        }
-      >
-        {product.archived ? say('판매 재개', 'Restore') : say('판매 중지', 'Archive')}
-      </Button>
-    </Group>
-  );
+  const setProductArchived = ({ id }: StaffProduct, archived: boolean) =>
+    archive.mutate({ params: { id }, body: { archived } });
   return (
     <Stack>
       <Group>
@@ -75,47 +60,36 @@ export function Products() {
           [say('모델번호', 'Model number'), ({ modelNumbers }) => modelNumbers.join(', ')],
           [say('카테고리', 'Category'), ({ category }) => CATEGORY_NAMES[category][language]],
           [say('발매가', 'Release price'), ({ releasePrice }) => won(releasePrice)],
-          [say('작업', 'Actions'), actions],
+        ]}
+        actions={(product) => [
+          [say('수정', 'Edit'), () => setEditing(product)],
+          product.archived
+            ? [say('판매 재개', 'Restore'), () => setProductArchived(product, false)]
+            : [say('판매 중지', 'Archive'), () => setArchiving(product)],
         ]}
       />
-      <Modal
-        size="xl"
-        opened={!!editing}
-        closeOnClickOutside={false}
-        closeOnEscape={false}
-        onClose={() => setEditing(undefined)}
-        title={editing === 'new' ? say('상품 추가', 'Add product') : say('상품 수정', 'Edit product')}
-      >
-        {editing && (
-          <ProductForm
-            product={editing === 'new' ? undefined : editing}
-            onSaved={() => setEditing(undefined)}
-          />
-        )}
-      </Modal>
-      <Modal
-        opened={!!archiving}
-        onClose={() => setArchiving(undefined)}
-        title={archiving && nameOf(archiving)}
-      >
-        <Stack>
+      {editing && (
+        <ProductForm
+          product={editing === 'new' ? undefined : editing}
+          onClose={() => setEditing(undefined)}
+        />
+      )}
+      {archiving && (
+        <Confirmation
+          title={nameOf(archiving)}
+          confirmLabel={say('판매 중지하고 입찰 취소', 'Archive and cancel orders')}
+          busy={archive.isPending}
+          onConfirm={() => setProductArchived(archiving, true)}
+          onClose={() => setArchiving(undefined)}
+        >
           <Text>
             {say(
               '상품이 쇼핑과 검색에서 사라지고, 진행 중인 입찰이 모두 취소됩니다. 판매를 재개해도 입찰은 돌아오지 않습니다.',
               'It leaves the shop and search, and all its open bids and asks are cancelled. Restoring it does not bring them back.',
             )}
           </Text>
-          <Button
-            color="red"
-            loading={archive.isPending}
-            onClick={() =>
-              archiving && archive.mutate({ params: { id: archiving.id }, body: { archived: true } })
-            }
-          >
-            {say('판매 중지하고 입찰 취소', 'Archive and cancel orders')}
-          </Button>
-        </Stack>
-      </Modal>
+        </Confirmation>
+      )}
     </Stack>
   );
 }

@@ -1,10 +1,10 @@
-import { explain } from '@hanjeong/client';
 import type { DayOfMoney } from '@hanjeong/contract';
-import { Alert, Loader, SimpleGrid, Text, TextInput } from '@mantine/core';
+import { SimpleGrid, Text, TextInput } from '@mantine/core';
 import { useState } from 'react';
 import { useRead } from '../kit/api.ts';
-import { language, say, won } from '../kit/language.ts';
-import { Facts, Section } from './facts.tsx';
+import { Facts, Section } from '../kit/facts.tsx';
+import { date, say, won } from '../kit/language.ts';
+import { ReadState } from '../kit/read-state.tsx';
 
 const STUCK: Record<DayOfMoney['stuck'][number]['kind'], string> = {
   unsettled_charges: say('10분 넘게 응답 없는 카드 요청', 'Card calls unanswered for 10 minutes'),
@@ -18,7 +18,7 @@ const STUCK: Record<DayOfMoney['stuck'][number]['kind'], string> = {
 function Figures({ money: { day, moved, standing, stuck } }: { money: DayOfMoney }) {
   return (
     <SimpleGrid cols={{ base: 1, md: 2 }}>
-      <Section title={say(`${day} 움직임`, `Moved on ${day}`)}>
+      <Section title={say(`${date(day)} 움직임`, `Moved on ${date(day)}`)}>
         <Facts
           align="right"
           rows={[
@@ -76,8 +76,8 @@ export function MoneyPage() {
         value={day ?? data?.day ?? ''}
         onChange={(event) => setDay(event.currentTarget.value)}
       />
-      {error && <Alert color="red">{explain(error, language)}</Alert>}
-      {data ? <Figures money={data} /> : !error && <Loader />}
+      <ReadState error={error} pending={!data} />
+      {data && <Figures money={data} />}
     </>
   );
 }

@@ -61,15 +61,9 @@ export function PayoutBatchPage() {
           [say('예금주', 'Holder'), ({ holderName }) => holderName],
           [say('금액', 'Amount'), ({ amount }) => won(amount)],
           [say('상태', 'Status'), ({ status }) => PAYOUT_STATUS_NAMES[status][language]],
-          [
-            say('작업', 'Actions'),
-            ({ id, status }) =>
-              status === 'sent' && (
-                <Button size="xs" color="red" variant="outline" onClick={() => setFailing(id)}>
-                  {say('실패 표시…', 'Mark failed…')}
-                </Button>
-              ),
-          ],
+        ]}
+        actions={({ id, status }) => [
+          status === 'sent' && [say('실패 표시…', 'Mark failed…'), () => setFailing(id)],
         ]}
       />
       {failing && <ReportFailure transferId={failing} onClose={() => setFailing(undefined)} />}

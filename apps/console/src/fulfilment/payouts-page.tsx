@@ -1,8 +1,9 @@
 import type { PayoutBatch } from '@hanjeong/contract';
-import { Anchor, Button, Group, Modal, Stack, Text } from '@mantine/core';
+import { Anchor, Button, Group, Text } from '@mantine/core';
 import { useState } from 'react';
 import { Link } from 'react-router';
 import { api, saveFile, showFailure, usePages, useWrite } from '../kit/api.ts';
+import { Confirmation } from '../kit/confirmation.tsx';
 import { dateTime, say, won } from '../kit/language.ts';
 import { PagedTable } from '../kit/paged-table.tsx';
 
@@ -17,19 +18,21 @@ function ConfirmPaid({ batch, onClose }: { batch: PayoutBatch; onClose: () => vo
     onSuccess: onClose,
   });
   return (
-    <Modal opened onClose={onClose} title={say(`${batch.number}차 이체`, `Batch ${batch.number}`)}>
-      <Stack>
-        <Text size="sm">
-          {say(
-            `남은 ${batch.unsettled}건을 지급 완료로 기록합니다. 은행이 거절한 건은 먼저 실패로 표시하세요. 되돌릴 수 없습니다.`,
-            `Transfers to record as paid: ${batch.unsettled}. First mark any that the bank refused as failed. This cannot be undone.`,
-          )}
-        </Text>
-        <Button loading={markPaid.isPending} onClick={() => markPaid.mutate({ params: { id: batch.id } })}>
-          {say('지급 완료로 기록', 'Record as paid')}
-        </Button>
-      </Stack>
-    </Modal>
+    <Confirmation
+      title={say(`${batch.number}차 이체`, `Batch ${batch.number}`)}
+      confirmLabel={say('지급 완료로 기록', 'Record as paid')}
+      colour="green"
+      busy={markPaid.isPending}
+      onConfirm={() => markPaid.mutate({ params: { id: batch.id } })}
+      onClose={onClose}
+    >
+      <Text size="sm">
+        {say(
+          `남은 ${batch.unsettled}건을 지급 완료로 기록합니다. 은행이 거절한 건은 먼저 실패로 표시하세요. 되돌릴 수 없습니다.`,
+          `Transfers to record as paid: ${batch.unsettled}. First mark any that the bank refused as failed. This cannot be undone.`,
+        )}
+      </Text>
+    </Confirmation>
   );
 }
 
@@ -72,21 +75,10 @@ export function PayoutsPage() {
           [say('건수', 'Transfers'), ({ count }) => count],
           [say('금액', 'Total'), ({ total }) => won(total)],
           [say('미확인', 'Unsettled'), ({ unsettled }) => unsettled],
-          [
-            say('작업', 'Actions'),
-            (batch) => (
-              <Group gap="xs">
-                <Button size="xs" variant="default" onClick={() => download(batch)}>
-                  {say('파일 받기', 'Download')}
-                </Button>
-                {batch.unsettled > 0 && (
-                  <Button size="xs" onClick={() => setSettling(batch)}>
-                    {say('지급 완료…', 'Mark paid…')}
-                  </Button>
-                )}
-              </Group>
-            ),
-          ],
+        ]}
+        actions={(batch) => [
+          [say('파일 받기', 'Download'), () => download(batch)],
+          batch.unsettled > 0 && [say('지급 완료…', 'Mark paid…'), () => setSettling(batch), 'main'],
         ]}
       />
       {settling && <ConfirmPaid batch={settling} onClose={() => setSettling(undefined)} />}

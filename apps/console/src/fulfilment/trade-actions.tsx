@@ -2,12 +2,13 @@ import type { StaffTrade } from '@hanjeong/contract';
 import { canMove, holdsRole, type CarrierCode, type StaffRole } from '@hanjeong/rules';
 import { Alert, Button, Group, Text } from '@mantine/core';
 import { useRead, useWrite } from '../kit/api.ts';
+import { Section } from '../kit/facts.tsx';
 import { InspectionForm } from '../kit/inspection-form.tsx';
 import { say } from '../kit/language.ts';
+import { ShipTo } from '../kit/ship-to.tsx';
 import { TrackingForm } from '../kit/tracking-form.tsx';
 import { afterAction } from './after-action.ts';
 import { CancelTrade } from './cancel-trade.tsx';
-import { Section } from './facts.tsx';
 
 interface ActionProps {
   trade: StaffTrade;
@@ -15,16 +16,6 @@ interface ActionProps {
 
 const entered = (carrier: CarrierCode | null, number: string | null) =>
   carrier && number ? { carrier, number } : undefined;
-
-function Address({ address }: { address: StaffTrade['address'] }) {
-  if (!address) return null;
-  return (
-    <Text>
-      {address.recipient} · {address.phone}
-      <br />({address.postcode}) {address.line1} {address.line2}
-    </Text>
-  );
-}
 
 function Receive({ trade: { id, status } }: ActionProps) {
   const receive = useWrite('POST /staff/trades/:id/receive', afterAction(say('입고했습니다.', 'Received.')));
@@ -74,7 +65,9 @@ function Ship({ trade: { id, address, shippedAt, outboundCarrier, outboundTracki
   );
   return (
     <Section title={say('구매자에게 발송', 'Ship to the buyer')}>
-      <Address address={address} />
+      <Text>
+        <ShipTo address={address} />
+      </Text>
       <TrackingForm
         initial={entered(outboundCarrier, outboundTracking)}
         submitLabel={shippedAt ? say('수정', 'Correct') : undefined}
@@ -99,7 +92,9 @@ function Return({ trade: { id, returnAddress, returnCarrier, returnTracking } }:
   );
   return (
     <Section title={say('판매자에게 반송', 'Return to the seller')}>
-      <Address address={returnAddress} />
+      <Text>
+        <ShipTo address={returnAddress} />
+      </Text>
       <TrackingForm
         initial={entered(returnCarrier, returnTracking)}
         submitLabel={returnTracking ? say('수정', 'Correct') : say('반송', 'Send back')}

@@ -1,4 +1,3 @@
-import { explain } from '@hanjeong/client';
 import type { Inspection, StaffTrade } from '@hanjeong/contract';
 import {
   CARRIERS,
@@ -9,11 +8,12 @@ import {
   trackingUrl,
   type CarrierCode,
 } from '@hanjeong/rules';
-import { Alert, Anchor, Badge, Button, Group, Image, Loader, SimpleGrid, Stack, Text } from '@mantine/core';
+import { Anchor, Badge, Button, Group, Image, SimpleGrid, Stack, Text } from '@mantine/core';
 import { Link, useParams } from 'react-router';
 import { useRead } from '../kit/api.ts';
-import { dateTime, language, nameOf, say, won } from '../kit/language.ts';
-import { Facts, Section } from './facts.tsx';
+import { Facts, Section } from '../kit/facts.tsx';
+import { date, dateTime, language, nameOf, say, won } from '../kit/language.ts';
+import { PageState } from '../kit/read-state.tsx';
 import { StatusBadge } from './status-badge.tsx';
 import { TradeActions } from './trade-actions.tsx';
 
@@ -55,7 +55,7 @@ function TradeFacts({ trade }: { trade: StaffTrade }) {
           [say('환불', 'Refund'), trade.refund && won(trade.refund)],
           [say('체결', 'Matched'), when(trade.createdAt)],
           [say('발송 기한', 'Ship by'), when(trade.sellerShipDeadline)],
-          [say('도착 약속일', 'Promised for'), trade.promisedDate],
+          [say('도착 약속일', 'Promised for'), trade.promisedDate && date(trade.promisedDate)],
           [say('판매자 발송', 'Seller shipped'), when(trade.trackedAt)],
           [say('입고 운송장', 'Inbound'), tracking(trade.inboundCarrier, trade.inboundTracking)],
           [say('입고', 'Received'), when(trade.receivedAt)],
@@ -118,7 +118,7 @@ function InspectionResult({
 export function TradePage() {
   const { id = '' } = useParams();
   const { data: trade, error } = useRead('GET /staff/trades/:id', { params: { id } }, { staleTime: 0 });
-  if (!trade) return error ? <Alert color="red">{explain(error, language)}</Alert> : <Loader />;
+  if (!trade) return <PageState error={error} />;
   const { product } = trade;
   return (
     <>

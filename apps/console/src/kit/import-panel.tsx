@@ -1,4 +1,3 @@
-import { explain } from '@hanjeong/client';
 import type { Read } from '@hanjeong/client/query';
 import type { ImportReport, Operation } from '@hanjeong/contract';
 import { formatNumber, IMPORT_LIMITS, MINUTE, TEXT_ENCODINGS, type TextEncoding } from '@hanjeong/rules';
@@ -9,7 +8,8 @@ import { useState } from 'react';
 import { api, refetch } from './api.ts';
 import { ImportMapping, type Mapping } from './import-mapping.tsx';
 import { ImportOutcome } from './import-outcome.tsx';
-import { language, say } from './language.ts';
+import { say } from './language.ts';
+import { ReadState } from './read-state.tsx';
 
 const UNMAPPED: Mapping = { map: {}, set: {} };
 const TIMEOUT = 30 * MINUTE;
@@ -110,7 +110,7 @@ export function ImportPanel({ operation, refetches = [], takesPhotos }: ImportPa
           />
         )}
       </Group>
-      {error && <Alert color="red">{explain(error, language)}</Alert>}
+      <ReadState error={error} />
       {draft.file && !report && !error && <Loader />}
       {importing.data && (
         <>

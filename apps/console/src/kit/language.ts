@@ -1,4 +1,4 @@
-import { formatWon, kstDay, kstTime, nameIn, type Language } from '@hanjeong/rules';
+import { formatWon, kstDay, kstTime, nameIn, type KstDay, type Language } from '@hanjeong/rules';
 
 const STORED = 'console/language';
 
@@ -18,6 +18,9 @@ export const won = (amount: number | null): string => (amount === null ? '-' : f
 export const nameOf = (named: { nameKo: string | null; nameEn: string | null }): string =>
   nameIn(language, named);
 
+/** With dots, as in the app: a line would break at a hyphen. */
+export const date = (day: KstDay): string => day.replaceAll('-', '.');
+
 /** In KST. */
 export const dateTime = (moment: string | null): string =>
-  moment ? `${kstDay(new Date(moment))} ${kstTime(new Date(moment))}` : '-';
+  moment ? `${date(kstDay(new Date(moment)))}\u00A0${kstTime(new Date(moment))}` : '-';

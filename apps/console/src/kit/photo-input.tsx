@@ -1,4 +1,4 @@
-import { MAX_PHOTO_BYTES, MAX_PHOTO_EDGE, photoAtWidth } from '@hanjeong/rules';
+import { MAX_PHOTO_BYTES, photoAtWidth, sizeWithinLimit } from '@hanjeong/rules';
 import { CloseButton, FileInput, Group, Image, Stack } from '@mantine/core';
 import { useMutation } from '@tanstack/react-query';
 import { api, showFailure } from './api.ts';
@@ -8,8 +8,8 @@ import { say } from './language.ts';
 async function shrink(file: File): Promise<Blob> {
   if (file.size <= MAX_PHOTO_BYTES) return file;
   const picture = await createImageBitmap(file);
-  const scale = Math.min(1, MAX_PHOTO_EDGE / Math.max(picture.width, picture.height));
-  const canvas = new OffscreenCanvas(Math.round(picture.width * scale), Math.round(picture.height * scale));
+  const { width, height } = sizeWithinLimit(picture);
+  const canvas = new OffscreenCanvas(width, height);
   const pen = canvas.getContext('2d') as OffscreenCanvasRenderingContext2D;
   pen.fillStyle = '#fff';
   pen.fillRect(0, 0, canvas.width, canvas.height);

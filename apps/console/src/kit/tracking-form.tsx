@@ -28,18 +28,20 @@ export function TrackingForm({
   return (
     <form onSubmit={form.onSubmit((tracking) => onSubmit(tracking))}>
       <Stack gap={4}>
-        <Group align="start">
+        <Group align="start" gap="xs" wrap="nowrap">
           <NativeSelect
+            miw={128}
             label={say('택배사', 'Carrier')}
             data={CARRIER_CODES.map((code) => ({ value: code, label: CARRIERS[code].name[language] }))}
             {...form.getInputProps('carrier')}
           />
           <TextInput
+            miw={136}
             label={say('운송장 번호', 'Tracking number')}
             autoComplete="off"
             {...form.getInputProps('number')}
           />
-          <Button type="submit" loading={busy} mt={25}>
+          <Button type="submit" loading={busy} mt={25} flex="none">
             {submitLabel}
           </Button>
         </Group>

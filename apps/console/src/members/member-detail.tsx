@@ -1,24 +1,13 @@
-import { explain } from '@hanjeong/client';
 import type { User } from '@hanjeong/contract';
 import { holdsRole, STAFF_ROLES, TRADE_STATUS_NAMES, writtenPhone, type StaffRole } from '@hanjeong/rules';
-import {
-  Alert,
-  Anchor,
-  Button,
-  Card,
-  Checkbox,
-  Group,
-  Loader,
-  SimpleGrid,
-  Stack,
-  Text,
-  Title,
-} from '@mantine/core';
+import { Anchor, Button, Checkbox, Group, SimpleGrid, Text } from '@mantine/core';
 import { useState } from 'react';
 import { Link, useParams } from 'react-router';
 import { showSuccess, usePages, useRead, useWrite } from '../kit/api.ts';
+import { Section } from '../kit/facts.tsx';
 import { dateTime, language, nameOf, say, won } from '../kit/language.ts';
 import { PagedTable } from '../kit/paged-table.tsx';
+import { PageState } from '../kit/read-state.tsx';
 import { ROLE_NAMES } from './role-names.ts';
 import { SellerStanding } from './seller-standing.tsx';
 
@@ -85,24 +74,19 @@ export function MemberDetail() {
   const { id = '' } = useParams();
   const ownRoles = useRead('GET /me', {}).data?.roles ?? [];
   const { data: member, error } = useRead('GET /staff/members/:id', { params: { id } });
-  if (!member) return error ? <Alert color="red">{explain(error, language)}</Alert> : <Loader />;
+  if (!member) return <PageState error={error} />;
   const { nickname, email, phone, createdAt, deletedAt } = member;
   return (
     <>
       <SimpleGrid cols={2}>
-        <Card withBorder>
-          <Stack gap="sm">
-            <Title order={2} size="h4">
-              {deletedAt ? say('탈퇴한 회원', 'Deleted member') : nickname}
-            </Title>
-            <Text>{phone ? writtenPhone(phone) : email}</Text>
-            <Text>
-              {say('가입', 'Joined')} {dateTime(createdAt)}
-              {deletedAt && ` · ${say('탈퇴', 'Deleted')} ${dateTime(deletedAt)}`}
-            </Text>
-            {!deletedAt && holdsRole(ownRoles, ['admin']) && <Roles key={id} member={member} />}
-          </Stack>
-        </Card>
+        <Section title={deletedAt ? say('탈퇴한 회원', 'Deleted member') : nickname}>
+          <Text>{phone ? writtenPhone(phone) : email}</Text>
+          <Text>
+            {say('가입', 'Joined')} {dateTime(createdAt)}
+            {deletedAt && ` · ${say('탈퇴', 'Deleted')} ${dateTime(deletedAt)}`}
+          </Text>
+          {!deletedAt && holdsRole(ownRoles, ['admin']) && <Roles key={id} member={member} />}
+        </Section>
         <SellerStanding id={id} mayWaive={holdsRole(ownRoles, ['operations'])} />
       </SimpleGrid>
       <Trades userId={id} />

@@ -1,7 +1,8 @@
 import { MAX_REASON_LENGTH } from '@hanjeong/rules';
-import { Badge, Button, Card, Group, Stack, Text, TextInput, Title } from '@mantine/core';
+import { Badge, Button, Group, Text, TextInput } from '@mantine/core';
 import { useState, type SubmitEvent } from 'react';
 import { showSuccess, useRead, useWrite } from '../kit/api.ts';
+import { Section } from '../kit/facts.tsx';
 import { dateTime, say, won } from '../kit/language.ts';
 import { describeAccount, VerifyButton } from './payout-accounts.tsx';
 
@@ -42,40 +43,35 @@ export function SellerStanding({ id, mayWaive }: { id: string; mayWaive: boolean
   if (!standing) return null;
   const { penaltyPoints, bannedUntil, payoutAccount, pendingPayout, owed } = standing;
   return (
-    <Card withBorder>
-      <Stack gap="sm">
-        <Title order={2} size="h4">
-          {say('판매 상태', 'Selling')}
-        </Title>
-        <Group>
-          <Text>{say(`페널티 ${penaltyPoints}점`, `Penalty points: ${penaltyPoints}`)}</Text>
-          {bannedUntil && (
-            <Badge color="red">
-              {say(`${dateTime(bannedUntil)}까지 판매 정지`, `Banned until ${dateTime(bannedUntil)}`)}
-            </Badge>
-          )}
-        </Group>
-        {mayWaive && penaltyPoints > 0 && <WaivePoint id={id} />}
+    <Section title={say('판매 상태', 'Selling')}>
+      <Group>
+        <Text>{say(`페널티 ${penaltyPoints}점`, `Penalty points: ${penaltyPoints}`)}</Text>
+        {bannedUntil && (
+          <Badge color="red">
+            {say(`${dateTime(bannedUntil)}까지 판매 정지`, `Banned until ${dateTime(bannedUntil)}`)}
+          </Badge>
+        )}
+      </Group>
+      {mayWaive && penaltyPoints > 0 && <WaivePoint id={id} />}
+      <Text>
+        {say(
+          `정산 예정 ${won(pendingPayout)} · 미납 ${won(owed)}`,
+          `To be paid ${won(pendingPayout)} · Owes ${won(owed)}`,
+        )}
+      </Text>
+      <Group>
         <Text>
-          {say(
-            `정산 예정 ${won(pendingPayout)} · 미납 ${won(owed)}`,
-            `To be paid ${won(pendingPayout)} · Owes ${won(owed)}`,
-          )}
+          {payoutAccount
+            ? describeAccount(payoutAccount)
+            : say('정산 계좌가 없습니다.', 'No payout account.')}
         </Text>
-        <Group>
-          <Text>
-            {payoutAccount
-              ? describeAccount(payoutAccount)
-              : say('정산 계좌가 없습니다.', 'No payout account.')}
-          </Text>
-          {payoutAccount &&
-            (payoutAccount.verified ? (
-              <Badge>{say('인증됨', 'Verified')}</Badge>
-            ) : (
-              <VerifyButton id={payoutAccount.id} />
-            ))}
-        </Group>
-      </Stack>
-    </Card>
+        {payoutAccount &&
+          (payoutAccount.verified ? (
+            <Badge>{say('인증됨', 'Verified')}</Badge>
+          ) : (
+            <VerifyButton id={payoutAccount.id} />
+          ))}
+      </Group>
+    </Section>
   );
 }

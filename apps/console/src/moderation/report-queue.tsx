@@ -3,6 +3,7 @@ import { photoAtWidth, REPORT_REASON_NAMES } from '@hanjeong/rules';
 import { Anchor, Badge, Button, Group, Image, SegmentedControl, Stack, Text } from '@mantine/core';
 import { useState } from 'react';
 import { usePages, useWrite } from '../kit/api.ts';
+import { Confirmation } from '../kit/confirmation.tsx';
 import { dateTime, language, say } from '../kit/language.ts';
 import { PagedTable } from '../kit/paged-table.tsx';
 
@@ -66,18 +67,13 @@ function Reports({ reportCount, latestReports }: ModerationCase) {
 }
 
 function Decision({ id, subject, status, author }: ModerationCase) {
+  const [suspending, setSuspending] = useState(false);
   const { mutate, isPending } = useWrite('PUT /staff/moderation/:id', {
     refetches: ['GET /staff/moderation'],
+    onSuccess: () => setSuspending(false),
   });
   const decide = (hidden: boolean) => mutate({ params: { id }, body: { subject, hidden } });
-  function suspendAuthor() {
-    const question = say(
-      `${author.nickname}님의 게시물과 댓글을 모두 숨기고 활동을 제한할까요?`,
-      `Hide all posts and comments by ${author.nickname}, and stop new ones?`,
-    );
-    if (window.confirm(question))
-      mutate({ params: { id: author.id }, body: { subject: 'user', hidden: true } });
-  }
+
   return (
     <Group gap="xs">
       {status !== 'hidden' && subject !== 'user' && (
@@ -91,9 +87,31 @@ function Decision({ id, subject, status, author }: ModerationCase) {
         </Button>
       )}
       {!(status === 'hidden' && subject === 'user') && (
-        <Button size="xs" color="red" variant="outline" disabled={isPending} onClick={suspendAuthor}>
+        <Button
+          size="xs"
+          color="red"
+          variant="outline"
+          disabled={isPending}
+          onClick={() => setSuspending(true)}
+        >
           {say('사용자 제한', 'Suspend user')}
         </Button>
+      )}
+      {suspending && (
+        <Confirmation
+          title={author.nickname}
+          confirmLabel={say('활동 제한', 'Suspend')}
+          busy={isPending}
+          onConfirm={() => mutate({ params: { id: author.id }, body: { subject: 'user', hidden: true } })}
+          onClose={() => setSuspending(false)}
+        >
+          <Text>
+            {say(
+              '게시물과 댓글이 모두 숨겨지고, 새로 올릴 수 없게 됩니다. 거래는 계속할 수 있습니다.',
+              'All their posts and comments are hidden, and they cannot add more. They can still trade.',
+            )}
+          </Text>
+        </Confirmation>
       )}
     </Group>
   );

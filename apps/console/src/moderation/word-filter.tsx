@@ -42,17 +42,8 @@ export function WordFilter() {
       </form>
       <PagedTable
         pages={words}
-        columns={[
-          [say('단어', 'Word'), (listed) => listed.word],
-          [
-            say('관리', 'Actions'),
-            ({ id }) => (
-              <Button size="xs" variant="default" onClick={() => remove.mutate({ params: { id } })}>
-                {say('삭제', 'Remove')}
-              </Button>
-            ),
-          ],
-        ]}
+        columns={[[say('단어', 'Word'), (listed) => listed.word]]}
+        actions={({ id }) => [[say('삭제', 'Remove'), () => remove.mutate({ params: { id } })]]}
       />
     </Stack>
   );

@@ -1,8 +1,9 @@
 import type { ProductBrief, StaffRelease } from '@hanjeong/contract';
 import { DRAW_TYPE_NAMES, DRAW_TYPES, isWebLink, MAX_RETAILER_NAME, type DrawType } from '@hanjeong/rules';
-import { Button, Checkbox, Group, Modal, NativeSelect, Stack, Text, TextInput } from '@mantine/core';
+import { Checkbox, Group, NativeSelect, Text, TextInput } from '@mantine/core';
 import { isNotEmpty, useForm } from '@mantine/form';
 import { showSuccess, useWrite } from '../kit/api.ts';
+import { FormDialog } from '../kit/form-dialog.tsx';
 import { language, say } from '../kit/language.ts';
 import { ProductSelect } from '../kit/product-select.tsx';
 import { momentInput, momentOf, startOf, timeInput } from './kst-inputs.ts';
@@ -72,86 +73,75 @@ export function ReleaseForm({ release, onClose }: { release?: StaffRelease; onCl
   });
 
   return (
-    <Modal
-      opened
+    <FormDialog
       size="lg"
       title={release ? say('발매 수정', 'Edit release') : say('새 발매', 'New release')}
-      closeOnClickOutside={false}
-      closeOnEscape={!form.isDirty()}
+      isDirty={form.isDirty()}
+      busy={create.isPending || edit.isPending}
+      onSubmit={save}
       onClose={onClose}
     >
-      <form onSubmit={save}>
-        <Stack>
-          {release && <Text size="xs">{`${say('발매 ID', 'Release ID')}: ${release.id}`}</Text>}
-          <ProductSelect
-            label={say('상품', 'Product')}
-            disabled={isPublished}
-            value={form.values.product}
-            error={form.errors.product}
-            onChange={(product) => form.setFieldValue('product', product)}
+      {release && <Text size="xs">{`${say('발매 ID', 'Release ID')}: ${release.id}`}</Text>}
+      <ProductSelect
+        label={say('상품', 'Product')}
+        disabled={isPublished}
+        value={form.values.product}
+        error={form.errors.product}
+        onChange={(product) => form.setFieldValue('product', product)}
+      />
+      <Group grow align="start">
+        <TextInput
+          label={say('판매처', 'Retailer')}
+          maxLength={MAX_RETAILER_NAME}
+          {...form.getInputProps('retailerName')}
+        />
+        <NativeSelect
+          label={say('발매 방식', 'Draw type')}
+          data={DRAW_TYPES.map((value) => ({ value, label: DRAW_TYPE_NAMES[value][language] }))}
+          {...form.getInputProps('drawType')}
+        />
+      </Group>
+      <Group grow align="start">
+        <TextInput type="date" label={say('발매일', 'Day')} {...form.getInputProps('day')} />
+        <TextInput
+          type="time"
+          label={say('시작 (KST, 미정이면 비움)', 'Start (KST, empty if unknown)')}
+          {...form.getInputProps('time')}
+        />
+      </Group>
+      <Group grow align="start">
+        <TextInput
+          type="datetime-local"
+          label={say('마감 (KST)', 'Closes (KST)')}
+          {...form.getInputProps('closesAt')}
+        />
+        <TextInput
+          type="datetime-local"
+          label={say('당첨 발표 (KST)', 'Results (KST)')}
+          {...form.getInputProps('resultsAt')}
+        />
+      </Group>
+      <TextInput label={say('판매처 링크', 'Link')} placeholder="https://" {...form.getInputProps('url')} />
+      <Checkbox
+        label={say('홈 배너에 보이기', 'Show as a Home banner')}
+        {...form.getInputProps('banner', { type: 'checkbox' })}
+      />
+      {!isPublished && (
+        <Group grow align="start">
+          <NativeSelect
+            label={say('공개', 'Publishing')}
+            data={PUBLISHING}
+            {...form.getInputProps('publishing')}
           />
-          <Group grow align="start">
-            <TextInput
-              label={say('판매처', 'Retailer')}
-              maxLength={MAX_RETAILER_NAME}
-              {...form.getInputProps('retailerName')}
-            />
-            <NativeSelect
-              label={say('발매 방식', 'Draw type')}
-              data={DRAW_TYPES.map((value) => ({ value, label: DRAW_TYPE_NAMES[value][language] }))}
-              {...form.getInputProps('drawType')}
-            />
-          </Group>
-          <Group grow align="start">
-            <TextInput type="date" label={say('발매일', 'Day')} {...form.getInputProps('day')} />
-            <TextInput
-              type="time"
-              label={say('시작 (KST, 미정이면 비움)', 'Start (KST, empty if unknown)')}
-              {...form.getInputProps('time')}
-            />
-          </Group>
-          <Group grow align="start">
+          {form.values.publishing === 'later' && (
             <TextInput
               type="datetime-local"
-              label={say('마감 (KST)', 'Closes (KST)')}
-              {...form.getInputProps('closesAt')}
+              label={say('공개 시각 (KST)', 'Publish at (KST)')}
+              {...form.getInputProps('publishAt')}
             />
-            <TextInput
-              type="datetime-local"
-              label={say('당첨 발표 (KST)', 'Results (KST)')}
-              {...form.getInputProps('resultsAt')}
-            />
-          </Group>
-          <TextInput
-            label={say('판매처 링크', 'Link')}
-            placeholder="https://"
-            {...form.getInputProps('url')}
-          />
-          <Checkbox
-            label={say('홈 배너에 보이기', 'Show as a Home banner')}
-            {...form.getInputProps('banner', { type: 'checkbox' })}
-          />
-          {!isPublished && (
-            <Group grow align="start">
-              <NativeSelect
-                label={say('공개', 'Publishing')}
-                data={PUBLISHING}
-                {...form.getInputProps('publishing')}
-              />
-              {form.values.publishing === 'later' && (
-                <TextInput
-                  type="datetime-local"
-                  label={say('공개 시각 (KST)', 'Publish at (KST)')}
-                  {...form.getInputProps('publishAt')}
-                />
-              )}
-            </Group>
           )}
-          <Button type="submit" loading={create.isPending || edit.isPending}>
-            {say('저장', 'Save')}
-          </Button>
-        </Stack>
-      </form>
-    </Modal>
+        </Group>
+      )}
+    </FormDialog>
   );
 }

@@ -3,7 +3,7 @@ import { DRAW_TYPE_NAMES, kstDay, RELEASE_STATUSES, type ReleaseStatus } from '@
 import { Badge, Button, Checkbox, Group, NativeSelect, Text, TextInput } from '@mantine/core';
 import { useState, type ComponentType, type ReactNode } from 'react';
 import { usePages, useWrite } from '../kit/api.ts';
-import { dateTime, language, nameOf, say } from '../kit/language.ts';
+import { date, dateTime, language, nameOf, say } from '../kit/language.ts';
 import { PagedTable } from '../kit/paged-table.tsx';
 import { ProductSelect } from '../kit/product-select.tsx';
 import { MoveDialog } from './move-dialog.tsx';
@@ -40,35 +40,18 @@ function BannerBox({ release }: { release: StaffRelease }) {
   );
 }
 
-function Actions({ release, open }: { release: StaffRelease; open: (dialog: Dialog) => void }) {
-  if (release.status === 'cancelled') return null;
-  const actions: [string, Dialog][] =
-    release.status === 'draft'
-      ? [
-          [say('수정', 'Edit'), ReleaseForm],
-          [say('삭제', 'Delete'), WithdrawDialog],
-        ]
-      : [
-          [say('수정', 'Edit'), ReleaseForm],
-          [say('일정 변경', 'Move'), MoveDialog],
-          [say('취소', 'Cancel'), WithdrawDialog],
-        ];
-  return (
-    <Group gap={4} wrap="nowrap">
-      {actions.map(([label, dialog]) => (
-        <Button
-          key={label}
-          size="compact-sm"
-          variant="default"
-          miw="fit-content"
-          onClick={() => open(dialog)}
-        >
-          {label}
-        </Button>
-      ))}
-    </Group>
-  );
-}
+const ACTIONS: Record<ReleaseStatus, [label: string, dialog: Dialog][]> = {
+  draft: [
+    [say('수정', 'Edit'), ReleaseForm],
+    [say('삭제', 'Delete'), WithdrawDialog],
+  ],
+  published: [
+    [say('수정', 'Edit'), ReleaseForm],
+    [say('일정 변경', 'Move'), MoveDialog],
+    [say('취소', 'Cancel'), WithdrawDialog],
+  ],
+  cancelled: [],
+};
 
 export function ReleaseList() {
   const [from, setFrom] = useState(() => kstDay(new Date()));
@@ -114,7 +97,7 @@ export function ReleaseList() {
             say('시작 (KST)', 'Start (KST)'),
             ({ day, startsAt, closesAt }) =>
               twoLines(
-                startsAt ? dateTime(startsAt) : `${day} ${say('미정', 'TBA')}`,
+                startsAt ? dateTime(startsAt) : `${date(day)} ${say('미정', 'TBA')}`,
                 closesAt && `~ ${dateTime(closesAt)}`,
               ),
           ],
@@ -135,11 +118,10 @@ export function ReleaseList() {
           ],
           [say('알림', 'Alerts'), ({ alertCount }) => alertCount],
           [say('배너', 'Banner'), (release) => <BannerBox release={release} />],
-          [
-            say('작업', 'Actions'),
-            (release) => <Actions release={release} open={(Dialog) => setOpen({ Dialog, release })} />,
-          ],
         ]}
+        actions={(release) =>
+          ACTIONS[release.status].map(([label, Dialog]) => [label, () => setOpen({ Dialog, release })])
+        }
       />
       {isCreating && <ReleaseForm onClose={() => setCreating(false)} />}
       {open && <open.Dialog release={open.release} onClose={() => setOpen(undefined)} />}

@@ -1,33 +1,7 @@
 import type { RequestOf, StaffRelease } from '@hanjeong/contract';
 
-/** The body that saves a release as it is, for changing one thing. */
-export function termsOf(release: StaffRelease): RequestOf<'PUT /staff/releases/:id'>['body'] {
-  const {
-    productId,
-    retailerName,
-    drawType,
-    day,
-    startsAt,
-    closesAt,
-    resultsAt,
-    url,
-    banner,
-    publishAt,
-    revision,
-  } = release;
-  const draft = release.status === 'draft';
-  return {
-    productId,
-    retailerName,
-    drawType,
-    day,
-    startsAt,
-    closesAt,
-    resultsAt,
-    url,
-    banner,
-    publishAt,
-    revision,
-    draft,
-  };
-}
+/** The body that saves a release as it is, for changing one thing. The server drops the fields that are no terms. */
+export const termsOf = (release: StaffRelease): RequestOf<'PUT /staff/releases/:id'>['body'] => ({
+  ...release,
+  draft: release.status === 'draft',
+});

@@ -1,7 +1,7 @@
 import { Alert, Button, Group, Text, TextInput } from '@mantine/core';
 import { useForm } from '@mantine/form';
 import { usePages, useWrite } from '../kit/api.ts';
-import { say } from '../kit/language.ts';
+import { date, say } from '../kit/language.ts';
 import { PagedTable } from '../kit/paged-table.tsx';
 
 const useHolidays = () => usePages('GET /staff/holidays', { query: { limit: 100 } });
@@ -46,17 +46,10 @@ export function Holidays() {
       <PagedTable
         pages={useHolidays()}
         columns={[
-          [say('날짜', 'Date'), ({ id }) => id],
+          [say('날짜', 'Date'), ({ id }) => date(id)],
           [say('이름', 'Name'), ({ name }) => name],
-          [
-            say('작업', 'Actions'),
-            ({ id }) => (
-              <Button size="xs" variant="default" onClick={() => remove.mutate({ params: { day: id } })}>
-                {say('삭제', 'Remove')}
-              </Button>
-            ),
-          ],
         ]}
+        actions={({ id }) => [[say('삭제', 'Remove'), () => remove.mutate({ params: { day: id } })]]}
       />
     </>
   );

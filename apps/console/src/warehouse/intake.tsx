@@ -1,12 +1,13 @@
-import { explain } from '@hanjeong/client';
 import type { WarehouseUnit } from '@hanjeong/contract';
 import { STORAGE_REQUEST_STATUS_NAMES, UNIT_STATUS_NAMES, unitAllows } from '@hanjeong/rules';
-import { Alert, Badge, Button, Group, Loader, Modal, Stack, Table, Text, TextInput } from '@mantine/core';
+import { Badge, Button, Group, Modal, Stack, Text, TextInput } from '@mantine/core';
 import { useState } from 'react';
 import { useParams } from 'react-router';
 import { useRead, useWrite } from '../kit/api.ts';
+import { DataTable } from '../kit/data-table.tsx';
 import { InspectionForm } from '../kit/inspection-form.tsx';
 import { language, nameOf, say } from '../kit/language.ts';
+import { PageState } from '../kit/read-state.tsx';
 
 const refetches = ['GET /staff/storage-requests/:id' as const];
 
@@ -45,7 +46,7 @@ export function Intake() {
   const receive = useWrite('POST /staff/storage-requests/:id/receive', { refetches });
   const markMissing = useWrite('POST /staff/storage-units/:id/missing', { refetches });
   const [inspecting, setInspecting] = useState<WarehouseUnit>();
-  if (!request) return error ? <Alert color="red">{explain(error, language)}</Alert> : <Loader />;
+  if (!request) return <PageState error={error} />;
   return (
     <>
       <Group>
@@ -60,51 +61,23 @@ export function Intake() {
           </Button>
         )}
       </Group>
-      <Table striped withTableBorder>
-        <Table.Thead>
-          <Table.Tr>
-            {[
-              say('상품', 'Product'),
-              say('모델번호', 'Model'),
-              say('사이즈', 'Size'),
-              say('상태', 'Status'),
-              say('위치', 'Location'),
-              say('작업', 'Actions'),
-            ].map((heading) => (
-              <Table.Th key={heading}>{heading}</Table.Th>
-            ))}
-          </Table.Tr>
-        </Table.Thead>
-        <Table.Tbody>
-          {request.units.map((unit) => (
-            <Table.Tr key={unit.id}>
-              <Table.Td>{nameOf(unit.product)}</Table.Td>
-              <Table.Td>{unit.product.modelNumber}</Table.Td>
-              <Table.Td>{unit.size}</Table.Td>
-              <Table.Td>{UNIT_STATUS_NAMES[unit.status][language]}</Table.Td>
-              <Table.Td>{unit.location}</Table.Td>
-              <Table.Td>
-                <Group gap="xs">
-                  {unitAllows(unit.status, 'shelve') && (
-                    <Button size="xs" onClick={() => setInspecting(unit)}>
-                      {say('검수', 'Inspect')}
-                    </Button>
-                  )}
-                  {unitAllows(unit.status, 'markMissing') && (
-                    <Button
-                      size="xs"
-                      variant="default"
-                      onClick={() => markMissing.mutate({ params: { id: unit.id } })}
-                    >
-                      {say('상자에 없음', 'Not in parcel')}
-                    </Button>
-                  )}
-                </Group>
-              </Table.Td>
-            </Table.Tr>
-          ))}
-        </Table.Tbody>
-      </Table>
+      <DataTable
+        items={request.units}
+        columns={[
+          [say('상품', 'Product'), ({ product }) => nameOf(product)],
+          [say('모델번호', 'Model'), ({ product }) => product.modelNumber],
+          [say('사이즈', 'Size'), ({ size }) => size],
+          [say('상태', 'Status'), ({ status }) => UNIT_STATUS_NAMES[status][language]],
+          [say('위치', 'Location'), ({ location }) => location],
+        ]}
+        actions={(unit) => [
+          unitAllows(unit.status, 'shelve') && [say('검수', 'Inspect'), () => setInspecting(unit), 'main'],
+          unitAllows(unit.status, 'markMissing') && [
+            say('상자에 없음', 'Not in parcel'),
+            () => markMissing.mutate({ params: { id: unit.id } }),
+          ],
+        ]}
+      />
       {inspecting && <InspectUnit unit={inspecting} onClose={() => setInspecting(undefined)} />}
     </>
   );

@@ -1,9 +1,9 @@
 import { usePages, useWrite } from '../kit/api.ts';
-import { nameOf, say } from '../kit/language.ts';
+import { date, nameOf, say } from '../kit/language.ts';
 import { PagedTable } from '../kit/paged-table.tsx';
+import { ShipTo } from '../kit/ship-to.tsx';
 import { TrackingForm } from '../kit/tracking-form.tsx';
 import { HolidayWarning } from './holidays.tsx';
-import { ShipTo } from './ship-to.tsx';
 
 function ShipSale({ id }: { id: string }) {
   const ship = useWrite('POST /staff/trades/:id/ship', { refetches: ['GET /staff/pick-list'] });
@@ -31,7 +31,7 @@ export function PickList() {
         columns={[
           [say('위치', 'Location'), ({ location }) => <b>{location}</b>],
           [say('상품', 'Product'), ({ product, size }) => `${nameOf(product)} · ${size}`],
-          [say('거래', 'Trade'), ({ number, shipsOn }) => `${number} (${shipsOn})`],
+          [say('거래', 'Trade'), ({ number, shipsOn }) => `${number} (${date(shipsOn)})`],
           [say('받는 곳', 'Ship to'), ({ address }) => <ShipTo address={address} />],
           [say('운송장', 'Tracking'), ({ id }) => <ShipSale id={id} />],
         ]}

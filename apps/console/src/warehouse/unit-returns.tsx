@@ -2,8 +2,8 @@ import { UNIT_STATUS_NAMES } from '@hanjeong/rules';
 import { usePages, useWrite } from '../kit/api.ts';
 import { language, nameOf, say } from '../kit/language.ts';
 import { PagedTable } from '../kit/paged-table.tsx';
+import { ShipTo } from '../kit/ship-to.tsx';
 import { TrackingForm } from '../kit/tracking-form.tsx';
-import { ShipTo } from './ship-to.tsx';
 
 function SendBack({ id }: { id: string }) {
   const send = useWrite('POST /staff/storage-units/:id/send-back', {
