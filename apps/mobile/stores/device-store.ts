@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useSyncExternalStore } from 'react';
 import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { createJSONStorage, persist, type PersistStorage } from 'zustand/middleware';
 
 const ACCOUNT_PREFIX = 'account/';
 const accountCleaners: (() => unknown)[] = [];
@@ -15,6 +15,12 @@ interface DeviceStoreOptions<State> {
   migrations?: ((stored: never) => unknown)[];
 }
 
+/** After a failed read zustand never reports the store as loaded, and the app would stay on its splash screen. */
+function forgivingStorage<State>(): PersistStorage<State> {
+  const storage = createJSONStorage(() => AsyncStorage) as PersistStorage<State>;
+  return { ...storage, getItem: (name) => Promise.resolve(storage.getItem(name)).catch(() => null) };
+}
+
 /** A zustand store that is kept on the device. It holds data only, and is changed with `setState`. */
 export function createDeviceStore<State extends object>({
   name,
@@ -26,7 +32,7 @@ export function createDeviceStore<State extends object>({
     persist(() => initial, {
       name: `${belongsTo}/${name}`,
       version: migrations.length,
-      storage: createJSONStorage(() => AsyncStorage),
+      storage: forgivingStorage<State>(),
       migrate: (stored, version) =>
         migrations.slice(version).reduce((state, step) => step(state as never), stored) as State,
     }),
