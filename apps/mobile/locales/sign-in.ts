@@ -37,11 +37,11 @@ export const useSignInText = texts('sign-in', {
   chooseNickname: ['처음 오셨네요. 닉네임을 정해 주세요.', 'You are new here. Choose a nickname.'],
   nicknameHint: ['스타일 피드에 보이는 이름이에요.', 'Shown in the style feed.'],
   badNickname: ['닉네임은 {{min}}~{{max}}자로 입력해 주세요.', 'Use {{min}} to {{max}} characters.'],
-  nicknameFree: ['사용할 수 있는 닉네임이에요.', 'This nickname is free.'],
+  nicknameFree: ['사용할 수 있는 닉네임이에요.', 'This nickname is available.'],
   resetTitle: ['비밀번호 재설정', 'Reset password'],
   resetHint: [
     '가입한 이메일이라면 인증번호를 보내 드려요.',
-    'If this email has an account, we mail it a code.',
+    'If the address has an account, we will email you a code.',
   ],
   setPassword: ['비밀번호 바꾸고 로그인', 'Set password and sign in'],
   otherEmail: ['다른 이메일로 하기', 'Use another email'],

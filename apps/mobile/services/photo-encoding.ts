@@ -1,20 +1,10 @@
-import { MAX_PHOTO_BYTES, MAX_PHOTO_EDGE } from '@hanjeong/rules';
+import { MAX_PHOTO_BYTES, type PixelSize } from '@hanjeong/rules';
 
-export interface Size {
-  width: number;
-  height: number;
-}
-
-export interface PreparedPhoto extends Size {
+export interface PreparedPhoto extends PixelSize {
   uri: string;
 }
 
 const QUALITIES = [0.85, 0.7, 0.5, 0.3];
-
-export function sizeWithinLimit({ width, height }: Size): Size {
-  const scale = Math.min(1, MAX_PHOTO_EDGE / Math.max(width, height));
-  return { width: Math.max(1, Math.round(width * scale)), height: Math.max(1, Math.round(height * scale)) };
-}
 
 /** The best quality that stays within the upload limit. */
 export async function encodeWithinLimit<Encoded extends { size: number }>(

@@ -1,6 +1,7 @@
+import { sizeWithinLimit } from '@hanjeong/rules';
 import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { encodeWithinLimit, sizeWithinLimit, type PreparedPhoto } from './photo-encoding';
+import { encodeWithinLimit, type PreparedPhoto } from './photo-encoding';
 
 const MAY_BE_TRANSPARENT = /\.(png|webp|gif)$/i;
 

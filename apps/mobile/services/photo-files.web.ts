@@ -1,4 +1,5 @@
-import { encodeWithinLimit, sizeWithinLimit, type PreparedPhoto } from './photo-encoding';
+import { sizeWithinLimit } from '@hanjeong/rules';
+import { encodeWithinLimit, type PreparedPhoto } from './photo-encoding';
 
 /** A canvas in place of the manipulator, whose web build turns transparency black and resamples on the main thread. */
 export async function preparePhoto(uri: string): Promise<PreparedPhoto> {

@@ -3,46 +3,23 @@ import {
   getMediaLibraryPermissionsAsync,
   getPendingResultAsync,
   launchImageLibraryAsync,
-  PermissionStatus,
   requestMediaLibraryPermissionsAsync,
 } from 'expo-image-picker';
-import { useEffect } from 'react';
-import { AppState, Linking, Platform } from 'react-native';
-import { create } from 'zustand';
 import { api } from './api';
+import { optionalPermission } from './permissions';
 import { formPartOf } from './photo-files';
 
 export { preparePhoto } from './photo-files';
 
-const useLibrary = create(() => ({ denied: false }));
+// Android 13 and later have no such permission, and always answer "granted". iOS's limited access counts as granted.
+const library = optionalPermission(getMediaLibraryPermissionsAsync, requestMediaLibraryPermissionsAsync);
 
-async function readPermission() {
-  const { status } = await getMediaLibraryPermissionsAsync();
-  useLibrary.setState({ denied: status === PermissionStatus.DENIED });
-}
-
-/** Whether the user has refused the library. It never prompts, and looks again on return from Settings. */
-export function useLibraryDenied(): boolean {
-  useEffect(() => {
-    void readPermission();
-    const listener = AppState.addEventListener(
-      'change',
-      (state) => void (state === 'active' && readPermission()),
-    );
-    return () => listener.remove();
-  }, []);
-  return useLibrary(({ denied }) => denied);
-}
-
-/** A browser has no settings page that an app may open. */
-export const openSettings = (): void => void (Platform.OS !== 'web' && Linking.openSettings());
+export const useLibraryDenied = library.useRefused;
 
 /** Call it on a tap: it asks for the library, then gives the chosen files. None if refused or cancelled. */
 export async function pickPhotos(limit: number): Promise<string[]> {
-  // The picker checks no permission itself. iOS's limited access counts as granted.
-  const { granted } = await requestMediaLibraryPermissionsAsync();
-  useLibrary.setState({ denied: !granted });
-  if (!granted) return [];
+  // The picker checks no permission itself.
+  if (!(await library.ask())) return [];
   const { assets } = await launchImageLibraryAsync({
     mediaTypes: ['images'],
     allowsMultipleSelection: limit > 1,

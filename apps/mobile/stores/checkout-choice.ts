@@ -8,3 +8,7 @@ export const useCheckoutChoice = create<{ addressId: string | null; cardId: stri
 }));
 
 onAccountCleared(() => useCheckoutChoice.setState(useCheckoutChoice.getInitialState()));
+
+/** A removed address or card gives way to the default. */
+export const dropChoice = (slot: 'addressId' | 'cardId', id: string): void =>
+  useCheckoutChoice.setState((choice) => (choice[slot] === id ? { [slot]: null } : choice));

@@ -13,7 +13,6 @@ export const library = {
 const permission = () => Promise.resolve({ status: library.status, granted: library.status === 'granted' });
 
 export const picker = {
-  PermissionStatus: { DENIED: 'denied' },
   getMediaLibraryPermissionsAsync: permission,
   requestMediaLibraryPermissionsAsync() {
     library.requests += 1;

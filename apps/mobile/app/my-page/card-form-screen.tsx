@@ -6,6 +6,7 @@ import {
   Card,
   Checkbox,
   Chip,
+  Chips,
   Column,
   Inline,
   Notice,
@@ -101,7 +102,7 @@ export default function CardFormScreen() {
       {mode && mode !== 'live' && (
         <Card gap="s">
           <SectionHeading title={t('testCards')} hint={t('testCardsHint')} />
-          <Inline wrap style={{ rowGap: 0 }}>
+          <Chips>
             {Object.values(TEST_CARDS).map(({ number, label }) => (
               <Chip
                 key={number}
@@ -110,7 +111,7 @@ export default function CardFormScreen() {
                 onPress={() => fillTestCard(number)}
               />
             ))}
-          </Inline>
+          </Chips>
         </Card>
       )}
     </Screen>

@@ -1,11 +1,11 @@
 import { TEST_PASSWORD, type Member } from '@hanjeong/testing';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { navigationRef } from '../../services/navigation';
 import { openLink } from '../../services/open-link';
 import { useCheckoutChoice } from '../../stores/checkout-choice';
 import { useSession } from '../../stores/session';
-import { openApp, press, serverForTests, typeInto } from '../../testing';
+import { closeApp, openApp, press, serverForTests, typeInto } from '../../testing';
 import { phone } from '../../testing/fake-notifications';
 
 type Answer = 'granted' | 'denied';
@@ -16,7 +16,13 @@ function fakePermission() {
     status: 'undetermined',
     answer: 'granted' as Answer,
     requests: 0,
-    get: () => Promise.resolve({ status: permission.status, granted: permission.status === 'granted' }),
+    canAskAgain: false,
+    get: () =>
+      Promise.resolve({
+        status: permission.status,
+        granted: permission.status === 'granted',
+        canAskAgain: permission.canAskAgain,
+      }),
     request() {
       permission.requests++;
       permission.status = permission.answer;
@@ -38,7 +44,7 @@ jest.mock('expo-camera', () => {
   }
   return {
     CameraView,
-    PermissionStatus: { DENIED: 'denied' },
+
     Camera: {
       getCameraPermissionsAsync: () => mockCamera.get(),
       requestCameraPermissionsAsync: () => mockCamera.request(),
@@ -46,7 +52,6 @@ jest.mock('expo-camera', () => {
   };
 });
 jest.mock('expo-image-picker', () => ({
-  PermissionStatus: { DENIED: 'denied' },
   getMediaLibraryPermissionsAsync: () => mockLibrary.get(),
   requestMediaLibraryPermissionsAsync: () => mockLibrary.request(),
   launchImageLibraryAsync: () => Promise.resolve({ assets: [{ uri: 'file:///picked.jpg' }] }),
@@ -132,6 +137,20 @@ describe('permissions', () => {
     await typeInto('Bio', 'Still works');
     await press('Save');
     await waitFor(async () => expect(await member.api.call('GET /me')).toMatchObject({ bio: 'Still works' }));
+  });
+
+  test('the camera is still offered after Android’s "Only this time" has lapsed', async () => {
+    const member = await server().member();
+    await openApp({ as: member, path: '/my/profile' });
+    await press(TAKE);
+    await press('Close');
+    closeApp();
+
+    Object.assign(mockCamera, { status: 'denied', canAskAgain: Platform.OS === 'android' });
+    mockLibrary.status = 'denied';
+    await openApp({ path: '/my/profile' });
+    await screen.findByLabelText('Bio');
+    await waitFor(() => expect(offered()).toEqual(Platform.OS === 'android' ? [TAKE] : []));
   });
 
   test('a photo that could not be sent is sent on a retry', async () => {

@@ -1,9 +1,8 @@
 import type { ItemOf } from '@hanjeong/client/query';
 import type { Payout } from '@hanjeong/contract';
-import { DEBT_REASON_NAMES, PAYOUT_STATUS_NAMES, type PayoutStatus } from '@hanjeong/rules';
+import { DEBT_REASON_NAMES } from '@hanjeong/rules';
 import { useState, type ReactElement } from 'react';
 import {
-  Badge,
   Card,
   Column,
   Divider,
@@ -17,7 +16,8 @@ import {
   Touchable,
 } from '../../components/kit';
 import { PagedList } from '../../components/kit/paged-list';
-import type { Tone } from '../../constants/theme';
+import { PayoutBadge } from '../../components/trades/payout-badge';
+import { useSizeText } from '../../components/trading/size-text';
 import { useFormat } from '../../locales/format';
 import { usePayoutText } from '../../locales/payouts';
 import { refetch, usePages, useRead } from '../../services/api';
@@ -25,29 +25,22 @@ import { useAppNavigation } from '../../services/navigation';
 import { AmountOwed } from './amount-owed';
 import { SalesDownload } from './sales-download';
 
-const STATUS_TONES: Record<PayoutStatus, Tone> = {
-  due: 'blue',
-  sent: 'blue',
-  paid: 'green',
-  failed: 'danger',
-  reversed: 'neutral',
-};
-
 const refetchAll = () => refetch('GET /me/selling', 'GET /me/payouts', 'GET /me/debts');
 
 function PayoutCard({ payout }: { payout: Payout }) {
   const t = usePayoutText();
   const format = useFormat();
+  const sizeText = useSizeText();
   const navigation = useAppNavigation();
   const { tradeId, product, size, amount, owedDeducted, status, failureReason } = payout;
   return (
     <Touchable onPress={() => navigation.navigate('Trade', { tradeId })}>
       <Card>
-        <ProductLine product={product} detail={size} />
+        <ProductLine product={product} detail={sizeText(size)} />
         <Divider />
         <Inline wrap>
-          <Badge label={PAYOUT_STATUS_NAMES[status][format.language]} tone={STATUS_TONES[status]} />
-          <Text variant="caption" colour="secondary" grow>
+          <PayoutBadge status={status} />
+          <Text variant="caption" colour="secondary" style={{ flexGrow: 1 }}>
             {format.date(payout.paidAt ?? payout.createdAt)}
           </Text>
           <Text variant="button" figures>

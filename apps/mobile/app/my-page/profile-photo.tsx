@@ -8,7 +8,8 @@ import { useFormat } from '../../locales/format';
 import { useMyPageText } from '../../locales/my-page';
 import { api, queryClient } from '../../services/api';
 import { askForCamera, useCameraDenied } from '../../services/camera';
-import { openSettings, pickPhotos, preparePhoto, uploadPhoto, useLibraryDenied } from '../../services/photos';
+import { openSettings } from '../../services/permissions';
+import { pickPhotos, preparePhoto, uploadPhoto, useLibraryDenied } from '../../services/photos';
 import { toast } from '../../services/toast';
 import { CameraCapture } from './camera-capture';
 

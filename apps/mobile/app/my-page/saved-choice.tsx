@@ -1,33 +1,93 @@
-import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   Badge,
   Card,
   Column,
+  confirm,
   Divider,
   Icon,
   IconCircle,
   Inline,
   Text,
+  TextButton,
   Touchable,
   type IconName,
 } from '../../components/kit';
 import { GUTTER, SPACE } from '../../constants/theme';
 import { useDetailsText } from '../../locales/checkout-details';
+import { useCommonText } from '../../locales/common';
+import { useAppNavigation } from '../../services/navigation';
+import { useCheckoutChoice } from '../../stores/checkout-choice';
 
 interface SavedChoiceProps {
+  /** The part of the next order's choice that it can fill. */
+  slot: 'addressId' | 'cardId';
+  item: { id: string; isDefault: boolean };
   icon: IconName;
   title: string;
   lines: string[];
-  isDefault: boolean;
-  /** Given while the user is choosing one for an order. */
-  pick?: { chosen: boolean; onPress: () => void };
-  actions: ReactNode;
+  /** Tells its buttons from the others' for a screen reader. */
+  spokenName: string;
+  /** The user is choosing one for an order. */
+  picking: boolean;
+  removal: { title: string; text?: string };
+  onMakeDefault: () => void;
+  onEdit?: () => void;
+  onRemove: () => void;
+}
+
+function Actions({ item, spokenName, removal, onMakeDefault, onEdit, onRemove }: SavedChoiceProps) {
+  const t = useDetailsText();
+  const common = useCommonText();
+  const named = { what: spokenName };
+  const askToRemove = async () => {
+    if (await confirm({ ...removal, confirmLabel: t('remove'), tone: 'danger' })) onRemove();
+  };
+  return (
+    <Inline gap="l" justify="flex-end" pad="sides" wrap>
+      {!item.isDefault && (
+        <TextButton
+          label={t('makeDefault')}
+          aria-label={t('makeNamedDefault', named)}
+          onPress={onMakeDefault}
+        />
+      )}
+      {onEdit && (
+        <TextButton
+          label={common('edit')}
+          aria-label={t('editNamed', named)}
+          colour="text"
+          onPress={onEdit}
+        />
+      )}
+      <TextButton
+        label={t('remove')}
+        aria-label={t('removeNamed', named)}
+        colour="danger"
+        onPress={askToRemove}
+      />
+    </Inline>
+  );
 }
 
 /** A saved address or card. */
-export function SavedChoice({ icon, title, lines, isDefault, pick, actions }: SavedChoiceProps) {
+export function SavedChoice(props: SavedChoiceProps) {
+  const {
+    slot,
+    item: { id, isDefault },
+    icon,
+    title,
+    lines,
+    picking,
+  } = props;
   const t = useDetailsText();
+  const navigation = useAppNavigation();
+  const chosenId = useCheckoutChoice((choice) => choice[slot]);
+  const chosen = chosenId ? chosenId === id : isDefault;
+  const choose = () => {
+    useCheckoutChoice.setState({ [slot]: id });
+    navigation.goBack();
+  };
   const content = (
     <>
       <IconCircle name={icon} />
@@ -44,28 +104,26 @@ export function SavedChoice({ icon, title, lines, isDefault, pick, actions }: Sa
           </Text>
         ))}
       </Column>
-      {pick && (
+      {picking && (
         <Icon
-          name={pick.chosen ? 'radio-button-on' : 'radio-button-off'}
+          name={chosen ? 'radio-button-on' : 'radio-button-off'}
           size={24}
-          colour={pick.chosen ? 'green' : 'outline'}
+          colour={chosen ? 'green' : 'outline'}
         />
       )}
     </>
   );
   return (
     <Card flush>
-      {pick ? (
-        <Touchable role="radio" aria-checked={pick.chosen} onPress={pick.onPress} style={styles.body}>
+      {picking ? (
+        <Touchable role="radio" aria-checked={chosen} onPress={choose} style={styles.body}>
           {content}
         </Touchable>
       ) : (
         <View style={styles.body}>{content}</View>
       )}
       <Divider />
-      <Inline gap="l" justify="flex-end" pad="sides" wrap>
-        {actions}
-      </Inline>
+      <Actions {...props} />
     </Card>
   );
 }

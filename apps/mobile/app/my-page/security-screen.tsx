@@ -1,26 +1,14 @@
-import { confirm, Loaded, Panel, Row, Screen } from '../../components/kit';
+import { Loaded, Panel, Row, Screen } from '../../components/kit';
 import { useMyPageText } from '../../locales/my-page';
-import { useMe, useWrite } from '../../services/api';
+import { useMe } from '../../services/api';
 import { useAppNavigation } from '../../services/navigation';
 import { contactOf } from './contact';
-import { leaveAccount } from './leave-account';
+import { useSignOut } from './use-sign-out';
 
 export default function SecurityScreen() {
   const t = useMyPageText();
   const navigation = useAppNavigation();
-  const signOut = useWrite('POST /auth/logout-everywhere', { onSuccess: leaveAccount });
-  const askToSignOut = async () => {
-    if (
-      await confirm({
-        title: t('signOutEverywhereQuestion'),
-        text: t('signOutHint'),
-        confirmLabel: t('signOut'),
-        tone: 'danger',
-        icon: 'log-out',
-      })
-    )
-      signOut.mutate({});
-  };
+  const signOut = useSignOut('every device');
   return (
     <Screen title={t('security')}>
       <Loaded query={useMe()}>
@@ -35,7 +23,7 @@ export default function SecurityScreen() {
                   onPress={() => navigation.navigate('ChangePassword')}
                 />
               )}
-              <Row icon="log-out" label={t('signOutEverywhere')} onPress={askToSignOut} />
+              <Row icon="log-out" label={t('signOutEverywhere')} onPress={signOut.ask} />
             </Panel>
             <Panel>
               <Row

@@ -1,21 +1,17 @@
-import { useQuery } from '@tanstack/react-query';
 import { Loaded, Notice, Panel, Row, Screen, TextButton, Toggle } from '../../components/kit';
 import { useCommonText } from '../../locales/common';
 import { useNotificationText } from '../../locales/notifications';
 import { refetch, useRead, useWrite } from '../../services/api';
-import { openSettings } from '../../services/photos';
+import { openSettings } from '../../services/permissions';
 import { pushGateway } from '../../services/push-gateway';
+import { usePushPermission } from '../../services/push-permission';
 import { TYPE_LOOKS, TYPES } from './types';
 
 export default function NotificationSettingsScreen() {
   const t = useNotificationText();
   const common = useCommonText();
   const settings = useRead('GET /notification-settings', {});
-  const permission = useQuery({
-    queryKey: ['push permission'],
-    queryFn: () => pushGateway.permission(),
-    staleTime: 0,
-  });
+  const permission = usePushPermission();
   const change = useWrite('PUT /notification-settings/:type', {
     onSuccess() {
       // Reminders scheduled on this phone follow the release setting.

@@ -1,26 +1,22 @@
-import { useQuery } from '@tanstack/react-query';
 import { Linking, Platform } from 'react-native';
 import { Band, Button, Notice, Text } from '../../components/kit';
 import { useCommonText } from '../../locales/common';
 import { useReleasePartText } from '../../locales/release-parts';
 import { useReleaseText } from '../../locales/releases';
+import { openSettings } from '../../services/permissions';
 import { pushGateway } from '../../services/push-gateway';
+import { usePushPermission } from '../../services/push-permission';
 
 const ANDROID_12 = 31;
 
 const openExactAlarmSetting = () =>
-  Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM').catch(() => Linking.openSettings());
+  Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM').catch(openSettings);
 
 export function PhonePermission() {
   const t = useReleaseText();
   const part = useReleasePartText();
   const common = useCommonText();
-  // A query, so that it is read again on coming back from Settings.
-  const { data: permission, refetch } = useQuery({
-    queryKey: ['notification permission'],
-    queryFn: () => pushGateway.permission(),
-    staleTime: 0,
-  });
+  const { data: permission, refetch } = usePushPermission();
   if (!permission) return null;
 
   async function allow() {
@@ -33,7 +29,7 @@ export function PhonePermission() {
       {permission === 'denied' ? (
         <>
           <Notice tone="warning" title={part('blockedTitle')} text={part('blockedText')} />
-          <Button label={common('openSettings')} kind="tinted" onPress={() => Linking.openSettings()} />
+          <Button label={common('openSettings')} kind="tinted" onPress={openSettings} />
         </>
       ) : (
         <Text>{t(permission)}</Text>

@@ -25,6 +25,7 @@ export function PhoneSignIn() {
     wrong_code: 'code',
     code_expired: 'code',
     nickname_taken: 'nickname',
+    blocked_word: 'nickname',
   });
 
   const request = useWrite('POST /auth/otp/request', {

@@ -52,6 +52,6 @@ export function SignInFrame({
 }
 
 const styles = StyleSheet.create({
-  heading: { paddingBottom: SPACE.xl },
+  heading: { paddingBottom: SPACE.xl, paddingHorizontal: SPACE.l },
   form: { flexGrow: 1, paddingHorizontal: SPACE.xs },
 });

@@ -54,7 +54,7 @@ test('a guest signs up by email and is back where they were', async () => {
   await typeInto('Nickname', taken.nickname.toUpperCase());
   await see('This nickname is taken.');
   await typeInto('Nickname', 'newcomer');
-  await see('This nickname is free.');
+  await see('This nickname is available.');
   await press('Join');
   await see('This email already has an account.');
   await typeInto('Email', 'newcomer@test.example');

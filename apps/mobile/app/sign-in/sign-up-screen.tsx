@@ -13,7 +13,11 @@ export default function SignUpScreen() {
   });
   const signUp = useWrite('POST /auth/signup', {
     onSuccess: useEnter(),
-    onError: refusalsBeside(setError, { email_taken: 'email', nickname_taken: 'nickname' }),
+    onError: refusalsBeside(setError, {
+      email_taken: 'email',
+      nickname_taken: 'nickname',
+      blocked_word: 'nickname',
+    }),
   });
   const submit = () => void handleSubmit((body) => signUp.mutate({ body }))();
   return (

@@ -1,18 +1,10 @@
 import type { Trade } from '@hanjeong/contract';
-import { MIN_SELLER_FEE, netPayout, PAYOUT_STATUS_NAMES, type PayoutStatus } from '@hanjeong/rules';
-import { Badge, Button, Card, Divider, Figure, SectionHeading, Text } from '../../components/kit';
-import type { Tone } from '../../constants/theme';
+import { MIN_SELLER_FEE, netPayout } from '@hanjeong/rules';
+import { Button, Card, Divider, Figure, SectionHeading, Text } from '../../components/kit';
+import { PayoutBadge } from '../../components/trades/payout-badge';
 import { useFormat } from '../../locales/format';
 import { useTradeText } from '../../locales/trades';
 import { useAppNavigation } from '../../services/navigation';
-
-const PAYOUT_TONES: Record<PayoutStatus, Tone> = {
-  due: 'blue',
-  sent: 'blue',
-  paid: 'green',
-  failed: 'danger',
-  reversed: 'neutral',
-};
 
 export function BuyerAmounts({ trade: { price, buyerFee, shippingFee, refund } }: { trade: Trade }) {
   const t = useTradeText();
@@ -67,20 +59,13 @@ function Deductions({ trade: { sellerFee, sellerRate, storageFee, payout } }: { 
 
 export function SellerAmounts({ trade }: { trade: Trade }) {
   const t = useTradeText();
-  const { won, language } = useFormat();
+  const { won } = useFormat();
   const navigation = useAppNavigation();
   const { price, sellerFee, payout, endedAt, returnStatus } = trade;
   const earns = payout ? payout.status !== 'reversed' : !endedAt;
   return (
     <Card>
-      <SectionHeading
-        title={t('settlement')}
-        trailing={
-          payout && (
-            <Badge label={PAYOUT_STATUS_NAMES[payout.status][language]} tone={PAYOUT_TONES[payout.status]} />
-          )
-        }
-      />
+      <SectionHeading title={t('settlement')} trailing={payout && <PayoutBadge status={payout.status} />} />
       <Figure label={t('price')} value={won(price)} />
       {earns && <Deductions trade={trade} />}
       <Divider />

@@ -14,6 +14,7 @@ import {
 import { useOpenProduct } from '../../components/shop/open-product';
 import { InspectionCard } from '../../components/trades/inspection-card';
 import { TrackingRow } from '../../components/trades/tracking-row';
+import { postalAddress } from '../../components/trading/address-text';
 import { useFormat } from '../../locales/format';
 import { useTradeText } from '../../locales/trades';
 import { useRead, useSite } from '../../services/api';
@@ -64,7 +65,7 @@ function DeliveryCard({
       <SectionHeading title={t('delivery')} />
       <Column>
         <Text variant="cardTitle">{`${address.recipient} · ${writtenPhone(address.phone) ?? address.phone}`}</Text>
-        <Text colour="secondary">{`(${address.postcode}) ${address.line1} ${address.line2}`}</Text>
+        <Text colour="secondary">{postalAddress(address)}</Text>
       </Column>
       {carrier && number ? <TrackingRow carrier={carrier} number={number} /> : null}
     </Card>

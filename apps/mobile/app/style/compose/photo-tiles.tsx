@@ -18,7 +18,8 @@ import {
 import { GUTTER, RADIUS, SPACE } from '../../../constants/theme';
 import { useCommonText } from '../../../locales/common';
 import { useComposeText } from '../../../locales/style-compose';
-import { openSettings, useLibraryDenied } from '../../../services/photos';
+import { openSettings } from '../../../services/permissions';
+import { useLibraryDenied } from '../../../services/photos';
 import { usePublishing } from './draft';
 import { changePhotos, type useDraftPhotos } from './draft-photos';
 
