@@ -167,6 +167,7 @@ create function name_key(name text) returns text language sql immutable
   return lower(translate(name, U&' \\0009\\000A\\000B\\000C\\000D\\00A0\\1680\\2000\\2001\\2002\\2003\\2004\\2005\\2006\\2007\\2008\\2009\\200A\\2028\\2029\\202F\\205F\\3000\\FEFF', ''));
 create index on products using hash (name_key(name_ko));
 create index on products using hash (name_key(name_en));
+create index on search_words (spelling);
 -- Each repeats another index.
 drop index products_brand_id_idx, archived_products;
 

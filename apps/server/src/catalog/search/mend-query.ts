@@ -1,8 +1,8 @@
-import { convertHangulToQwerty, convertQwertyToHangul } from 'es-hangul';
 import { sql } from 'kysely';
 import type { Context } from '../../platform/context.ts';
 import { asJson } from '../../platform/database/tables.ts';
-import { hasHangul, isNumber, slipsOf, spellingOf, wordsOf } from './words.ts';
+import { keysOf, onOtherLayout, partsOf, split, splitKeys } from './split-words.ts';
+import { isNumber, slipsOf, spellingOf } from './words.ts';
 
 /** A way to read some words, and how far it strays from what was typed. */
 export interface Guess {
@@ -12,8 +12,6 @@ export interface Guess {
 
 const COST = { otherLayout: 0.2, split: 0.4, unknownWord: 0.7, oneSlip: 1, twoSlips: 2 };
 const GUESSES_KEPT = 24;
-const LONGEST_WORD = 16;
-const LONGEST_SPLIT = 100;
 const KEYS_FOR_TWO_SLIPS = 6;
 const LEAST_SHARE_KEPT = 0.6;
 
@@ -30,44 +28,6 @@ const everyCombination = (choices: Guess[][], cost = 0): Guess[] =>
       ),
     [{ words: [], cost }],
   );
-
-/** What the same keys give on the other layout. A capital may be a shifted letter or the phone's own doing. */
-function onOtherLayout(typed: string): string[] {
-  if (hasHangul(typed)) return wordsOf(convertHangulToQwerty(typed));
-  if (!/^[a-z]+$/i.test(typed)) return [];
-  const shifted = typed.replace(/[^QWERTOP]/g, (key) => key.toLowerCase());
-  return [...new Set([shifted, typed.toLowerCase()])].flatMap((keys) => {
-    try {
-      return [convertQwertyToHangul(keys)].filter((word) => /^[가-힣ㄱ-ㅎ]+$/.test(word));
-    } catch {
-      // es-hangul throws on keys that form no syllable.
-      return [];
-    }
-  });
-}
-
-const partsOf = (word: string) =>
-  word.length > LONGEST_SPLIT
-    ? []
-    : word
-        .split('')
-        .flatMap((_, from) =>
-          Array.from({ length: LONGEST_WORD }, (_, more) => word.slice(from, from + more + 1).toWellFormed()),
-        );
-
-/** Cuts a run into the fewest known words. What is left between them stays together. */
-function split(word: string, known: Set<string>): string[] {
-  const best: Guess[] = [{ words: [], cost: 0 }];
-  for (let end = 1; end <= Math.min(word.length, LONGEST_SPLIT); end += 1) {
-    const endings = best.map(({ words, cost }, from) => {
-      const part = word.slice(from, end);
-      return { words: [...words, part], cost: cost + 1 + (known.has(part) ? 0 : part.length * 0.6) };
-    });
-    best.push(cheapest(endings)[0] as Guess);
-  }
-  const words = best[word.length]?.words;
-  return words?.every((part) => part.isWellFormed()) ? words : [word];
-}
 
 /** One key wrong, missing or extra, or two neighbours swapped. */
 function isOneSlip(one: string, other: string): boolean {
@@ -127,9 +87,12 @@ export async function mendQuery(
     swaps: isNumber(word) ? [] : onOtherLayout(word),
   }));
   const wanted = new Set(typed.flatMap(({ word, swaps }) => [...partsOf(word), ...swaps]));
-  const { rows } = await sql<{
-    word: string;
-  }>`select word from search_words where word = any(${[...wanted]})`.execute(ctx.db);
+  const keyed = new Set(
+    typedWords.map(keysOf).flatMap(({ latin, korean }) => [latin.toLowerCase(), ...korean].flatMap(partsOf)),
+  );
+  const { rows } = await sql<{ word: string; spelling: string }>`
+    select word, spelling from search_words where word = any(${[...wanted]})
+    union all select word, spelling from search_words where spelling = any(${[...keyed]})`.execute(ctx.db);
   const known = new Set(rows.map(({ word }) => word));
   const isKnown = (word: string) =>
     known.has(word) || isNumber(word) || word.length === 1 || /^[ㄱ-ㅎ]+$/.test(word);
@@ -153,6 +116,8 @@ export async function mendQuery(
   const swapped = typed.map(({ word, swaps }) => swaps[0] ?? word);
   const isSwapLikely = swapped.filter(isKnown).length > typed.filter(({ word }) => isKnown(word)).length;
   const guesses = everyCombination(choices).map(({ words }) => words);
+  const bySpelling = new Map(rows.map(({ word, spelling }) => [spelling, word]));
+  guesses.push(typedWords.flatMap((word) => (isNumber(word) ? word : splitKeys(word, bySpelling))));
   const knownWords = readings
     .flatMap(({ word, parts }) => (parts.length > 0 ? parts : [word]))
     .filter(isKnown);

@@ -66,6 +66,8 @@ test.each([
   ['ejdzm dovmf', '덩크 애플'],
   ['Ejdzm dovmf', '덩크 애플'],
   ['여ㅜㅏ 애플', 'dunk 애플'],
+  ['ejdzmappledovmf', '덩크 apple 애플'],
+  ['여ㅜㅏㅁㅔㅔㅣㄷ', 'dunk apple'],
   ['ㅇㅇ1391-100', 'dd 1391-100'],
 ])('%s is corrected to %s, and says so', async (q, corrected) => {
   const { items, correctedQuery } = await search(q);
