@@ -17,7 +17,7 @@ export interface ProductOptions {
 
 /** The real server in its own process, for app and browser tests. Its clock runs, and can be moved. */
 export async function launchServer(settings: Record<string, string> = {}) {
-  const { url, stop, log } = await spawnServer(
+  const { url, pid, stop, log } = await spawnServer(
     ['--import', 'tsx', join(SERVER_FOLDER, 'src', 'testing', 'serve.ts')],
     settings,
   );
@@ -29,6 +29,7 @@ export async function launchServer(settings: Record<string, string> = {}) {
   };
   return {
     url,
+    pid,
     log,
     stop: () => stop(),
     guest: clientOf(url),
@@ -38,6 +39,8 @@ export async function launchServer(settings: Record<string, string> = {}) {
     setClock: (time: Date | string) => control('clock', { time }),
     advanceClock: (milliseconds: number) => control('clock', { milliseconds }),
     sweep: () => control('sweep'),
+    /** Sends a member's sockets this many events of this size. */
+    push: (userId: string, count: number, bytes: number) => control('push', { userId, count, bytes }),
     /** Rows come back with camelCase names. */
     sql: <Row = Record<string, unknown>>(text: string, ...values: unknown[]) =>
       control<Row[]>('sql', { text, values }),

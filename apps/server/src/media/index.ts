@@ -1,4 +1,5 @@
 import { HOUR, MAX_PHOTO_BYTES, MINUTE } from '@hanjeong/rules';
+import { readUpload, uploadOf } from '../platform/http/read-upload.ts';
 import { route } from '../platform/http/route.ts';
 import type { ServerModule } from '../platform/module.ts';
 import { limitRate } from '../platform/rate-limit.ts';
@@ -19,11 +20,12 @@ export const mediaModule: ServerModule = {
   routes: [
     route('POST /media', async ({ ctx, user, request }) => {
       if (user.roles.length === 0) await limitRate(ctx, `upload:${user.id}`, UPLOADS_PER_HOUR, HOUR);
-      const part = await request.file({ limits: { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 5 } });
+      const part = await request.file(uploadOf(1));
       if (!part) throw invalidInput('file', 'is missing');
-      const bytes = await part.toBuffer().catch(() => {
-        throw new Refusal(part.file.truncated ? 'photo_too_large' : 'photo_damaged');
+      const bytes = await readUpload(part, MAX_PHOTO_BYTES).catch(() => {
+        throw new Refusal('photo_damaged');
       });
+      if (!bytes) throw new Refusal('photo_too_large');
       return storePhoto(ctx, bytes, user.id);
     }),
     route('GET /media/:id', ({ ctx, params, query }) => readPhoto(ctx, params.id, query)),

@@ -1,6 +1,8 @@
 // The server behind `launchServer`: the product, plus routes that make fixtures and move its clock.
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { CompiledQuery } from 'kysely';
 import { printAddresses, stopRequested } from '../cli/serve.ts';
+import { userRoom } from '../platform/live/sockets.ts';
 import { readSettings } from '../platform/settings.ts';
 import { startServer, type RunningServer } from '../start-server.ts';
 import { makeMember, makeProduct } from './fixtures.ts';
@@ -25,6 +27,11 @@ const server: RunningServer = await startServer({
     control('sweep', () => server.sweep());
     control('clock', ({ time, milliseconds = 0 }: { time?: string; milliseconds?: number }) => {
       offset = time ? Date.parse(time) - Date.now() : offset + milliseconds;
+    });
+    control('push', async ({ userId, count, bytes }: { userId: string; count: number; bytes: number }) => {
+      const payload = { notificationId: 'x'.repeat(bytes) };
+      for (let sent = 0; sent < count; sent++, await nextTurn())
+        ctx.signals.deliver(['emit', { room: userRoom(userId), event: 'inbox', payload }]);
     });
     control(
       'sql',

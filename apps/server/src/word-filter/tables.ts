@@ -1,3 +1,5 @@
+export {};
+
 declare module '../platform/database/tables.ts' {
   interface Tables {
     blockedWords: { id: string; word: string };

@@ -2,6 +2,7 @@ import type { ImportOptions, ImportReport } from '@hanjeong/contract';
 import { IMPORT_LIMITS, type Language } from '@hanjeong/rules';
 import type { FastifyRequest } from 'fastify';
 import type { Context } from '../../platform/context.ts';
+import { readUpload, uploadOf } from '../../platform/http/read-upload.ts';
 import { invalidInput, Refusal } from '../../platform/refusal.ts';
 import { MEGABYTE } from './read-grid.ts';
 import { runImport, type Importer } from './run-import.ts';
@@ -22,17 +23,14 @@ export async function importUpload<Field extends string>(
     request,
   }: { ctx: Context; query: ImportOptions; language: Language; request: FastifyRequest },
 ): Promise<ImportReport> {
-  const limit = importer.takesPhotos ? IMPORT_LIMITS.photoZipMegabytes : IMPORT_LIMITS.fileMegabytes;
   const uploads = new Map<string, Buffer>();
-  for await (const part of request.files({ limits: { fileSize: limit * MEGABYTE, files: 2, fields: 5 } })) {
-    const bytes = await part.toBuffer().catch(() => {
-      throw part.file.truncated
-        ? new Refusal('file_too_large', {
-            limit: part.fieldname === 'file' ? IMPORT_LIMITS.fileMegabytes : limit,
-            unit: 'MB',
-          })
-        : new Refusal('file_unreadable', { format: null });
+  for await (const part of request.files(uploadOf(2))) {
+    const isPhotos = importer.takesPhotos && part.fieldname === 'photos';
+    const limit = isPhotos ? IMPORT_LIMITS.photoZipMegabytes : IMPORT_LIMITS.fileMegabytes;
+    const bytes = await readUpload(part, limit * MEGABYTE).catch(() => {
+      throw new Refusal('file_unreadable', { format: null });
     });
+    if (!bytes) throw new Refusal('file_too_large', { limit, unit: 'MB' });
     uploads.set(part.fieldname, bytes);
   }
   const [file, zip] = [uploads.get('file'), uploads.get('photos')];

@@ -1,6 +1,7 @@
 import { IMPORT_LIMITS, SECOND, type TextEncoding } from '@hanjeong/rules';
 import { fileTypeFromBuffer } from 'file-type';
 import { Refusal } from '../../platform/refusal.ts';
+import { countRows } from './count-rows.ts';
 import { decodeText } from './decode-text.ts';
 import { filesInZip } from './zip.ts';
 
@@ -63,13 +64,7 @@ async function readWorkbook(bytes: Buffer, fit: (grid: Grid) => number): Promise
   const files = await filesInZip(bytes).catch(() => unreadable());
   if (files.reduce((sum, { size }) => sum + size, 0) > IMPORT_LIMITS.unzippedMegabytes * MEGABYTE)
     throw new Refusal('file_too_large', { limit: IMPORT_LIMITS.unzippedMegabytes, unit: 'MB unzipped' });
-  let rows = 0;
-  for (const file of files) {
-    // Unpacking here first proves the stated sizes, and counts the rows much faster than parsing them would.
-    const xml = await file.read().catch(() => unreadable());
-    if (!file.name.includes('worksheets/')) continue;
-    for (let at = xml.indexOf('</c></row>'); at >= 0; at = xml.indexOf('</c></row>', at + 1)) rows += 1;
-  }
+  const rows = await countRows(files).catch(() => unreadable());
   if (rows > IMPORT_LIMITS.rows + HEADER_SEARCH_ROWS) throw tooManyRows();
   const { default: readXlsx } = await import('read-excel-file/node');
   const grids = await readXlsx(bytes)

@@ -49,18 +49,22 @@ export function onEvent<Shape extends z.ZodType>(
 }
 
 /** Drops a socket that floods the server or stops reading. A well-behaved client reconnects and gets a snapshot. */
-function bound(socket: LiveSocket) {
+function bound(connection: LiveSocket['conn']) {
+  function drop() {
+    connection.close(true);
+    // Closing alone waits for an answer that such a client does not give.
+    connection.request.socket.destroy();
+  }
   let windowStart = 0;
   let messages = 0;
-  socket.use((_, next) => {
+  connection.on('packet', () => {
     if (performance.now() - windowStart > WINDOW) [windowStart, messages] = [performance.now(), 0];
-    if (++messages > MAX_MESSAGES_PER_WINDOW) socket.conn.close(true);
-    else next();
+    if (++messages > MAX_MESSAGES_PER_WINDOW) drop();
   });
   let unsent = 0;
-  socket.conn.on('drain', () => (unsent = 0));
-  socket.conn.on('packetCreate', () => {
-    if (++unsent > MAX_UNSENT_PACKETS) socket.conn.close(true);
+  connection.on('drain', () => (unsent = 0));
+  connection.on('packetCreate', () => {
+    if (++unsent > MAX_UNSENT_PACKETS) drop();
   });
 }
 
@@ -74,8 +78,8 @@ export function serveSockets(
     maxHttpBufferSize: MAX_MESSAGE_BYTES,
     serveClient: false,
   });
+  io.engine.on('connection', bound);
   io.on('connection', (socket) => {
-    bound(socket);
     let latest = 0;
     onEvent(
       ctx,
