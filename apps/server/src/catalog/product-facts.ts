@@ -15,7 +15,7 @@ export const FACT_FIELDS = sql`${BRIEF_FIELDS},
     'brandId', brief.brand_id, 'sizes', brief.sizes,
     'releasePrice', brief.release_price, 'releaseDate', brief.release_date`;
 
-const selectFacts = compileOnce<{ ids: string[] }, { facts: ProductFacts }>(
+export const selectFacts = compileOnce<{ ids: string[] }, { facts: ProductFacts }>(
   (slot) => sql`
     select (select json_build_object(${FACT_FIELDS}) from brands maker where maker.id = brief.brand_id) facts
     from products brief where brief.id = any(${slot('ids')})`,

@@ -1,18 +1,18 @@
-import type { ListingCard } from '@hanjeong/contract';
+import { ListingCard } from '@hanjeong/contract';
 import { sql, type Expression } from 'kysely';
-import { productFacts } from '../catalog/index.ts';
+import { selectFacts } from '../catalog/index.ts';
 import type { Context } from '../platform/context.ts';
 import { compileOnce } from '../platform/database/compile-once.ts';
 import { asJson } from '../platform/database/tables.ts';
+import { pageEncoder } from '../platform/http/encoded-page.ts';
 import { toPage } from '../platform/paging.ts';
 import { joinQuote } from './listing-card.ts';
 import { sortName, type Paging, type Place } from './places.ts';
 import { VERSION_COLUMNS, type Versions } from './versions.ts';
 
 type Price = number | null;
-export type Quoted = Versions & {
-  rows: [place: Place, lowestAsk: Price, fastAsk: Price, highestBid: Price][];
-};
+type QuotedPlace = [place: Place, lowestAsk: Price, fastAsk: Price, highestBid: Price];
+export type Quoted = Versions & { rows: QuotedPlace[] };
 
 /** Adds the present prices to the places of a ranking. One JSON value is cheaper to read than a row for each. */
 export const quoted = (places: Expression<unknown>, size?: string | Expression<string>) => sql<Quoted>`
@@ -32,18 +32,33 @@ export async function quotePlaces(ctx: Context, ranked: Place[], size?: string):
   return (await (size ? quoteSize(ctx, { places, size }) : quoteProducts(ctx, { places })))[0] as Quoted;
 }
 
-export async function pageOfCards(ctx: Context, { rows, version }: Quoted, { limit, sort }: Paging) {
-  const page = toPage(rows, limit, ([[id, keys]]) => [sortName(sort), keys, id]);
-  const factsOf = await productFacts(
-    ctx,
-    version,
-    page.items.map(([[id]]) => id),
+export async function cardsOf(ctx: Context, rows: QuotedPlace[]): Promise<ListingCard[]> {
+  const found = await selectFacts(ctx, { ids: rows.map(([[id]]) => id) });
+  const factsOf = new Map(found.map(({ facts }) => [facts.id, facts]));
+  return rows.map(
+    ([[id], lowestAsk, fastAsk, highestBid]) =>
+      ({ lowestAsk, fastAsk, highestBid, ...factsOf.get(id) }) as ListingCard,
   );
-  const items = page.items.map(([[id], lowestAsk, fastAsk, highestBid]): ListingCard => ({
-    lowestAsk,
-    fastAsk,
-    highestBid,
-    ...factsOf(id),
-  }));
-  return { items, nextCursor: page.nextCursor };
+}
+
+const encodeCards = pageEncoder(
+  ListingCard,
+  ({ version, row: [[id], lowestAsk, fastAsk, highestBid] }: { version: number; row: QuotedPlace }) =>
+    `${id} ${version} ${lowestAsk} ${fastAsk} ${highestBid}`,
+  (ctx, items) =>
+    cardsOf(
+      ctx,
+      items.map(({ row }) => row),
+    ),
+);
+
+/** `summary` is the JSON of the answer's other fields. */
+export function pageOfCards(
+  ctx: Context,
+  { rows, version }: Quoted,
+  { limit, sort }: Paging,
+  summary: string,
+) {
+  const { items, nextCursor } = toPage(rows, limit, ([[id, keys]]) => [sortName(sort), keys, id]);
+  return encodeCards(ctx, { items: items.map((row) => ({ version, row })), nextCursor }, summary);
 }

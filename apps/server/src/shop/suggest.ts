@@ -1,6 +1,6 @@
 import type { Context } from '../platform/context.ts';
 import { brandsMatching } from './brands.ts';
-import { pageOfCards, quotePlaces } from './page-of-cards.ts';
+import { cardsOf, quotePlaces } from './page-of-cards.ts';
 import { rankSuggestions } from './rank-matches.ts';
 import { searchWith, type Search } from './selection.ts';
 import { onCurrentVersions } from './versions.ts';
@@ -21,8 +21,8 @@ export async function suggest(ctx: Context, q: string) {
     );
     return { search, quotes: await quotePlaces(ctx, found.places) };
   });
-  const { items } = await pageOfCards(ctx, quotes, paging);
   const correctedQuery = search.reading?.correctedQuery ?? null;
   const brands = (await brandsMatching(ctx, search.version, correctedQuery ?? q)).slice(0, BRAND_SUGGESTIONS);
-  return { brands, products: items.slice(0, SUGGESTIONS - brands.length), correctedQuery };
+  const products = await cardsOf(ctx, quotes.rows.slice(0, SUGGESTIONS - brands.length));
+  return { brands, products, correctedQuery };
 }

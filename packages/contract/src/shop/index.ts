@@ -57,6 +57,12 @@ const Facets = z.object({
   brands: z.array(Brand.extend({ count: z.int() })),
 });
 
+export const ListSummary = z.object({
+  total: z.int(),
+  correctedQuery: z.string().nullable(),
+  facets: Facets,
+});
+
 export const ListedBrand = Brand.extend({ productCount: z.int() });
 export type ListedBrand = Wire<typeof ListedBrand>;
 
@@ -69,11 +75,7 @@ export const shopEndpoints = {
       'Search and browse. With `q` and no `sort`, best match first. `facets` has the 20 largest brands',
     access: 'public',
     query: ProductQuery,
-    response: page(ListingCard).extend({
-      total: z.int(),
-      correctedQuery: z.string().nullable(),
-      facets: Facets,
-    }),
+    response: page(ListingCard).extend(ListSummary.shape),
   },
   'GET /product-facets': {
     summary: 'Counts for the filter sheets, with the 300 largest brands and the 200 commonest sizes',

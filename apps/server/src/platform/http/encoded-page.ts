@@ -35,7 +35,12 @@ export function pageEncoder<Item extends z.ZodType, Row>(
         sizeCalculation: (bytes, key) => bytes.length + 2 * key.length,
       }),
   );
-  return async (ctx: Context, { items: rows, nextCursor }: { items: Row[]; nextCursor: string | null }) => {
+  return async (
+    ctx: Context,
+    { items: rows, nextCursor }: { items: Row[]; nextCursor: string | null },
+    /** The answer's other fields, as a JSON object. */
+    others?: string,
+  ) => {
     const kept = keptOf(ctx);
     const entries = rows.map((row) => {
       const key = fingerprint(row);
@@ -54,8 +59,9 @@ export function pageEncoder<Item extends z.ZodType, Row>(
       kept.set(entry.key, entry.bytes);
     }
     const items = entries.map(({ bytes }) => bytes).join();
+    const ending = others ? `,${toBytes(others).slice(1)}` : '}';
     return new EncodedPage(
-      Buffer.from(`{"items":[${items}],"nextCursor":${JSON.stringify(nextCursor)}}`, 'latin1'),
+      Buffer.from(`{"items":[${items}],"nextCursor":${JSON.stringify(nextCursor)}${ending}`, 'latin1'),
     );
   };
 }
