@@ -11,6 +11,7 @@ import { addSandboxCard } from '../payments/index.ts';
 import { codeSentTo, signUpByPhone } from '../testing/codes.ts';
 import { refusalOf, startTestServer, uploadPhoto } from '../testing/index.ts';
 import { cardStatement, inboxOf, openMarket, passTime } from '../testing/market.ts';
+import { matchTrade } from '../testing/trades.ts';
 import { deleteAccount } from './delete-account.ts';
 
 const server = await startTestServer();
@@ -257,6 +258,14 @@ test.each([
   }
   expect(outcomes).toEqual(new Set(['deleted', 'traded']));
   expect(await auditBooks(server.ctx)).toEqual([]);
+});
+
+test('a parcel that arrives after its seller has left goes back without a debt that nobody can pay', async () => {
+  const trade = await matchTrade(server, { seller: await server.member({ withPassword: true }) });
+  await trade.cancel();
+  await leave(trade.seller);
+  expect(await trade.receive()).toMatchObject({ returnStatus: 'due' });
+  expect(await staff.api.call('GET /staff/sellers/:id', { params: trade.seller })).toMatchObject({ owed: 0 });
 });
 
 test('five years on, the retained records lose address, card and bank account, and the books still hold', async () => {

@@ -306,7 +306,10 @@ test('asks return to the quotes when a ban is waived before the sweep has cancel
 });
 
 test('Sell now in place of an ask ends that ask only if the sale is made', async () => {
-  const ask = await market.ask(seller, 200_000);
+  const { id: addressId } = await seller.api.call('POST /addresses', {
+    body: { recipient: '반송처', phone: '010-1234-5678', postcode: '06236', line1: '창고길 1', line2: '' },
+  });
+  const ask = await market.ask(seller, 200_000, { addressId });
   const bid = await market.bid(buyer, 190_000);
   const sell = (price: number, who = seller) => market.sell(who, price, { askId: ask.id });
   expect(await refusalOf(sell(190_000, rival))).toMatchObject({ code: 'not_found' });
@@ -321,6 +324,11 @@ test('Sell now in place of an ask ends that ask only if the sale is made', async
 
   for (const bidder of [buyer, rival]) await market.bid(bidder, 190_000);
   const trade = await sell(190_000);
+  expect(
+    await (await server.staff()).api.call('GET /staff/trades/:id', { params: { id: trade.id } }),
+  ).toMatchObject({
+    returnAddress: { recipient: '반송처' },
+  });
   expect(await orderNow(seller, ask)).toMatchObject({ status: 'matched', price: 190_000, tradeId: trade.id });
   expect(await refusalOf(sell(190_000))).toMatchObject({ code: 'wrong_state', status: 'matched' });
   expect(await market.quote()).toMatchObject({ lowestAsk: null, highestBid: 190_000 });

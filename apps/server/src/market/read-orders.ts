@@ -1,6 +1,7 @@
 import { Id } from '@hanjeong/contract';
 import { ORDER_STATUSES, type OrderSide, type OrderStatus } from '@hanjeong/rules';
 import { sql } from 'kysely';
+import { MAX as LAST_ID } from 'uuid';
 import { productBrief } from '../catalog/index.ts';
 import type { Context } from '../platform/context.ts';
 import { decodeCursor, toPage } from '../platform/paging.ts';
@@ -12,8 +13,6 @@ export interface OwnOrder {
   side: OrderSide;
   id: string;
 }
-
-const LAST_ID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
 
 const shownOrders = (ctx: Context) =>
   ctx.db

@@ -43,9 +43,12 @@ async function holdItem(ctx: Context, sellerId: string, bookId: number, terms: S
     .set({ claimed: true })
     .where((eb) => eb.and({ id: askId, storageUnitId: unitId, userId: sellerId, bookId }))
     .where(sql<boolean>`status = 'active' and not claimed`)
-    .returning(['id', 'storageUnitId'])
+    .returning(['id', 'storageUnitId', 'address'])
     .executeTakeFirst();
-  if (ask) return { askId: ask.id, unitId: ask.storageUnitId ?? undefined };
+  if (ask) {
+    const address = terms.addressId ? null : ask.address;
+    return { askId: ask.id, unitId: ask.storageUnitId ?? undefined, ...(address && { address }) };
+  }
   if (askId || !unitId) throw new Refusal('not_found');
   await claimUnit(ctx, { unitId, sellerId, productId, size });
   return { unitId };

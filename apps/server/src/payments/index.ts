@@ -19,6 +19,7 @@ export {
   type Attempt,
 } from './record-payment.ts';
 export { refundPayment } from './refund-payment.ts';
+export { settleAnswered } from './settle-answered.ts';
 
 const sweeps = [followUpPayments, sendRefunds];
 

@@ -1,5 +1,6 @@
 import type { DebtReason } from '@hanjeong/rules';
 import { v7 as newId } from 'uuid';
+import { accountHold } from '../accounts/index.ts';
 import { postEntries } from '../ledger/index.ts';
 import type { Context } from '../platform/context.ts';
 
@@ -38,6 +39,8 @@ export async function addDebt(
   debt: { sellerId: string; amount: number; reason: keyof typeof EARNED_BY; refId: string },
 ): Promise<void> {
   const { sellerId, amount, reason, refId } = debt;
+  // A parcel can arrive after its seller has left, and then nobody is there to pay.
+  if (!(await accountHold(ctx, sellerId).executeTakeFirst())) return;
   await lockOwed(ctx, sellerId);
   await changeOwed(ctx, debt);
   await postEntries(ctx, {

@@ -1,13 +1,12 @@
 import { postEntries } from '../ledger/index.ts';
 import {
   attemptCharge,
-  readOutcomes,
   recordCharge,
   refundPayment,
+  settleAnswered,
   type FinalOutcome,
 } from '../payments/index.ts';
 import { inTransaction, type Context } from '../platform/context.ts';
-import { eachAlone } from '../platform/each-alone.ts';
 import { answerRequest, beginRequest, replayRequest, type KeyedRequest } from '../platform/idempotency.ts';
 import { Refusal } from '../platform/refusal.ts';
 import { changeOwed, lockOwed } from './debts.ts';
@@ -78,12 +77,7 @@ export async function payDebt(
 
 export async function settleDebtPayments(ctx: Context): Promise<void> {
   const payments = await ctx.db.selectFrom('debtPayments').select(['paymentId', 'sellerId']).execute();
-  const outcomes = await readOutcomes(
-    ctx,
-    payments.map(({ paymentId }) => paymentId),
+  await settleAnswered(ctx, payments, ({ paymentId, sellerId }, outcome) =>
+    settle(ctx, sellerId, paymentId, outcome),
   );
-  await eachAlone(ctx, payments, 'debt payment could not be settled', async ({ paymentId, sellerId }) => {
-    const outcome = outcomes.get(paymentId);
-    if (outcome && outcome.state !== 'pending') await settle(ctx, sellerId, paymentId, outcome);
-  });
 }

@@ -174,6 +174,21 @@ describe('a batch', () => {
     });
     expect(await markPaid(await exportDue())).toMatchObject({ number: batch.number + 1, total: 190_000 });
   });
+
+  test('does not let staff fail their own transfer, and so be paid again', async () => {
+    await passedTrade({ seller: finance });
+    const batch = await exportDue();
+    const { items } = await finance.api.call('GET /staff/payout-batches/:id/transfers', {
+      params: { id: batch.id },
+    });
+    const failing = finance.api.call('POST /staff/transfers/:id/failed', {
+      params: { id: items[0]?.id ?? '' },
+      body: { reason: 'Closed account' },
+    });
+    expect(await refusalOf(failing)).toMatchObject({ code: 'own_case' });
+    expect((await finance.api.call('GET /me/payouts', {})).items).toMatchObject([{ status: 'sent' }]);
+    await markPaid(batch);
+  });
 });
 
 describe('a transfer that fails after its trade was cancelled', () => {

@@ -1,5 +1,6 @@
 import { Id } from '@hanjeong/contract';
 import { sql } from 'kysely';
+import { MAX as LAST_ID, NIL as FIRST_ID } from 'uuid';
 import { productBrief } from '../catalog/index.ts';
 import type { Context } from '../platform/context.ts';
 import { decodeCursor, toPage } from '../platform/paging.ts';
@@ -13,8 +14,6 @@ interface Paging {
   cursor?: string;
 }
 
-const FIRST_ID = '00000000-0000-0000-0000-000000000000';
-const LAST_ID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
 const byId = <Row extends { id: string }>(rows: Row[], limit: number) => toPage(rows, limit, ({ id }) => id);
 
 export async function readStanding(ctx: Context, userId: string) {

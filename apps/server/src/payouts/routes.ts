@@ -35,7 +35,7 @@ export const routes = [
     await markBatchPaid(ctx, params.id);
     return readBatch(ctx, params.id);
   }),
-  route('POST /staff/transfers/:id/failed', ({ ctx, params, body }) =>
-    markTransferFailed(ctx, params.id, body.reason),
+  route('POST /staff/transfers/:id/failed', ({ ctx, user, params, body }) =>
+    markTransferFailed(ctx, user.id, params.id, body.reason),
   ),
 ];

@@ -55,7 +55,12 @@ async function writeOffAgainstDebt(
   return true;
 }
 
-export function markTransferFailed(ctx: Context, transferId: string, reason: string): Promise<void> {
+export function markTransferFailed(
+  ctx: Context,
+  staffId: string,
+  transferId: string,
+  reason: string,
+): Promise<void> {
   return inTransaction(ctx, async (ctx) => {
     const { status, payoutId, accountId } = found(
       await ctx.db
@@ -73,6 +78,7 @@ export function markTransferFailed(ctx: Context, transferId: string, reason: str
       .where('id', '=', payoutId)
       .executeTakeFirstOrThrow();
     const { sellerId, tradeId, amount } = payout;
+    if (sellerId === staffId) throw new Refusal('own_case');
     const isWrittenOff = await writeOffAgainstDebt(ctx, payout);
     // The seller may have moved to another account since the export. The row's lock makes its verification wait.
     const account = await ctx.db

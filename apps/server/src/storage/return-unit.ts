@@ -1,10 +1,9 @@
 import { RETURN_SHIPPING_FEE } from '@hanjeong/rules';
 import { findAddress, holdAccount } from '../accounts/index.ts';
 import { postEntries } from '../ledger/index.ts';
-import { attemptCharge, readOutcomes, recordCharge, type FinalOutcome } from '../payments/index.ts';
+import { attemptCharge, recordCharge, settleAnswered, type FinalOutcome } from '../payments/index.ts';
 import { inTransaction, type Context } from '../platform/context.ts';
 import { asJson } from '../platform/database/tables.ts';
-import { eachAlone } from '../platform/each-alone.ts';
 import { answerRequest, beginRequest, replayRequest, type KeyedRequest } from '../platform/idempotency.ts';
 import { Refusal } from '../platform/refusal.ts';
 import { claimUnit, feeOf, moveUnits, releaseUnit } from './move-units.ts';
@@ -97,11 +96,5 @@ export async function settlePendingReturns(ctx: Context): Promise<void> {
     .orderBy('requestedAt')
     .limit(200)
     .execute();
-  const outcomes = await readOutcomes(
-    ctx,
-    pending.map(({ paymentId }) => paymentId),
-  );
-  await eachAlone(ctx, outcomes, 'storage return could not be settled', async ([paymentId, outcome]) => {
-    if (outcome.state !== 'pending') await settleReturn(ctx, paymentId, outcome);
-  });
+  await settleAnswered(ctx, pending, ({ paymentId }, outcome) => settleReturn(ctx, paymentId, outcome));
 }

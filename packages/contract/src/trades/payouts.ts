@@ -179,6 +179,6 @@ export const payoutEndpoints = {
     access: ['finance'],
     params: ById,
     body: z.object({ reason: Reason }),
-    refusals: ['wrong_state'],
+    refusals: ['wrong_state', 'own_case'],
   },
 } as const satisfies Endpoints;
