@@ -75,8 +75,10 @@ function report(shot: Shot, look: Look, problem: unknown) {
 
 const fileOf = (shot: Shot, look: Look) => join(OUT, look.name, `${shot.name}.png`);
 const isOfApp = (shot: Shot) => shot.as !== 'staff';
-/** The console has no text size setting. */
-const isTakenIn = (look: Look) => (shot: Shot) => isOfApp(shot) || look.textScale === 1;
+/** The console has one theme, width and text size, so it is pictured once for each language. */
+const isTakenIn = (look: Look) => (shot: Shot) =>
+  isOfApp(shot) ||
+  look === looks.find(({ language, textScale }) => language === look.language && textScale === 1);
 
 async function picture(page: Page, shot: Shot, look: Look, isFirst: boolean) {
   await page.emulateMedia({ colorScheme: look.theme });
