@@ -1,7 +1,7 @@
 import { MAX_PRICE } from '@hanjeong/rules';
+import type { Page } from 'playwright-core';
 import { again } from './main-screens.ts';
-import type { Step } from './shot.ts';
-import { reopen } from './steps.ts';
+import { standIn } from './steps.ts';
 
 const LONG_WORDS: Record<string, string> = {
   nameKo:
@@ -22,17 +22,17 @@ function exaggerate(json: string): string {
 }
 
 /** Every name is long and every price the highest allowed, in answers and on the live connection. */
-const exaggerated: Step = async (page) => {
+async function beforeLoad(page: Page) {
   await page.routeWebSocket(/socket\.io/, (socket) =>
     socket
       .connectToServer()
       .onMessage((message) => socket.send(String(message).replace(/(?<=^42)\[.*/, exaggerate))),
   );
-  await reopen(page, async (route) => {
+  await standIn(page, async (route) => {
     const response = await route.fetch();
     await route.fulfill({ status: response.status(), json: JSON.parse(exaggerate(await response.text())) });
   });
-};
+}
 
 export default again(
   'long',
@@ -58,5 +58,5 @@ export default again(
     'post',
     'profile',
   ],
-  exaggerated,
+  { beforeLoad },
 );

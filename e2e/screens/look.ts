@@ -26,15 +26,12 @@ export function readLook(name: string): Look {
 /** Looks that one visit to a screen serves, smallest text first. */
 export type Sitting = [Look, ...Look[]];
 
-/** Theme and text size can change on an open page, which is much quicker than opening it again. */
+/** Theme, width and text size can change on an open page, which is much quicker than opening it again. */
 export function inSittings(looks: Look[]): Sitting[] {
   const sittings: Sitting[] = [];
   for (const look of [...looks].sort((one, other) => one.textScale - other.textScale)) {
     const shared = sittings.find((sitting) =>
-      sitting.every(
-        ({ language, width, textScale }) =>
-          language === look.language && width === look.width && textScale === 1,
-      ),
+      sitting.every(({ language, textScale }) => language === look.language && textScale === 1),
     );
     if (shared) shared.push(look);
     else sittings.push([look]);

@@ -12,6 +12,7 @@ import { inSittings, readLook, scaleText, type Look, type Sitting } from './look
 import type { Shot } from './shot.ts';
 
 const OUT = 'screenshots';
+const WINDOW_HEIGHT = 844;
 const PAUSE_MS = 450;
 const PHONE_SHEET = { across: 5, down: 2 };
 const DESK_SHEET = { across: 2, down: 2 };
@@ -80,9 +81,15 @@ const isTakenIn = (look: Look) => (shot: Shot) =>
   isOfApp(shot) ||
   look === looks.find(({ language, textScale }) => language === look.language && textScale === 1);
 
+async function fitWindow(page: Page, shot: Shot, look: Look) {
+  if (isOfApp(shot)) await page.setViewportSize({ width: shot.width ?? look.width, height: WINDOW_HEIGHT });
+}
+
 async function picture(page: Page, shot: Shot, look: Look, isFirst: boolean) {
   await page.emulateMedia({ colorScheme: look.theme });
-  if (!isFirst) await page.waitForTimeout(PAUSE_MS);
+  await fitWindow(page, shot, look);
+  if (shot.loading) await page.waitForTimeout(PAUSE_MS);
+  else if (!isFirst) await settled(page);
   if (look.textScale !== 1) {
     await scaleText(page, look.textScale);
     await page.waitForTimeout(2 * PAUSE_MS);
@@ -94,7 +101,7 @@ async function picture(page: Page, shot: Shot, look: Look, isFirst: boolean) {
 
 async function take(shot: Shot, sitting: Sitting) {
   const [look] = sitting;
-  const { theme, language, width } = look;
+  const { theme, language } = look;
   const as = shot.as && { deviceTokens: await signIn(shot.as) };
   const path =
     typeof shot.path === 'string' ? shot.path : await shot.path(clientOf(server.url, as?.deviceTokens));
@@ -105,11 +112,14 @@ async function take(shot: Shot, sitting: Sitting) {
     path,
     theme,
     language,
-    width,
     device,
+    async beforeLoad(page) {
+      await fitWindow(page, shot, look);
+      await shot.beforeLoad?.(page);
+    },
   });
   try {
-    await settled(page);
+    if (!shot.loading) await settled(page);
     if (shot.prepare) {
       await shot.prepare(page, (ko, en) => (language === 'ko' ? ko : en));
       if (!shot.loading) await settled(page);

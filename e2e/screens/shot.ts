@@ -14,6 +14,10 @@ export interface Shot {
   /** Staff see the console; everyone else sees the app. */
   as?: DemoUser;
   path: string | ((api: Client) => Promise<string>);
+  /** A window of this width, whatever the look's. */
+  width?: number;
+  /** Stands between the page and the server from its first load. */
+  beforeLoad?: (page: Page) => Promise<unknown>;
   /** The picture is of a skeleton, so the runner does not wait for it to go. */
   loading?: boolean;
   /** Brings the screen into the state to picture. */

@@ -1,32 +1,33 @@
 import { see } from '../support/browser.ts';
 import { again } from './main-screens.ts';
 import type { Shot, Step } from './shot.ts';
-import { reopen } from './steps.ts';
+import { standIn } from './steps.ts';
 
-const neverAnswer: Step = async (page) => {
-  await reopen(page, () => undefined);
-  // The screen's code arrives first, under a plainer skeleton.
-  await page.waitForTimeout(1500);
-  await page
-    .getByRole('progressbar', { name: /불러오는|Loading/ })
-    .first()
-    .waitFor();
+const neverAnswers: Partial<Shot> = {
+  loading: true,
+  beforeLoad: (page) => standIn(page, () => undefined),
+  // The screen's code arrives first, under a plainer skeleton with no title or field.
+  prepare: (page) =>
+    page.getByRole('heading', { name: /\S/ }).or(page.getByRole('searchbox')).first().waitFor(),
 };
 
-const fail: Step = async (page, say) => {
-  await reopen(page, (route) => route.fulfill({ status: 500, json: { code: 'server_error' } }));
-  await see(page, say('다시 시도', 'Try again'));
+const fails: Partial<Shot> = {
+  beforeLoad: (page) =>
+    standIn(page, (route) => route.fulfill({ status: 500, json: { code: 'server_error' } })),
+  prepare: (page, say) => see(page, say('다시 시도', 'Try again')),
 };
 
-const emptyLists: Step = (page) =>
-  reopen(page, async (route) => {
-    const answer = await (await route.fetch()).text();
-    const json: unknown = JSON.parse(answer, (key, value: unknown) => {
-      if (Array.isArray(value)) return [];
-      return key === 'nextCursor' ? null : typeof value === 'number' ? 0 : value;
-    });
-    await route.fulfill({ json });
-  });
+function emptied(key: string, value: unknown) {
+  if (Array.isArray(value)) return [];
+  return key === 'nextCursor' ? null : typeof value === 'number' ? 0 : value;
+}
+
+const hasNothing: Partial<Shot> = {
+  beforeLoad: (page) =>
+    standIn(page, async (route) =>
+      route.fulfill({ json: JSON.parse(await (await route.fetch()).text(), emptied) }),
+    ),
+};
 
 const goOffline: Step = async (page) => {
   await page.route(
@@ -41,11 +42,8 @@ const goOffline: Step = async (page) => {
 const LISTS = ['home', 'releases', 'style-popular', 'purchases'];
 
 export default [
-  ...again('loading', [...LISTS, 'shop-results', 'product'], neverAnswer).map((shot) => ({
-    ...shot,
-    loading: true,
-  })),
-  ...again('error', [...LISTS, 'shop-results', 'product'], fail),
-  ...again('empty', [...LISTS, 'wishlist', 'notifications', 'saved-posts'], emptyLists),
-  ...again('offline', ['home', 'releases', 'product', 'buy-now', 'my-page'], goOffline),
+  ...again('loading', [...LISTS, 'shop-results', 'product'], neverAnswers),
+  ...again('error', [...LISTS, 'shop-results', 'product'], fails),
+  ...again('empty', [...LISTS, 'wishlist', 'notifications', 'saved-posts'], hasNothing),
+  ...again('offline', ['home', 'releases', 'product', 'buy-now', 'my-page'], { prepare: goOffline }),
 ] satisfies Shot[];

@@ -20,15 +20,9 @@ export const inTurn =
     for (const step of steps) await step?.(page, say);
   };
 
-/** Opens the screen again with nothing cached, while `answer` stands in for the server. Signing in still works. */
-export async function reopen(page: Page, answer: (route: Route) => unknown): Promise<void> {
-  await page.route(
-    ({ pathname }) => !/^\/(app|auth|socket\.io|drawings|media)\/|^\/me$/.test(pathname),
+/** Lets `answer` stand in for the server's data. Signing in, photos and the connection check still work. */
+export const standIn = (page: Page, answer: (route: Route) => unknown) =>
+  page.route(
+    ({ pathname }) => !/^\/(app|auth|socket\.io|drawings|media)\/|^\/(me|health)$/.test(pathname),
     answer,
   );
-  await page.addInitScript(() => {
-    for (const key of Object.keys(localStorage))
-      if (!key.startsWith('device/') || key.includes('cached')) localStorage.removeItem(key);
-  });
-  await page.reload();
-}

@@ -30,6 +30,8 @@ export interface Visit {
   firstLaunch?: boolean;
   /** The device of an earlier visit in the same look, whose warm cache makes this one quicker. Its storage is replaced. */
   device?: BrowserContext;
+  /** Runs before the page first loads, to stand between it and the server. */
+  beforeLoad?: (page: Page) => Promise<unknown>;
 }
 
 /** Runs in the page before each load. A reload keeps what the app has stored since. */
@@ -70,6 +72,7 @@ async function openPage(
   const page = await context.newPage();
   if (visit.device) await page.addInitScript(replaceStorageOnce, stored);
   page.on('pageerror', (error) => console.error(`Uncaught in ${page.url()}:`, error));
+  await visit.beforeLoad?.(page);
   await page.goto(url);
   return page;
 }

@@ -102,7 +102,9 @@ function Shortcut({
       <Touchable aria-label={`${label}, ${shown}`} onPress={onPress} style={styles.shortcut}>
         <IconCircle name={icon} tone={tone} />
         <Column grow>
-          <Text colour="secondary">{label}</Text>
+          <Text colour="secondary" confined>
+            {label}
+          </Text>
           <Text variant="section" figures>
             {shown}
           </Text>

@@ -96,9 +96,11 @@ export function ShopStart({ onSearch }: { onSearch: (query: string) => void }) {
         </Inline>
         <Button label={t('allProducts')} tone="neutral" compact onPress={() => change({ sort: 'popular' })} />
       </Band>
-      <Band title={t('brands')} onSeeAll={() => navigation.navigate('Brands')} bleed>
-        <BrandRail brands={facets?.brands ?? []} />
-      </Band>
+      {facets && facets.brands.length > 0 && (
+        <Band title={t('brands')} onSeeAll={() => navigation.navigate('Brands')} bleed>
+          <BrandRail brands={facets.brands} />
+        </Band>
+      )}
     </ScrollView>
   );
 }

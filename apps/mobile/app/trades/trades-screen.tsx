@@ -56,7 +56,7 @@ function Filters({ counts, filter, onChange }: FiltersProps) {
       </Column>
       <Rail>
         <Chip
-          label={`${common('all')} ${count(TRADE_STATUSES)}`}
+          label={counts ? `${common('all')} ${count(TRADE_STATUSES)}` : common('all')}
           chosen={!statusesOf(filter)}
           onPress={() => onChange(undefined)}
         />

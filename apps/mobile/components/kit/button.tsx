@@ -76,7 +76,7 @@ export function Button({
         <>
           {icon && <Icon name={icon} colour={ink} size={compact ? 16 : 20} />}
           <View style={styles.words}>
-            <Text variant={compact ? 'cardTitle' : 'button'} colour={ink} align="center">
+            <Text variant={compact ? 'cardTitle' : 'button'} colour={ink} align="center" confined={grow}>
               {label}
             </Text>
             {detail ? (

@@ -57,16 +57,20 @@ export function Chips({ columns, children }: { columns?: number; children: React
   const styles = useStyles();
   return (
     <View style={styles.chips}>
-      {Children.map(children, (chip) => (
-        <View
-          style={[
-            styles.chipCell,
-            columns !== undefined && { minWidth: `${Math.floor(1000 / columns) / 10}%` },
-          ]}
-        >
-          {chip}
-        </View>
-      ))}
+      {Children.map(
+        children,
+        (chip) =>
+          chip && (
+            <View
+              style={[
+                styles.chipCell,
+                columns !== undefined && { minWidth: `${Math.floor(1000 / columns) / 10}%` },
+              ]}
+            >
+              {chip}
+            </View>
+          ),
+      )}
     </View>
   );
 }
@@ -119,6 +123,7 @@ export function UnderlineTabs<Value extends string | number>({
               colour={chosen ? tone : 'secondary'}
               weight={chosen ? 'bold' : undefined}
               align="center"
+              confined
             >
               {option.label}
             </Text>

@@ -48,7 +48,7 @@ function OfflineBanner() {
   return (
     <Inline role="alert" justify="center" style={styles.offline}>
       <Icon name="cloud-offline-outline" size={16} colour="warning" />
-      <Text variant="chip" colour="warning">
+      <Text variant="chip" colour="warning" confined style={styles.shrink}>
         {t('offline')}
       </Text>
     </Inline>
@@ -112,6 +112,7 @@ const useStyles = themedStyles((colours) => ({
   headerGround: { backgroundColor: colours.card, borderBottomWidth: 1, borderBottomColor: colours.divider },
   header: { minHeight: 60, paddingHorizontal: SPACE.s },
   tabHeader: { paddingLeft: GUTTER },
+  shrink: { flexShrink: 1 },
   lastInHeader: { marginRight: GUTTER - SPACE.s },
   offline: { backgroundColor: colours.warningTint, padding: SPACE.s },
   content: { flexGrow: 1 },

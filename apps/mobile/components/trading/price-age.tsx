@@ -13,7 +13,7 @@ function Age({ productId }: { productId: string }) {
   const confirmedAt = useKnownProducts((known) => known[productId]?.confirmedAt);
   if (confirmedAt === undefined) return null;
   return (
-    <Text variant="caption" colour="warning" align="center">
+    <Text variant="caption" colour="warning" align="center" confined>
       {t('pricesAsOf', { ago: format.ago(new Date(confirmedAt), now) })}
     </Text>
   );

@@ -116,7 +116,7 @@ export function PhotoTiles({ photos, adding, add, locked }: PhotoTilesProps) {
             ) : (
               <Icon name="images-outline" size={28} colour="green" />
             )}
-            <Text variant="chip" colour="green" align="center">
+            <Text variant="chip" colour="green" align="center" maxFontSizeMultiplier={1.2}>
               {t('addPhotos')}
             </Text>
           </Touchable>

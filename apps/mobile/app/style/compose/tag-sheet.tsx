@@ -95,17 +95,19 @@ function PinChoice({ tag, photos, onChange }: TagProps & { photos: EditedPhoto[]
         {tag.pin && pinnedAt === shown && <PinDot x={tag.pin.x * width} y={tag.pin.y * height} />}
       </View>
       {photos.length > 1 && (
-        <Chips columns={5}>
-          {photos.map(({ name }, index) => (
-            <Chip
-              key={name}
-              label={String(index + 1)}
-              aria-label={t('photoNumber', { number: index + 1 })}
-              chosen={index === shown}
-              onPress={() => setShown(index)}
-            />
-          ))}
-        </Chips>
+        <Column align="center">
+          <Chips>
+            {photos.map(({ name }, index) => (
+              <Chip
+                key={name}
+                label={String(index + 1)}
+                aria-label={t('photoNumber', { number: index + 1 })}
+                chosen={index === shown}
+                onPress={() => setShown(index)}
+              />
+            ))}
+          </Chips>
+        </Column>
       )}
     </Column>
   );

@@ -30,7 +30,7 @@ export function WornReleases() {
                 height={CARD_WIDTH * 1.15}
                 radius={RADIUS.card}
               />
-              <Text variant="caption" numberOfLines={2}>
+              <Text variant="caption" numberOfLines={2} confined within={CARD_WIDTH}>
                 {format.name(product)}
               </Text>
             </Column>
