@@ -97,6 +97,7 @@ describe('one sample, however it is saved', () => {
     'old Mac line ends': () => plain.replaceAll('\r\n', '\r'),
     'a title and empty rows': () =>
       `상품 목록, 2027년\n\n,,,\n${plain.replaceAll('\r\n', '\n\n,,,,,,\n')}\n\n`,
+    'a row of totals': () => `${plain}\r\n,합계,,,"228,500원",,`,
     'English headers in another order': () =>
       csv(
         [

@@ -44,6 +44,16 @@ function valueOf(cell = ''): string | undefined {
   return text.replace(/^="(.*)"$/, '$1').replace(/^'(?='*[=+@-])/, '');
 }
 
+const TOTAL = /^((grand |sub ?)?total|sum|총? ?합 ?계|총계|소계):?$/i;
+
+/** With a brand and a category set for the whole file, it would otherwise become a product. */
+function isTotalRow(line: string[]): boolean {
+  const at = line.findIndex((cell) => cell.trim());
+  return (
+    TOTAL.test(line[at]?.trim() ?? '') && line.slice(at + 1).every((cell) => /^[\d\s,.₩원-]*$/.test(cell))
+  );
+}
+
 const headerKey = (header: string) => labelKey(header.normalize('NFC').replace(HEADER_REMARK, ''));
 
 function readAssignments<Field extends string>(option: string, given: string[] = [], fields: Field[]) {
@@ -110,7 +120,7 @@ export async function readTable<Field extends string>(
   const lines: { row: number; line: string[] }[] = [];
   await inTurns(grid, (line, index) => {
     const repeatsHeader = () => headers.every((header, at) => header === tidy(line[at] ?? ''));
-    if (index > headerIndex && line.some((cell) => cell.trim()) && !repeatsHeader())
+    if (index > headerIndex && line.some((cell) => cell.trim()) && !repeatsHeader() && !isTotalRow(line))
       lines.push({ row: index + 1, line });
   });
   if (lines.length > IMPORT_LIMITS.rows) throw tooManyRows();
