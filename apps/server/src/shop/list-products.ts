@@ -40,7 +40,7 @@ async function sorted(ctx: Context, versions: Versions, filters: Filters, paging
     count,
     ({ total }) => total === 0,
   );
-  return { search, quotes: await quoteSorted(ctx, search, paging), summary };
+  return { search, quotes: await quoteSorted(ctx, search, paging, summary.total), summary };
 }
 
 export async function listProducts(

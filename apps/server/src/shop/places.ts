@@ -46,8 +46,8 @@ export function ordering(keys: SortKey[], { sort, limit, cursor }: Paging) {
     lastId,
     columns: sql`product_id, ${sql.join(keys.map(([key], index) => sql`${key} ${names[index]}`))}`,
     /** Of rows that have the `columns`, a page and at least one more. */
-    pageOf: (rows: RawBuilder<unknown>) =>
-      sql`(select * from (${rows}) keyed where ${isAfterCursor} order by ${order} limit ${size})`,
+    pageOf: (rows: RawBuilder<unknown>, length = size) =>
+      sql`(select * from (${rows}) keyed where ${isAfterCursor} order by ${order} limit ${length})`,
     /** A JSON array that holds the places. A later page is read only if the earlier leave room. */
     placesOf: (...pages: RawBuilder<unknown>[]) => sql<Place[]>`(
       select coalesce(json_agg(json_build_array(product_id, json_build_array(${sql.join(names)})) order by ${order}), '[]')

@@ -1,7 +1,7 @@
 import type { ProductSort } from '@hanjeong/rules';
 import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../platform/context.ts';
-import { quoted, type Quoted } from './page-of-cards.ts';
+import { quoted, quotePlaces, type Quoted } from './page-of-cards.ts';
 import { ordering, type Paging, type Place, type SortKey } from './places.ts';
 import {
   choosesShelves,
@@ -18,6 +18,9 @@ import {
 } from './selection.ts';
 
 const MOST_SHELVES_MERGED = 200;
+const LISTINGS_SKIMMED = 2000;
+/** Fewer matches than this are quicker to read than to skim for. */
+const MATCHES_WORTH_SKIMMING = 1000;
 const SORTS_INDEXED_BY_CATEGORY: ProductSort[] = ['popular', 'lowest_ask'];
 const KEY_WITHOUT_PRICE: Partial<Record<ProductSort, number>> = { lowest_ask: -NO_ASK, highest_bid: 0 };
 
@@ -35,11 +38,17 @@ function sortKey(filters: Filters, sort: ProductSort): SortKey {
 
 type Method = (search: Search, paging: Paging, sort: ProductSort, slot: SearchSlots) => RawBuilder<Place[]>;
 
+/** Starts from the matches, whatever the planner expects of the query. */
 const listings = ({ reading }: Search, slot: SearchSlots) =>
   reading
-    ? sql`product_listings listing
-        join (select product_id from product_search where tokens @@ ${slot('query')}::tsquery) hit using (product_id) /* replan */`
+    ? sql`(select * from product_listings where product_id = any(array(
+        select product_id from product_search where tokens @@ (select ${slot('query')}::tsquery))) offset 0) listing`
     : sql`product_listings listing`;
+
+const sortsBySizePrice = ({ size }: Filters, sort: ProductSort) => !!size && sort in KEY_WITHOUT_PRICE;
+
+const hasPrice = (filters: Filters, sort: ProductSort) =>
+  sql`${sortKey(filters, sort)[0]} > ${sql.lit(KEY_WITHOUT_PRICE[sort])}`;
 
 /** Only equality lets an index that starts with the category give the order too. */
 function isChosen(filters: Filters, slot: SearchSlots) {
@@ -49,15 +58,32 @@ function isChosen(filters: Filters, slot: SearchSlots) {
     : onShelves(filters, slot, 'listing.shelf_id');
 }
 
+/** The listings that pass every filter but the query. Sorted by a size's price, only those that have one. */
+function passing(filters: Filters, sort: ProductSort, from: RawBuilder<unknown>, slot: SearchSlots) {
+  const { size } = filters;
+  const isFiltered = dependsOnPrices(filters);
+  const needsPrice = !isFiltered && sortsBySizePrice(filters, sort);
+  return sql`${from} ${size && (isFiltered || needsPrice) ? joinSize(size) : sql``}
+    where ${isChosen(filters, slot)}
+      and ${needsPrice ? hasPrice(filters, sort) : pricesOf(filters, size ? 'sized' : 'listing').isPriced}`;
+}
+
 const METHODS = {
   /** Leaves the way to the planner. */
   planned(search, paging, sort, slot) {
-    const { filters } = search;
-    const { columns, pageOf, placesOf } = ordering([sortKey(filters, sort)], paging);
-    const sized = filters.size && dependsOnPrices(filters) ? joinSize(filters.size) : sql``;
+    const { columns, pageOf, placesOf } = ordering([sortKey(search.filters, sort)], paging);
     return placesOf(
-      pageOf(sql`select ${columns} from ${listings(search, slot)} ${sized}
-        where ${isChosen(filters, slot)} and ${pricesOf(filters, filters.size ? 'sized' : 'listing').isPriced}`),
+      pageOf(sql`select ${columns} from ${passing(search.filters, sort, listings(search, slot), slot)}`),
+    );
+  },
+
+  /** Looks for matches only among the listings that come next in the order, so it may not fill the page. */
+  skimmed({ filters }, paging, sort, slot) {
+    const { columns, pageOf, placesOf } = ordering([sortKey(filters, sort)], paging);
+    const rows = sql`select ${columns} from ${passing(filters, sort, sql`product_listings listing`, slot)}`;
+    return placesOf(
+      pageOf(sql`select * from ${pageOf(rows, sql.lit(LISTINGS_SKIMMED))} skimmed
+        where (select tokens @@ ${slot('query')}::tsquery from product_search where product_id = skimmed.product_id)`),
     );
   },
 
@@ -73,20 +99,16 @@ const METHODS = {
   /** A size that was never traded has no listing of its own, so the products without its price are found apart. */
   bySizePrice(search, paging, sort, slot) {
     const { filters } = search;
-    const { size = '' } = filters;
-    const key = sortKey(filters, sort);
-    const { columns, pageOf, placesOf, lastKeys, lastId } = ordering([key], paging);
+    const { columns, pageOf, placesOf, lastKeys, lastId } = ordering([sortKey(filters, sort)], paging);
     const noPrice = KEY_WITHOUT_PRICE[sort];
-    const hasPrice = sql`${key[0]} > ${sql.lit(noPrice)}`;
     const from = listings(search, slot);
     return placesOf(
-      pageOf(
-        sql`select ${columns} from ${from} ${joinSize(size)} where ${isChosen(filters, slot)} and ${hasPrice}`,
-      ),
+      pageOf(sql`select ${columns} from ${passing(filters, sort, from, slot)}`),
       pageOf(sql`
         select product_id, ${sql.lit(noPrice)} key0 from ${from}
         where ${isChosen(filters, slot)} and ${lastKeys?.[0] === noPrice ? sql`product_id < ${lastId}` : sql`true`}
-          and (select ${hasPrice} from size_listings sized where product_id = listing.product_id and size = ${size}) is not true`),
+          and (select ${hasPrice(filters, sort)} from size_listings sized
+            where product_id = listing.product_id and size = ${filters.size}) is not true`),
     );
   },
 } satisfies Record<string, Method>;
@@ -94,18 +116,30 @@ const METHODS = {
 function methodFor(search: Search, sort: ProductSort): keyof typeof METHODS {
   const { filters, reading } = search;
   if (dependsOnPrices(filters)) return 'planned';
-  if (filters.size && sort in KEY_WITHOUT_PRICE) return 'bySizePrice';
+  if (sortsBySizePrice(filters, sort)) return 'bySizePrice';
   const hasOwnIndex = SORTS_INDEXED_BY_CATEGORY.includes(sort) && filters.category?.length === 1;
   if (reading || !choosesShelves(hasOwnIndex ? { ...filters, category: [] } : filters)) return 'planned';
   return chosenShelfIds(search).length <= MOST_SHELVES_MERGED ? 'byShelf' : 'planned';
 }
 
-/** A page in one of the sorts, with its prices. */
-export async function quoteSorted(ctx: Context, search: Search, paging: Paging): Promise<Quoted> {
+/** A page in one of the sorts, with its prices. `total` is the length of the whole list. */
+export async function quoteSorted(
+  ctx: Context,
+  search: Search,
+  paging: Paging,
+  total: number,
+): Promise<Quoted> {
+  if (total === 0) return quotePlaces(ctx, []);
   const { sort = 'popular' } = paging;
-  const method = methodFor(search, sort);
-  const rows = await runOn(ctx, search, [method, paging], (slot) =>
-    quoted(METHODS[method](search, paging, sort, slot), search.filters.size),
-  );
-  return rows[0] as Quoted;
+  const by = async (method: keyof typeof METHODS) => {
+    const rows = await runOn(ctx, search, [method, paging], (slot) =>
+      quoted(METHODS[method](search, paging, sort, slot), search.filters.size),
+    );
+    return rows[0] as Quoted;
+  };
+  if (search.reading && total > MATCHES_WORTH_SKIMMING) {
+    const skimmed = await by('skimmed');
+    if (skimmed.rows.length > paging.limit) return skimmed;
+  }
+  return by(methodFor(search, sort));
 }

@@ -1,5 +1,6 @@
 import { Id } from '@hanjeong/contract';
 import { sql } from 'kysely';
+import { MAX as MAX_ID } from 'uuid';
 import { z } from 'zod';
 import type { Context } from '../../platform/context.ts';
 import { decodeCursor, toPage } from '../../platform/paging.ts';
@@ -32,9 +33,10 @@ export async function listProductsForStaff(
   if (q && archived) products = products.where(holdsText('name_ko, name_en, model_numbers', q));
   if (q && !archived) {
     const { terms } = await readQuery(ctx, await catalogVersion(ctx), q);
-    products = products.where(
-      sql<boolean>`id in (select product_id from product_search where tokens @@ ${terms.query}::tsquery) /* replan */`,
-    );
+    // Without MATERIALIZED the planner expects early hits, and walks every product for a query that has few.
+    products = products.where(sql<boolean>`id = any(array(
+      with hits as materialized (select product_id from product_search where tokens @@ (select ${terms.query}::tsquery))
+      select product_id from hits where product_id < ${before ?? MAX_ID} order by 1 desc limit ${limit + 1}))`);
   }
   const rows = await products
     .orderBy('id', 'desc')
