@@ -150,20 +150,25 @@ export async function eligibleOrders(
   return rows;
 }
 
-/** The best prices that a product's page should show right now, by size. */
+interface BestPrices {
+  size: string;
+  /** More than one only while a ban has committed and the sweep that ends that seller's asks is still due. */
+  lowestAsks: (number | null)[];
+  highestBid: number | null;
+}
+
+/** The best prices that a product's page may show right now, by size. */
 export async function bestPrices(database: pg.ClientBase, productId: string, now: Date) {
-  const { rows } = await database.query<{
-    size: string;
-    lowestAsk: number | null;
-    highestBid: number | null;
-  }>({
+  const inForce = `book_id = books.id and status = 'active' and not claimed and expires_at > $2`;
+  const { rows } = await database.query<BestPrices>({
     name: 'best prices',
     text: `
-      select size, "lowestAsk", "highestBid" from books, lateral (
-        select min(price) filter (where side = 'ask') as "lowestAsk", max(price) filter (where side = 'bid') as "highestBid"
-        from orders left join sellers using (user_id)
-        where book_id = books.id and status = 'active' and not claimed and expires_at > $2
-          and (side = 'bid' or (banned_until > $2) is not true)) best
+      select size, "highestBid", allowed || array(
+          select price from orders where ${inForce} and side = 'ask' and price < coalesce(allowed, 1000000000)) as "lowestAsks"
+      from books,
+        lateral (select max(price) as "highestBid" from orders where ${inForce} and side = 'bid') bids,
+        lateral (select min(price) as allowed from orders where ${inForce} and side = 'ask'
+          and user_id <> all(array(select user_id from sellers where banned_until > $2))) asks
       where product_id = $1`,
     values: [productId, now],
   });

@@ -6,14 +6,14 @@ export async function viewProduct(world: World) {
   const { productId } = world.random.pick(world.books);
   const product = await world.call(world.anyone(), 'GET /products/:id', { params: { id: productId } });
   if (!product || product.archived) return;
-  for (const { size, lowestAsk, highestBid } of await bestPrices(
+  for (const { size, lowestAsks, highestBid } of await bestPrices(
     world.database,
     productId,
     world.server.clock.now(),
   )) {
     const shown = product.quotes.find((quote) => quote.size === size);
-    if (shown?.lowestAsk !== lowestAsk || shown.highestBid !== highestBid)
-      throw new Error(`A stale quote: ${JSON.stringify({ productId, shown, lowestAsk, highestBid })}`);
+    if (!shown || !lowestAsks.includes(shown.lowestAsk) || shown.highestBid !== highestBid)
+      throw new Error(`A stale quote: ${JSON.stringify({ productId, shown, lowestAsks, highestBid })}`);
   }
 }
 

@@ -19,8 +19,10 @@ if (!Number.isInteger(seed) || !Number.isInteger(operations) || operations < 1) 
 
 const cluster = await startCluster();
 // Nothing crashes here, so waiting for the disk would only slow the run.
-await queryOnce(cluster.url, 'alter role postgres set synchronous_commit = off');
-process.env.TEST_DATABASE_URL = cluster.url;
+for (const setting of ['synchronous_commit', 'fsync', 'full_page_writes'])
+  await queryOnce(cluster.url, `alter system set ${setting} = off`);
+await queryOnce(cluster.url, 'select pg_reload_conf()');
+process.env.TEST_DATABASE_URL = cluster.socketUrl;
 const server = await startTestServer();
 const world = new World(server, seed);
 const started = performance.now();

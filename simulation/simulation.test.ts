@@ -17,7 +17,7 @@ describe.skipIf(!onPostgres)('a simulated market', () => {
   beforeAll(async () => {
     world = new World(await startTestServer(), 1);
     await world.populate(60, 3);
-    await simulate(world, 5_000);
+    await simulate(world, 6_000);
   });
   afterAll(async () => {
     await world.close();

@@ -52,5 +52,6 @@ export async function startCluster() {
     process.exit(1);
   }
   process.once('SIGINT', interrupted).once('SIGTERM', interrupted);
-  return { url: `postgres://postgres@127.0.0.1:${port}/postgres`, start, stop, remove };
+  const url = `postgres://postgres@127.0.0.1:${port}/postgres`;
+  return { url, socketUrl: `${url}?host=${directory}`, start, stop, remove };
 }
