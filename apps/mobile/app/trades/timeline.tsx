@@ -83,13 +83,14 @@ function StepRow({ step: { status, at, state }, next }: { step: Step; next?: Ste
       </Column>
       <Inline grow align="flex-start" style={next && styles.spaced}>
         <Text
+          confined
           variant={looks ? 'cardTitle' : 'small'}
           colour={looks ? tone : state === 'stepAhead' ? 'secondary' : 'text'}
           grow
         >
           {name}
         </Text>
-        <Text colour="secondary" figures>
+        <Text confined colour="secondary" figures>
           {time}
         </Text>
       </Inline>
