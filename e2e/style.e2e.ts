@@ -116,6 +116,11 @@ test('a shared link opens for a guest, and markup stays text in the app and the 
   await moderator.getByRole('row', { name: /caption/ }).waitFor({ state: 'detached' });
   await guest.reload();
   await see(guest, 'This post is not available');
+
+  await press(moderator, 'Suspend user');
+  await moderator.getByRole('dialog').getByRole('button', { name: 'Suspend' }).click();
+  await moderator.getByRole('dialog').waitFor({ state: 'detached' });
+  expect(await author.api.call('GET /me/style')).toMatchObject({ suspended: true });
 });
 
 test.skipIf(!REAL_DATA_DIR)(

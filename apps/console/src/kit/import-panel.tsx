@@ -1,7 +1,7 @@
 import type { Read } from '@hanjeong/client/query';
 import type { ImportReport, Operation } from '@hanjeong/contract';
 import { formatNumber, IMPORT_LIMITS, MINUTE, TEXT_ENCODINGS, type TextEncoding } from '@hanjeong/rules';
-import { Alert, Button, FileInput, Group, Loader, NativeSelect, Stack, Title } from '@mantine/core';
+import { Alert, Button, FileInput, Group, NativeSelect, Stack, Title } from '@mantine/core';
 import { useDebouncedCallback } from '@mantine/hooks';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
@@ -68,7 +68,7 @@ export function ImportPanel({ operation, refetches = [], takesPhotos }: ImportPa
     [];
   return (
     <Stack maw={900}>
-      <Group grow align="start">
+      <Group grow align="end">
         <FileInput
           clearable
           clearButtonProps={{ 'aria-label': say('파일 빼기', 'Remove the file') }}
@@ -110,8 +110,7 @@ export function ImportPanel({ operation, refetches = [], takesPhotos }: ImportPa
           />
         )}
       </Group>
-      <ReadState error={error} />
-      {draft.file && !report && !error && <Loader />}
+      <ReadState error={error} pending={Boolean(draft.file) && !report} />
       {importing.data && (
         <>
           <Title order={3}>{say('가져오기 완료', 'Imported')}</Title>

@@ -5,7 +5,8 @@ export function ShipTo({ address }: { address: Trade['address'] }) {
   if (!address) return '-';
   return (
     <>
-      {address.recipient} · {writtenPhone(address.phone) ?? address.phone}
+      {address.recipient} ·{' '}
+      <span style={{ whiteSpace: 'nowrap' }}>{writtenPhone(address.phone) ?? address.phone}</span>
       <br />({address.postcode}) {address.line1} {address.line2}
     </>
   );

@@ -16,8 +16,8 @@ export function WordFilter() {
     <Stack maw={560}>
       <Text size="sm">
         {say(
-          '이 단어가 든 게시물과 댓글은 새로 올릴 수 없습니다. 한글은 단어의 일부여도, 영문은 단어 전체가 같을 때 걸러집니다.',
-          'New captions and comments may not hold these. A Korean word counts inside other words; a Latin one only as a whole word.',
+          '이 단어는 게시물, 댓글, 닉네임, 소개에 새로 쓸 수 없습니다. 한글은 단어의 일부여도, 영문은 단어 전체가 같을 때 걸러집니다.',
+          'New captions, comments, nicknames and bios may not hold these. A Korean word counts inside other words; a Latin one only as a whole word.',
         )}
       </Text>
       <form

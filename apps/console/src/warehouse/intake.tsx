@@ -8,6 +8,7 @@ import { DataTable } from '../kit/data-table.tsx';
 import { InspectionForm } from '../kit/inspection-form.tsx';
 import { language, nameOf, say } from '../kit/language.ts';
 import { PageState } from '../kit/read-state.tsx';
+import { LOCATION_COLUMN } from './location-column.tsx';
 
 const refetches = ['GET /staff/storage-requests/:id' as const];
 
@@ -68,7 +69,7 @@ export function Intake() {
           [say('모델번호', 'Model'), ({ product }) => product.modelNumber],
           [say('사이즈', 'Size'), ({ size }) => size],
           [say('상태', 'Status'), ({ status }) => UNIT_STATUS_NAMES[status][language]],
-          [say('위치', 'Location'), ({ location }) => location],
+          LOCATION_COLUMN,
         ]}
         actions={(unit) => [
           unitAllows(unit.status, 'shelve') && [say('검수', 'Inspect'), () => setInspecting(unit), 'main'],

@@ -4,6 +4,7 @@ import { PagedTable } from '../kit/paged-table.tsx';
 import { ShipTo } from '../kit/ship-to.tsx';
 import { TrackingForm } from '../kit/tracking-form.tsx';
 import { HolidayWarning } from './holidays.tsx';
+import { LOCATION_COLUMN } from './location-column.tsx';
 
 function ShipSale({ id }: { id: string }) {
   const ship = useWrite('POST /staff/trades/:id/ship', { refetches: ['GET /staff/pick-list'] });
@@ -29,7 +30,7 @@ export function PickList() {
         pages={pages}
         empty={say('오늘 출고할 상품이 없습니다.', 'Nothing is left to ship today.')}
         columns={[
-          [say('위치', 'Location'), ({ location }) => <b>{location}</b>],
+          LOCATION_COLUMN,
           [say('상품', 'Product'), ({ product, size }) => `${nameOf(product)} · ${size}`],
           [say('거래', 'Trade'), ({ number, shipsOn }) => `${number} (${date(shipsOn)})`],
           [say('받는 곳', 'Ship to'), ({ address }) => <ShipTo address={address} />],

@@ -4,6 +4,7 @@ import { language, nameOf, say } from '../kit/language.ts';
 import { PagedTable } from '../kit/paged-table.tsx';
 import { ShipTo } from '../kit/ship-to.tsx';
 import { TrackingForm } from '../kit/tracking-form.tsx';
+import { LOCATION_COLUMN } from './location-column.tsx';
 
 function SendBack({ id }: { id: string }) {
   const send = useWrite('POST /staff/storage-units/:id/send-back', {
@@ -23,7 +24,7 @@ export function UnitReturns() {
     <PagedTable
       pages={usePages('GET /staff/storage-returns', {}, { staleTime: 0 })}
       columns={[
-        [say('위치', 'Location'), ({ location }) => location ?? '-'],
+        LOCATION_COLUMN,
         [say('상품', 'Product'), ({ product, size }) => `${nameOf(product)} · ${size}`],
         [say('사유', 'Why'), ({ status }) => UNIT_STATUS_NAMES[status][language]],
         [say('받는 곳', 'Ship to'), ({ returnAddress }) => <ShipTo address={returnAddress} />],

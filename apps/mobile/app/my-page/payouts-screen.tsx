@@ -6,12 +6,12 @@ import {
   Card,
   Column,
   Divider,
+  Figure,
   Inline,
   Notice,
   ProductLine,
   Screen,
   Segmented,
-  StatTiles,
   Text,
   Touchable,
 } from '../../components/kit';
@@ -105,12 +105,15 @@ export default function PayoutsScreen() {
   const selling = useRead('GET /me/selling', {}).data;
   const header = (
     <Column gap="m" pad="all" style={{ paddingBottom: 0 }}>
-      <StatTiles
-        stats={[
-          { label: t('pending'), value: format.won(selling?.pendingPayout), colour: 'green' },
-          { label: t('owed'), value: format.won(selling?.owed), colour: selling?.owed ? 'danger' : 'text' },
-        ]}
-      />
+      <Card>
+        <Figure total label={t('pending')} value={format.won(selling?.pendingPayout)} colour="green" />
+        <Figure
+          total
+          label={t('owed')}
+          value={format.won(selling?.owed)}
+          colour={selling?.owed ? 'danger' : 'text'}
+        />
+      </Card>
       {selling && <AmountOwed owed={selling.owed} />}
       <Segmented
         options={[
