@@ -86,7 +86,7 @@ test('photos are fetched at the size shown, and the chart only once there is a p
       .filter((address) => address.includes('/drawings/'))
       .map((address) => new URL(address).searchParams.get('w'));
   const hasChart = async () => (await fetched()).some((address) => address.includes('/price-line-'));
-  // A card is 171 wide, and the photo in a row 56.
+  // A card is 173 wide, and the photo in a row 56.
   await expect.poll(photoWidths).toEqual(['400']);
   await press(page, /Northfield Sold Once/);
   await see(page, 'No sales in this period');

@@ -7,10 +7,7 @@ export const useRequestText = texts('requests', {
     'Your request arrived and is still being processed. The result will show here.',
   ],
   notCarriedOut: ['아직 처리되지 않은 요청이에요.', 'It has not gone through yet.'],
-  safeToRetry: [
-    '다시 시도해도 두 번 처리되지 않아요.',
-    'It is safe to try again: it can only go through once.',
-  ],
+  safeToRetry: ['다시 시도해도 두 번 처리되지 않아요.', 'However often you try, it goes through only once.'],
   giveUp: ['그만두기', 'Give up'],
   wentThrough: ['요청이 처리되었어요', 'Your request went through'],
   leftOpen: ['결과를 확인하지 못한 요청이 있어요', 'A request was left unconfirmed'],

@@ -107,7 +107,7 @@ export function WonField({ value, onChange, large, ...field }: WonFieldProps) {
   const styles = useStyles();
   const isKorean = useLanguage() === 'ko';
   const unit = (
-    <Text variant={large ? 'section' : 'body'} colour="secondary">
+    <Text variant={large ? 'section' : 'body'} colour="secondary" maxFontSizeMultiplier={1}>
       {isKorean ? '원' : '₩'}
     </Text>
   );
