@@ -11,7 +11,7 @@ export const useReleasePartText = texts('release-parts', {
   ],
   notNow: ['나중에', 'Not now'],
   unannounced: ['시간 미정', 'Time to be announced'],
-  startsIn: ['{{clock}} 후 시작', 'Starts in {{clock}}'],
+  startsIn: ['시작까지 {{clock}}', 'Starts in {{clock}}'],
   startsInDays: ['{{count}}일 후 시작', 'Starts in {{count}} days'],
   startsInDays_one: ['{{count}}일 후 시작', 'Starts tomorrow'],
   open: ['진행 중', 'Open now'],

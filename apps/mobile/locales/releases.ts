@@ -48,7 +48,7 @@ export const useReleaseText = texts('releases', {
     '30 minutes before the start, before closing, and at results.',
   ],
   movedTitle: ['일정이 바뀌었어요', 'The schedule changed'],
-  movedFrom: ['원래 일정은 {{when}}이었어요.', 'It was set for {{when}}.'],
+  movedFrom: ['변경 전: {{when}}', 'It was set for {{when}}.'],
   movedLater: ['마감이나 발표 시각이 바뀌었어요.', 'The closing or result time is new.'],
   timeAnnounced: ['시작 시각이 공개됐어요.', 'The start time has been announced.'],
   cancelledText: [

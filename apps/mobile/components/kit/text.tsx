@@ -6,7 +6,7 @@ import {
   type TextStyle,
 } from 'react-native';
 import { FONTS, TYPE, type Palette } from '../../constants/theme';
-import { CONFINED_GROWTH, growsUpTo, growthWithin, MOST_GROWTH } from './text-growth';
+import { CONFINED_GROWTH, growsUpTo, LEAST_SCALE, MOST_GROWTH, scaleToFit } from './text-growth';
 import { useColours } from './theme';
 
 export interface TextProps extends PlainTextProps {
@@ -20,7 +20,7 @@ export interface TextProps extends PlainTextProps {
   grow?: boolean;
   /** Shares a row, so large text grows it by half at most. Titles, being large already, always do. */
   confined?: boolean;
-  /** The width of its cell. Large text grows it only while its longest word stays in one piece. */
+  /** The width of its cell. It grows only while its longest word fits, and a long figure shrinks a little. */
   within?: number;
 }
 
@@ -41,9 +41,10 @@ export function Text({
 }: TextProps) {
   const colours = useColours();
   const { fontSize } = TYPE[variant];
+  const fit = within === undefined ? MOST_GROWTH : scaleToFit(within, String(rest.children), fontSize);
   const growth = Math.min(
     maxFontSizeMultiplier ?? (confined || fontSize >= TITLE_SIZE ? CONFINED_GROWTH : MOST_GROWTH),
-    within === undefined ? MOST_GROWTH : growthWithin(within, String(rest.children), fontSize),
+    Math.max(1, fit),
   );
   return (
     <PlainText
@@ -54,6 +55,7 @@ export function Text({
         styles.base,
         types[variant],
         { color: colours[colour], textAlign: align },
+        fit < 1 && figures && { fontSize: fontSize * Math.max(LEAST_SCALE, fit) },
         weight && { fontFamily: FONTS[weight] },
         figures && styles.figures,
         grow && styles.grow,
