@@ -160,14 +160,17 @@ test('a live price renders only the parts that show it, and two sizes whose pric
   const [seller, buyer] = [await server().member(), await server().member()];
   const productId = await server().product({ sizes: ['250', '260', '270'] });
   const [small, large] = [stallFor(productId, '250'), stallFor(productId, '270')];
-  await small.ask(seller, 150_000);
-  await small.buy(buyer, 150_000);
   await small.ask(seller, 210_000);
   await large.ask(seller, 200_000);
   await large.bid(buyer, 180_000);
   await openApp({ path: `/products/${productId}` });
   await screen.findByRole('button', { name: 'Buy, ₩200,000', disabled: false });
-  await screen.findByText('Date');
+  for (const loaded of [
+    'No sales in this period',
+    'Nothing has sold yet',
+    /^(Similar products|Other colourways)$/,
+  ])
+    await screen.findAllByText(loaded);
   await waitFor(() => expect(queryClient.isFetching()).toBe(0));
 
   // Jest's presets make Text a class.

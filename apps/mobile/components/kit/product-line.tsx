@@ -34,14 +34,14 @@ export function ProductLine({
       <Wrapper onPress={onPress} style={[styles.line, styles.fill]}>
         <Photo url={product.imageUrl} width={photoSize} radius={RADIUS.field} fit="contain" />
         <Column grow style={styles.words}>
-          <Text variant="caption" colour="secondary" numberOfLines={1}>
+          <Text variant="caption" colour="secondary" numberOfLines={1} confined>
             {format.name(product.brand)}
           </Text>
-          <Text variant="cardTitle" numberOfLines={2}>
+          <Text variant="cardTitle" numberOfLines={2} confined>
             {format.name(product)}
           </Text>
           {detail ? (
-            <Text colour="secondary" figures>
+            <Text colour="secondary" figures confined>
               {detail}
             </Text>
           ) : null}

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { GUTTER, SPACE, TOUCH_TARGET, type Accent } from '../../constants/theme';
 import { useCommonText } from '../../locales/common';
 import { haptics } from '../../services/haptics';
-import { IconButton, Touchable } from './button';
+import { IconButton, Touchable, type TouchableProps } from './button';
 import { Icon } from './icon';
 import { Inline } from './layout';
 import { Text } from './text';
@@ -15,28 +15,26 @@ interface ToggleProps {
   disabled?: boolean;
 }
 
-const flip =
-  ({ value, onChange }: ToggleProps) =>
-  () => {
+/** What a checkbox and a switch have in common. */
+const flipping = ({ label, value, onChange, disabled }: ToggleProps): TouchableProps => ({
+  'aria-checked': value,
+  'aria-label': label,
+  disabled,
+  style: styles.target,
+  onPress() {
     haptics.tap();
     onChange(!value);
-  };
+  },
+});
 
 export function Checkbox({
   tone = 'green',
   hideLabel,
   ...props
 }: ToggleProps & { tone?: Accent; hideLabel?: boolean }) {
-  const { label, value, disabled } = props;
+  const { label, value } = props;
   return (
-    <Touchable
-      role="checkbox"
-      aria-checked={value}
-      aria-label={label}
-      disabled={disabled}
-      onPress={flip(props)}
-      style={styles.target}
-    >
+    <Touchable role="checkbox" {...flipping(props)}>
       <Icon name={value ? 'checkbox' : 'square-outline'} size={24} colour={value ? tone : 'outline'} />
       {!hideLabel && <Text grow>{label}</Text>}
     </Touchable>
@@ -74,17 +72,10 @@ export function RadioRow({
 
 /** `label` is spoken, not shown. The platform's own switch is smaller than a thumb on the web. */
 export function Toggle(props: ToggleProps) {
-  const { label, value, disabled } = props;
+  const { value } = props;
   const colours = useColours();
   return (
-    <Touchable
-      role="switch"
-      aria-checked={value}
-      aria-label={label}
-      disabled={disabled}
-      onPress={flip(props)}
-      style={styles.target}
-    >
+    <Touchable role="switch" {...flipping(props)}>
       <View
         style={[
           styles.track,

@@ -39,7 +39,7 @@ function Banner({ release, width }: { release: ReleaseEvent; width: number }) {
         <Inline gap="xs" wrap>
           <ReleaseBadges release={release} />
         </Inline>
-        <Text variant="button" numberOfLines={2}>
+        <Text variant="button" numberOfLines={2} confined>
           {format.name(release.product)}
         </Text>
         <Column>

@@ -31,6 +31,7 @@ export function ReleaseLine({ release, dated }: { release: ReleaseEvent; dated?:
             variant="button"
             colour={isCancelled || !startsAt ? 'secondary' : 'text'}
             figures
+            confined
             style={isCancelled && styles.struck}
           >
             {startsAt ? format.time(startsAt) : t('noTime')}
@@ -43,7 +44,7 @@ export function ReleaseLine({ release, dated }: { release: ReleaseEvent; dated?:
         </Column>
         <Column grow style={styles.words}>
           <Inline gap="xs" wrap>
-            <Text variant="cardTitle" style={styles.retailer}>
+            <Text variant="cardTitle" confined style={styles.retailer}>
               {retailerName}
             </Text>
             <ReleaseBadges release={release} />

@@ -80,7 +80,12 @@ export function ProductCard({ product, width, featured = 'ask' }: ProductCardPro
           <Text variant="caption" colour="secondary" numberOfLines={1}>
             {format.name(product.brand)}
           </Text>
-          <Text variant={width > RAIL_CARD_WIDTH ? 'cardTitle' : 'chip'} numberOfLines={2} confined>
+          <Text
+            variant={width > RAIL_CARD_WIDTH ? 'cardTitle' : 'chip'}
+            numberOfLines={2}
+            confined
+            within={wordsWidth}
+          >
             {format.name(product)}
           </Text>
         </Column>
