@@ -42,5 +42,5 @@ export default defineConfig(
     },
   },
   { files: ['apps/mobile/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
-  { files: ['apps/mobile/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  { files: ['apps/mobile/**', '**/*.cjs'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
 );

@@ -11,6 +11,7 @@ const shared = {
 
 export default defineConfig({
   test: {
+    globalSetup: 'scripts/before-tests.cjs',
     projects: [
       { test: { ...shared, name: 'node', include: ['{apps/server,packages,simulation}/**/*.test.ts'] } },
       { test: { ...shared, name: 'browser', include: ['e2e/**/*.e2e.ts'], testTimeout: 240_000 } },

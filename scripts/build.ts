@@ -13,21 +13,24 @@ function run(command: string, cwd: string) {
   });
 }
 
+const bundleServer = (entry: string, name: string) =>
+  build({
+    entryPoints: [`apps/server/src/${entry}`],
+    outdir: `dist/${name}`,
+    bundle: true,
+    splitting: true,
+    format: 'esm',
+    platform: 'node',
+    target: 'node20',
+    // Only the test server uses axios.
+    external: [...Object.keys(manifest.dependencies), 'axios'],
+  });
+
+const PRODUCT = ['server', 'console', 'app'];
+
 const TARGETS: Record<string, { source: string; make: () => unknown }> = {
-  server: {
-    source: 'apps/server',
-    make: () =>
-      build({
-        entryPoints: ['apps/server/src/main.ts'],
-        outdir: 'dist/server',
-        bundle: true,
-        splitting: true,
-        format: 'esm',
-        platform: 'node',
-        target: 'node20',
-        external: Object.keys(manifest.dependencies),
-      }),
-  },
+  server: { source: 'apps/server', make: () => bundleServer('main.ts', 'server') },
+  'test-server': { source: 'apps/server', make: () => bundleServer('testing/serve.ts', 'test-server') },
   console: { source: 'apps/console', make: () => run('npx vite build', 'apps/console') },
   app: {
     source: 'apps/mobile',
@@ -37,7 +40,7 @@ const TARGETS: Record<string, { source: string; make: () => unknown }> = {
 
 function sourceFiles(directory: string): string[] {
   return readdirSync(directory, { withFileTypes: true })
-    .filter(({ name }) => !/^(node_modules|dist|testing)$|^\.|\.test\.|\.tsbuildinfo$/.test(name))
+    .filter(({ name }) => !/^(node_modules|dist|released)$|^\.|\.test\.|\.tsbuildinfo$/.test(name))
     .flatMap((entry) =>
       entry.isDirectory() ? sourceFiles(join(directory, entry.name)) : [join(directory, entry.name)],
     );
@@ -56,10 +59,10 @@ function fingerprintOf(source: string): string {
   return fingerprint.digest('hex');
 }
 
-const chosen = process.argv.slice(2);
+const chosen = process.argv.length > 2 ? process.argv.slice(2) : PRODUCT;
 mkdirSync('dist', { recursive: true });
 for (const [name, { source, make }] of Object.entries(TARGETS)) {
-  if (chosen.length > 0 && !chosen.includes(name)) continue;
+  if (!chosen.includes(name)) continue;
   const stamp = `dist/${name}/.source`;
   const fingerprint = fingerprintOf(source);
   if (existsSync(stamp) && readFileSync(stamp, 'utf8') === fingerprint) continue;

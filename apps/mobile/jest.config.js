@@ -31,4 +31,9 @@ const project = (platform) => ({
   },
 });
 
-module.exports = { projects: [project('ios'), project('android')], testTimeout: 120_000, maxWorkers: '100%' };
+module.exports = {
+  projects: [project('ios'), project('android')],
+  globalSetup: join(__dirname, '../../scripts/before-tests.cjs'),
+  testTimeout: 120_000,
+  maxWorkers: '100%',
+};

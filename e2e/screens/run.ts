@@ -2,7 +2,7 @@ import { existsSync, mkdirSync, readdirSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
-import { AS_BUILT, clientOf, spawnServer } from '@hanjeong/testing';
+import { HANJEONG, clientOf, spawnServer } from '@hanjeong/testing';
 import { Semaphore } from 'async-mutex';
 import type { BrowserContext, Page } from 'playwright-core';
 import sharp from 'sharp';
@@ -32,7 +32,7 @@ const { values, positionals: filters } = parseArgs({
 const looks = values.look.map(readLook);
 
 const server = await spawnServer(
-  [...AS_BUILT, 'demo', '--still'],
+  [HANJEONG, 'demo', '--still'],
   { DATA_DIR: process.env.DATA_DIR ?? '.hanjeong/screens' },
   /staff@/,
 );

@@ -1,5 +1,5 @@
 import { endpoints } from '@hanjeong/contract';
-import { FROM_SOURCE, spawnServer } from '@hanjeong/testing';
+import { HANJEONG, spawnServer } from '@hanjeong/testing';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { modules } from './modules.ts';
 import { readSettings } from './platform/settings.ts';
@@ -46,7 +46,7 @@ test.each([
   [{}, [], 'CARD_ADAPTER, PUBLIC_URL, CENTRE_ADDRESS, SUPPORT_CONTACT, SMTP_URL or SMS_URL'],
 ])('the settings %j stop the start with a message that names them', async (settings, flags, message) => {
   await expect(
-    spawnServer([...FROM_SOURCE, 'serve', ...flags], { ...settings, LOG_LEVEL: 'error' }),
+    spawnServer([HANJEONG, 'serve', ...flags], { ...settings, LOG_LEVEL: 'error' }),
   ).rejects.toThrow(message);
 });
 

@@ -2,7 +2,7 @@ import { join } from 'node:path';
 import type { Category, StaffRole } from '@hanjeong/rules';
 import axios from 'axios';
 import { clientOf, type Member, type MemberOptions, type MemberRecord } from './member.ts';
-import { SERVER_FOLDER, spawnServer } from './server-process.ts';
+import { REPOSITORY, spawnServer } from './server-process.ts';
 
 export interface ProductOptions {
   brand?: { nameKo?: string; nameEn: string };
@@ -18,7 +18,7 @@ export interface ProductOptions {
 /** The real server in its own process, for app and browser tests. Its clock runs, and can be moved. */
 export async function launchServer(settings: Record<string, string> = {}) {
   const { url, pid, stop, log } = await spawnServer(
-    ['--import', 'tsx', join(SERVER_FOLDER, 'src', 'testing', 'serve.ts')],
+    [join(REPOSITORY, 'dist', 'test-server', 'serve.js')],
     settings,
   );
   const control = async <T>(action: string, body: object = {}) =>

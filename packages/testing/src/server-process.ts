@@ -1,16 +1,15 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createRequire } from 'node:module';
-import { dirname, join } from 'node:path';
+import { join } from 'node:path';
 
-export const SERVER_FOLDER = dirname(
+export const REPOSITORY = join(
   createRequire(join(process.cwd(), 'package.json')).resolve('@hanjeong/server/package.json'),
+  '../../..',
 );
-export const REPOSITORY = join(SERVER_FOLDER, '..', '..');
 
-/** Node's arguments for `hanjeong`, from source and as built. */
-export const FROM_SOURCE = ['--import', 'tsx', join(SERVER_FOLDER, 'src', 'main.ts')];
-export const AS_BUILT = [join(REPOSITORY, 'bin', 'hanjeong.js')];
+/** The script of the `hanjeong` command. The test runners build it before they start. */
+export const HANJEONG = join(REPOSITORY, 'bin', 'hanjeong.js');
 
 /** Starts a server in a process of its own, and waits until it has printed `ready`. */
 export async function spawnServer(

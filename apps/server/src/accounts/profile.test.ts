@@ -1,7 +1,7 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 import { DAY, MAX_ADDRESSES } from '@hanjeong/rules';
-import { clientOf, FROM_SOURCE, TEST_PASSWORD } from '@hanjeong/testing';
+import { clientOf, HANJEONG, TEST_PASSWORD } from '@hanjeong/testing';
 import { afterAll, describe, expect, test } from 'vitest';
 import { signUpByPhone } from '../testing/codes.ts';
 import { refusalOf, scratchStore, startTestServer, uploadPhoto } from '../testing/index.ts';
@@ -147,7 +147,7 @@ describe('staff', () => {
   test('hanjeong create-admin makes the first admin of a new store', async () => {
     const store = await scratchStore();
     const run = (email: string) =>
-      promisify(execFile)(process.execPath, [...FROM_SOURCE, 'create-admin', email], {
+      promisify(execFile)(process.execPath, [HANJEONG, 'create-admin', email], {
         env: { ...process.env, DATABASE_URL: '', ...store.settings },
       });
     try {

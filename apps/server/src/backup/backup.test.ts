@@ -2,7 +2,7 @@ import { spawnSync } from 'node:child_process';
 import { existsSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { FROM_SOURCE } from '@hanjeong/testing';
+import { HANJEONG } from '@hanjeong/testing';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { readSettings } from '../platform/settings.ts';
 import { onPostgres, scratchStore, startTestServer } from '../testing/index.ts';
@@ -18,7 +18,7 @@ afterAll(async () => {
 });
 
 const hanjeong = (settings, ...words) =>
-  spawnSync(process.execPath, [...FROM_SOURCE, ...words], {
+  spawnSync(process.execPath, [HANJEONG, ...words], {
     env: { ...process.env, ...settings },
     encoding: 'utf8',
   });

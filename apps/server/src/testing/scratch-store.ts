@@ -1,21 +1,26 @@
+import { hash } from 'node:crypto';
 import { cpSync, existsSync, mkdirSync, mkdtempSync, renameSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { scratchDatabase } from '@hanjeong/testing';
+import { migrations } from '../migrations/index.ts';
 import { openEmbedded } from '../platform/database/embedded.ts';
+import { createDatabase } from '../platform/database/engine.ts';
+import { migrate } from '../platform/database/migrate.ts';
 import { PACKAGE_ROOT } from '../platform/package-root.ts';
 
 const CACHE = join(PACKAGE_ROOT, 'node_modules', '.cache');
-const EMPTY_DATABASE = join(CACHE, 'hanjeong-empty-database');
+const EMPTY_DATABASE = join(CACHE, `hanjeong-database-${hash('sha1', JSON.stringify(migrations))}`);
 
 export const onPostgres = Boolean(process.env.TEST_DATABASE_URL);
 
-/** Creating an embedded database takes seconds, so tests copy an empty one. */
+/** Creating and migrating an embedded database takes seconds, so tests copy an empty one. */
 async function emptyDatabase(): Promise<string> {
   if (!existsSync(EMPTY_DATABASE)) {
     mkdirSync(CACHE, { recursive: true });
     const draft = mkdtempSync(join(CACHE, 'draft-'));
-    await (await openEmbedded(draft)).end();
+    const db = createDatabase(await openEmbedded(draft));
+    await migrate(db, migrations).finally(() => db.destroy());
     if (existsSync(EMPTY_DATABASE)) rmSync(draft, { recursive: true });
     else renameSync(draft, EMPTY_DATABASE);
   }

@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 import type { ImportOptions } from '@hanjeong/contract';
 import { IMPORT_LIMITS, SIZE_RUNS } from '@hanjeong/rules';
-import { FROM_SOURCE } from '@hanjeong/testing';
+import { HANJEONG } from '@hanjeong/testing';
 import iconv from 'iconv-lite';
 import { sql } from 'kysely';
 import papa from 'papaparse';
@@ -315,7 +315,7 @@ test('the command imports with a folder of photos, and exits 1 on a file that it
   await writeFile(join(folder, 'photos', 'TB-1.png'), await picture('red'));
   await writeFile(join(folder, 'sets.csv'), 'Item_Number,Name,USD_MSRP\nTB-1,Harbour,59.99\nTB-2,,9.99\n');
   const run = (...given: string[]) =>
-    promisify(execFile)(process.execPath, [...FROM_SOURCE, 'import', 'products', ...given], {
+    promisify(execFile)(process.execPath, [HANJEONG, 'import', 'products', ...given], {
       env: { ...process.env, DATABASE_URL: '', ...store.settings },
     });
   try {

@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 import { join } from 'node:path';
-import { clientOf, FROM_SOURCE, spawnServer } from '@hanjeong/testing';
+import { clientOf, HANJEONG, spawnServer } from '@hanjeong/testing';
 import { sql } from 'kysely';
 import { afterAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { onPostgres, scratchStore, startTestServer } from '../../testing/index.ts';
@@ -67,7 +67,7 @@ describe.skipIf(onPostgres)('the embedded store', () => {
     const store = await scratchStore();
     onTestFinished(store.remove);
     const serve = () =>
-      spawnServer([...FROM_SOURCE, 'serve', '--sandbox'], { ...store.settings, LOG_LEVEL: 'error' });
+      spawnServer([HANJEONG, 'serve', '--sandbox'], { ...store.settings, LOG_LEVEL: 'error' });
     const first = await serve();
     const tokens = await clientOf(first.url).call('POST /sandbox/accounts');
     await expect(serve()).rejects.toThrow('in use by another hanjeong process');

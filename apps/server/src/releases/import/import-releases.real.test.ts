@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 import type { ImportReport, ReleaseEvent } from '@hanjeong/contract';
 import { addDays, weekStartOf } from '@hanjeong/rules';
-import { clientOf, FROM_SOURCE, REPOSITORY, spawnServer } from '@hanjeong/testing';
+import { clientOf, HANJEONG, REPOSITORY, spawnServer } from '@hanjeong/testing';
 import Papa from 'papaparse';
 import { expect, onTestFinished, test } from 'vitest';
 import { scratchStore } from '../../testing/index.ts';
@@ -17,7 +17,7 @@ async function emptyStore(TZ: string) {
   const settings = { ...store.settings, TZ };
   async function importFile(kind: string, file: string) {
     const command = [
-      ...FROM_SOURCE,
+      HANJEONG,
       'import',
       kind,
       join(REAL_DATA_DIR, file),
@@ -30,7 +30,7 @@ async function emptyStore(TZ: string) {
     return JSON.parse(stdout) as ImportReport;
   }
   async function readWeeks(mondays: string[]) {
-    const server = await spawnServer([...FROM_SOURCE, 'serve', '--sandbox'], settings);
+    const server = await spawnServer([HANJEONG, 'serve', '--sandbox'], settings);
     const api = clientOf(server.url);
     const week = async (from: string) =>
       (await api.call('GET /releases', { query: { from, to: addDays(from, 6) } })).items;

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { ApiError } from '@hanjeong/client';
 import { MINUTE, TEST_CARD_DETAILS, TEST_CARDS } from '@hanjeong/rules';
-import { clientOf, freePort, FROM_SOURCE, spawnServer } from '@hanjeong/testing';
+import { clientOf, freePort, HANJEONG, spawnServer } from '@hanjeong/testing';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
 import { seededRandom } from '../../demo/random.ts';
@@ -26,7 +26,7 @@ async function openShop() {
   return {
     settings,
     apis,
-    serve: () => spawnServer([...FROM_SOURCE, 'serve', '--sandbox'], settings),
+    serve: () => spawnServer([HANJEONG, 'serve', '--sandbox'], settings),
     ask: (api, key) => api.call('POST /asks', { key, body: { ...terms, expiresInDays: 30 } }),
     buy: (api, key) =>
       api.call('POST /trades', {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { clientOf, FROM_SOURCE, queryOnce, spawnServer, startCluster } from '@hanjeong/testing';
+import { clientOf, HANJEONG, queryOnce, spawnServer, startCluster } from '@hanjeong/testing';
 import { io } from 'socket.io-client';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { migrations } from '../../migrations/index.ts';
@@ -14,9 +14,7 @@ describe.skipIf(!onPostgres)('three server processes on one PostgreSQL', () => {
     cluster = await startCluster();
     store = await scratchStore(cluster.url);
     const settings = { ...store.settings, TRUSTED_PROXIES: '127.0.0.1', LOG_LEVEL: 'error' };
-    servers = await Promise.all(
-      [1, 2, 3].map(() => spawnServer([...FROM_SOURCE, 'serve', '--sandbox'], settings)),
-    );
+    servers = await Promise.all([1, 2, 3].map(() => spawnServer([HANJEONG, 'serve', '--sandbox'], settings)));
     fixtures = await startTestServer({ settings: store.settings });
     fixtures.clock.set(new Date());
   });
