@@ -15,7 +15,7 @@ export function FastPrice({ productId, size }: { productId: string; size: string
   if (price === null) return null;
   return (
     <Column gap="xs" style={styles.panel}>
-      <Inline>
+      <Inline wrap>
         <FastBadge />
         <Text variant="button" figures>
           {format.won(price)}

@@ -39,7 +39,7 @@ function CategoryTile({ category, count }: { category: Category; count?: number 
     <Touchable style={[styles.tile, { width }]} onPress={() => navigation.navigate('Category', { category })}>
       <Photo url={`/drawings/${category}`} width={photoWidth} radius={RADIUS.field} />
       <Column grow>
-        <Text variant={width < 160 ? 'chip' : 'cardTitle'} within={width - photoWidth - SPACE.l}>
+        <Text variant={width < 160 ? 'chip' : 'cardTitle'} confined within={width - photoWidth - SPACE.l}>
           {CATEGORY_NAMES[category][format.language]}
         </Text>
         {count !== undefined && (
