@@ -30,13 +30,20 @@ export function Shell() {
   );
   const menu = pages.filter(({ path }) => !path.includes(':'));
   return (
-    <AppShell header={{ height: 56 }} navbar={{ width: 200, breakpoint: 0 }} padding="lg">
+    <AppShell
+      header={{ height: 56 }}
+      navbar={{ width: 200, breakpoint: 0 }}
+      padding="lg"
+      style={{ wordBreak: 'keep-all' }}
+    >
       <AppShell.Header>
         <Group h="100%" px="md">
           <Text fw={700} size="lg">
             {say('한정 운영 콘솔', 'Hanjeong console')}
           </Text>
-          {mode && mode !== 'live' && <Badge color="dark">{mode}</Badge>}
+          {mode && mode !== 'live' && (
+            <Badge color="dark">{mode === 'demo' ? say('데모', 'Demo') : say('샌드박스', 'Sandbox')}</Badge>
+          )}
           <Text ml="auto">{me?.nickname}</Text>
           <Button variant="default" onClick={switchLanguage}>
             {say('English', '한국어')}

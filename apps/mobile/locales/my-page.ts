@@ -31,7 +31,7 @@ export const useMyPageText = texts('my-page', {
   trading: ['결제와 정산', 'Paying and being paid'],
   style: ['스타일', 'Style'],
   myStyle: ['내 스타일', 'My posts'],
-  savedPosts: ['저장한 게시물', 'Saved posts'],
+  savedPosts: ['저장한 스타일', 'Saved posts'],
   blocked: ['차단한 사용자', 'Blocked users'],
   settings: ['설정', 'Settings'],
   mySizes: ['내 사이즈', 'My sizes'],
@@ -50,7 +50,7 @@ export const useMyPageText = texts('my-page', {
   longBio: ['{{max}}자까지 쓸 수 있어요.', 'Use at most {{max}} characters.'],
   photo: ['프로필 사진', 'Profile photo'],
   takePhoto: ['사진 찍기', 'Take a photo'],
-  choosePhoto: ['보관함에서 선택', 'Choose from library'],
+  choosePhoto: ['앨범에서 선택', 'Choose from library'],
   removePhoto: ['기본 이미지로 변경', 'Remove photo'],
   photoSaved: ['프로필 사진을 바꿨어요', 'Profile photo changed'],
   photoUnreadable: [

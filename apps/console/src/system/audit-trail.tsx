@@ -14,7 +14,10 @@ export function AuditTrail() {
         [say('대상', 'Subject'), ({ subjectId }) => subjectId],
         [
           say('내용', 'Details'),
-          ({ details }) => <Code style={{ overflowWrap: 'anywhere' }}>{JSON.stringify(details)}</Code>,
+          ({ details }) =>
+            Object.keys(details ?? {}).length > 0 && (
+              <Code style={{ overflowWrap: 'anywhere' }}>{JSON.stringify(details)}</Code>
+            ),
         ],
       ]}
     />
