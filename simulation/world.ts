@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Operation, RequestOf, ResponseOf } from '@hanjeong/contract';
-import { isFinalAnswer, type TestCard } from '@hanjeong/rules';
+import { after, DAY, isFinalAnswer, type TestCard } from '@hanjeong/rules';
 import { clientOf } from '@hanjeong/testing';
 import pg from 'pg';
 import { Pool } from 'undici';
@@ -11,6 +11,7 @@ import { uploadPhoto, type TestServer } from '../apps/server/src/testing/index.t
 const FAULTY_CARDS: TestCard[] = ['declines', 'timesOutAfter', 'timesOutBefore', 'landsLate', 'failsCapture'];
 export const SIZES = ['250', '260', '270'];
 const REMEMBERED_REQUESTS = 50;
+const KEYS_KEPT = 30 * DAY;
 
 export interface Person {
   id: string;
@@ -33,6 +34,7 @@ interface Answer {
 interface KeyedCall {
   send: () => Promise<Answer>;
   answer: Answer;
+  keptUntil: Date;
   onSuccess: (body: never) => void;
 }
 
@@ -170,7 +172,7 @@ export class World {
     const key = `key-${(this.keys += 1)}`;
     const send = () => this.send(who, operation, request, key);
     const answer = await send();
-    this.remember({ send, answer, onSuccess });
+    this.remember({ send, answer, onSuccess, keptUntil: after(this.server.clock.now(), KEYS_KEPT) });
     return answer;
   }
 
@@ -183,9 +185,10 @@ export class World {
   /** Retries a request that got no answer, or sends an answered one again and expects the same answer. */
   async repeat(): Promise<void> {
     const waiting = this.random.chance(0.7) && this.unanswered.shift();
-    if (waiting) return this.remember({ ...waiting, answer: await waiting.send() });
+    if (waiting && waiting.keptUntil > this.server.clock.now())
+      return this.remember({ ...waiting, answer: await waiting.send() });
     const done = this.answered.length > 0 && this.random.pick(this.answered);
-    const again = done && (await done.send());
+    const again = done && done.keptUntil > this.server.clock.now() && (await done.send());
     // A member who has since been deleted gets 401.
     if (again && again.status !== 401 && !isDeepStrictEqual(again, done.answer)) {
       throw new Error(
