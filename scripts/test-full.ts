@@ -14,17 +14,16 @@ const env = {
 // The Hermes compiler is not built for Arm Linux.
 const bytecode = process.platform === 'linux' && process.arch === 'arm64' ? '--no-bytecode' : '';
 
-const commands = [
-  { command: 'npx vitest run --project node && npx vitest run --project browser', env },
-  {
-    command: `npx expo export --platform ios --platform android ${bytecode} --output-dir "${bundles}"`,
-    cwd: 'apps/mobile',
-    env,
-  },
-];
+const run = (...commands: string[]) =>
+  concurrently(
+    commands.map((command) => ({ command, env })),
+    { raw: true },
+  ).result;
+const exportBundles = `cd apps/mobile && npx expo export --platform ios --platform android ${bytecode} --output-dir "${bundles}"`;
 
 try {
-  await concurrently(commands, { raw: true }).result;
+  await run('npx vitest run --project node', 'npm run -s build');
+  await run('npx vitest run --project browser', exportBundles);
 } catch {
   // The command that failed has printed why.
   process.exitCode = 1;
