@@ -1,12 +1,18 @@
 import { Day, Id, MomentInput, ReleaseEvent } from '@hanjeong/contract';
-import { addDays, kstDay, SECOND, weekStartOf, type KstDay, type ReleaseStatus } from '@hanjeong/rules';
+import { addDays, kstDay, weekStartOf, type KstDay, type ReleaseStatus } from '@hanjeong/rules';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Context } from '../platform/context.ts';
 import { pageEncoder } from '../platform/http/encoded-page.ts';
 import { decodeCursor, toPage } from '../platform/paging.ts';
 import { invalidInput } from '../platform/refusal.ts';
-import { selectReleases, showReleases, type Figures, type ReleaseQuery } from './show-releases.ts';
+import {
+  readFigures,
+  selectReleases,
+  showReleases,
+  type ReleaseFigures,
+  type ReleaseQuery,
+} from './show-releases.ts';
 
 interface Range {
   from: KstDay;
@@ -27,24 +33,15 @@ async function pageOf(ctx: Context, chosen: ReleaseQuery, { from, productId, lim
     );
   }
   const rows = await releases
-    .select([
-      'day',
-      sql<number | null>`date_part('epoch', starts_at)`.as('startSeconds'),
-      sql<number>`(select version from catalog_version)`.as('catalogVersion'),
-    ])
     .orderBy('day')
     .orderBy('startsAt')
     .orderBy('id')
     .limit(limit + 1)
     .execute();
-  return toPage(rows, limit, ({ day, startSeconds, id }) => [
-    day,
-    startSeconds && new Date(Math.round(startSeconds * SECOND)),
-    id,
-  ]);
+  return toPage(rows, limit, (row) => readFigures(row)[0]);
 }
 
-const encodePage = pageEncoder(ReleaseEvent, (row: Figures) => Object.values(row).join(), showReleases);
+const encodePage = pageEncoder(ReleaseEvent, ({ figures }: ReleaseFigures) => figures, showReleases);
 
 export async function listReleases(
   ctx: Context,

@@ -8,21 +8,36 @@ import { found } from '../platform/refusal.ts';
 /** "A x B", for partners that are no brand of the catalog. A console's "Series X" is not one. */
 const CROSSED_NAMES = /(?<!series|시리즈)\s[x×]\s/i;
 
-/** Selects what changes from one request to the next. Narrow it, and pass the rows to `showReleases`. */
+type Figures = [
+  position: [day: string, startsAt: string | null, id: string],
+  alertCount: number,
+  lowestAsk: number | null,
+  highestBid: number | null,
+  alert: boolean,
+  outcome: RaffleOutcome | null,
+];
+
+/** The JSON of a release's Figures, then of its versions. Whatever else a release shows changes one of those. */
+export interface ReleaseFigures {
+  figures: string;
+}
+
+export const readFigures = ({ figures }: ReleaseFigures) => JSON.parse(figures) as Figures;
+
+/** Narrow it, and pass the rows to `showReleases`. */
 export const selectReleases = (ctx: Context, userId: string | null) =>
   ctx.db
     .selectFrom('releaseEvents')
     .leftJoin('productListings', 'productListings.productId', 'releaseEvents.productId')
-    .select(['id', 'revision', 'alertCount', 'lowestAsk', 'highestBid'])
-    .select([
-      sql<boolean>`exists (select from release_alerts
-        where release_event_id = release_events.id and user_id = ${userId})`.as('alert'),
-      sql<RaffleOutcome | null>`(select outcome from raffle_entries
-        where release_event_id = release_events.id and user_id = ${userId})`.as('outcome'),
-    ]);
+    .select(
+      sql<string>`json_build_array(
+        json_build_array(day, starts_at, id), alert_count, lowest_ask, highest_bid,
+        exists (select from release_alerts where release_event_id = release_events.id and user_id = ${userId}),
+        (select outcome from raffle_entries where release_event_id = release_events.id and user_id = ${userId}),
+        revision, (select version from catalog_version))::text`.as('figures'),
+    );
 
 export type ReleaseQuery = ReturnType<typeof selectReleases>;
-export type Figures = Awaited<ReturnType<ReleaseQuery['executeTakeFirstOrThrow']>>;
 
 const iso = (moment: Date | null) => moment?.toISOString() ?? null;
 
@@ -49,15 +64,25 @@ async function readFacts(ctx: Context, ids: string[]) {
 }
 
 /** Completes the rows, in their order. Only a draft that was deleted meanwhile is left out. */
-export async function showReleases(ctx: Context, rows: Figures[]) {
+export async function showReleases(ctx: Context, rows: ReleaseFigures[]) {
+  const figures = rows
+    .map(readFigures)
+    .map(([[, , id], alertCount, lowestAsk, highestBid, alert, outcome]) => ({
+      id,
+      alertCount,
+      lowestAsk,
+      highestBid,
+      alert,
+      outcome,
+    }));
   const facts = await readFacts(
     ctx,
-    rows.map(({ id }) => id),
+    figures.map(({ id }) => id),
   );
   const byId = new Map(facts.map((release) => [release.id, release]));
-  return rows.flatMap((row) => {
-    const known = byId.get(row.id);
-    return known ? [{ ...row, ...known, alertCount: row.alertCount } satisfies ReleaseEvent] : [];
+  return figures.flatMap((current) => {
+    const known = byId.get(current.id);
+    return known ? [{ ...known, ...current } satisfies ReleaseEvent] : [];
   });
 }
 
