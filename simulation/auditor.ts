@@ -116,7 +116,8 @@ export async function audit(database: pg.ClientBase, now: Date): Promise<Partial
   const broken: Partial<Record<Promised, unknown>> = {};
   for (const [promise, query] of Object.entries(PROMISES)) {
     const { rows } = await database.query(
-      `select * from (${query}) offending limit 1`,
+      // Under a plain limit the planner expects an early hit, and picks a plan that is quadratic when there is none.
+      `with offending as materialized (${query}) select * from offending limit 1`,
       query.includes('$1') ? [now] : [],
     );
     if (rows.length > 0) broken[promise as Promised] = rows[0];

@@ -19,18 +19,21 @@ export async function editCalendar(world: World) {
   const { random, staff } = world;
   if (world.releases.length === 0 || random.chance(0.7)) {
     const release = await world.call(staff, 'POST /staff/releases', { body: releaseTerms(world) });
-    return release && keepRecent(world.releases, release.id, RELEASES_IN_VIEW);
+    return release && keepRecent(world.releases, release, RELEASES_IN_VIEW);
   }
-  return workOnOne(world, world.releases, async (id) => {
+  return workOnOne(world, world.releases, async ({ id, productId }) => {
     if (random.chance(0.7))
-      return world.call(staff, 'PUT /staff/releases/:id', { params: { id }, body: releaseTerms(world) });
+      return world.call(staff, 'PUT /staff/releases/:id', {
+        params: { id },
+        body: { ...releaseTerms(world), productId },
+      });
     await world.call(staff, 'POST /staff/releases/:id/cancel', { params: { id } });
     return 'finished';
   });
 }
 
 export const followRelease = (world: World, member: Person = world.anyone()) =>
-  workOnOne(world, world.releases, (id) => {
+  workOnOne(world, world.releases, ({ id }) => {
     const { random } = world;
     const params = { id };
     if (random.chance(0.8))

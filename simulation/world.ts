@@ -53,7 +53,7 @@ export class World {
   readonly units: string[] = [];
   readonly posts: { id: string; author: Person }[] = [];
   readonly comments: { id: string; postId: string; author: Person }[] = [];
-  readonly releases: string[] = [];
+  readonly releases: { id: string; productId: string }[] = [];
   readonly archivedProducts: string[] = [];
   /** API requests and rounds of sweeps so far. */
   operations = 0;
