@@ -9,15 +9,15 @@ export async function requestStorage(world: World) {
   const { random, members } = world;
   const seller = random.pick(members.slice(0, members.length * STORING_SHARE));
   const { productId, size } = random.pick(world.books);
-  const request = await world.call(seller, 'POST /storage-requests', {
+  const answer = await world.callKeyed(seller, 'POST /storage-requests', {
     body: { items: [{ productId, size, quantity: random.int(1, 4) }] },
   });
   // Some are never sent, and lapse.
-  if (!request || random.chance(0.05)) return;
-  const params = { id: request.id };
+  if (answer.status >= 400 || random.chance(0.05)) return;
+  const params = { id: String(answer.body?.id) };
   if (random.chance(0.05)) return world.call(seller, 'POST /storage-requests/:id/cancel', { params });
   await world.call(seller, 'PUT /storage-requests/:id/tracking', { params, body: TRACKING });
-  return world.requests.push(request.id);
+  return world.requests.push(params.id);
 }
 
 export const takeInParcel = (world: World) =>

@@ -1,6 +1,7 @@
 import { allChecksMet, DAY } from '@hanjeong/rules';
 import { cardRecords, payWith, stallFor, type Member, type ProductOptions } from '@hanjeong/testing';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { randomUUID } from 'expo-crypto';
 import { openLink } from '../../services/open-link';
 import { useKnownProducts, useSavedProducts } from '../../stores/known-products';
 import { setMySize } from '../../stores/my-size';
@@ -230,6 +231,7 @@ test('an ask repriced to meet a bid survives backing out, and becomes the sale o
 async function storeUnit(seller: Member, productId: string) {
   const { api } = await server().staff();
   const params = await seller.api.call('POST /storage-requests', {
+    key: randomUUID(),
     body: { items: [{ productId, size: '270', quantity: 1 }] },
   });
   await api.call('POST /staff/storage-requests/:id/receive', { params });

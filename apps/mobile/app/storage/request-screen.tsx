@@ -3,9 +3,11 @@ import { useState } from 'react';
 import { Button, Checkbox, EmptyState, Inline, Notice, Screen } from '../../components/kit';
 import { useDiscardGuard } from '../../components/kit/form';
 import { ProductPicker } from '../../components/shop/product-picker';
+import { UnsettledRequest } from '../../components/unsettled-request';
 import { useCommonText } from '../../locales/common';
 import { useStorageText } from '../../locales/storage';
-import { useRead, useWrite } from '../../services/api';
+import { useRead } from '../../services/api';
+import { useKeyedSend } from '../../services/keyed-send';
 import { useAppNavigation, type ScreenProps } from '../../services/navigation';
 import { RequestItem, type Quantities } from './request-item';
 import { RequestSteps } from './request-steps';
@@ -32,34 +34,44 @@ export default function RequestScreen({ route: { params } }: ScreenProps<'Storag
   const isTooMuch = count > MAX_REQUEST_UNITS || items.length > MAX_REQUEST_LINES;
 
   const toItems = () => setStep('stepItems');
-  const { leaveBy } = useDiscardGuard(count > 0, step === 'stepTerms' ? toItems : undefined);
-  const request = useWrite('POST /storage-requests', {
+  const request = useKeyedSend<'POST /storage-requests'>({
+    intent: 'request-storage',
+    link: '/storage/new',
     refetches: ['GET /storage-units'],
-    onSuccess: ({ id }) => leaveBy(() => navigation.replace('StorageShipment', { requestId: id })),
+    onSuccess: ({ answer }) => leaveBy(() => navigation.replace('StorageShipment', { requestId: answer.id })),
   });
+  const { leaveBy } = useDiscardGuard(
+    count > 0 && !request.pending,
+    step === 'stepTerms' ? toItems : undefined,
+  );
 
-  if (step === 'stepTerms') {
+  // Also after a restart, an unanswered request is settled before another can be made.
+  if (step === 'stepTerms' || request.pending) {
     return (
       <Screen
         title={t('request')}
         footer={
-          <>
-            <Checkbox label={t('agree')} value={agreed} onChange={setAgreed} />
-            <Inline>
-              <Button label={t('previous')} tone="neutral" onPress={toItems} />
-              <Button
-                label={t('getLabel')}
-                detail={t('units', { count })}
-                grow
-                disabled={!agreed || !address}
-                busy={request.isPending}
-                onPress={() => request.mutate({ body: { items } })}
-              />
-            </Inline>
-          </>
+          request.unsettled ? (
+            <UnsettledRequest request={request.unsettled} />
+          ) : (
+            <>
+              <Checkbox label={t('agree')} value={agreed} onChange={setAgreed} />
+              <Inline>
+                <Button label={t('previous')} tone="neutral" onPress={toItems} />
+                <Button
+                  label={t('getLabel')}
+                  detail={t('units', { count })}
+                  grow
+                  disabled={!agreed || !address}
+                  busy={request.busy}
+                  onPress={() => request.send('POST /storage-requests', { body: { items } })}
+                />
+              </Inline>
+            </>
+          )
         }
       >
-        <RequestSteps current={step} />
+        <RequestSteps current="stepTerms" />
         <RequestTerms address={address} />
       </Screen>
     );

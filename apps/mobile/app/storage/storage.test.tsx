@@ -1,5 +1,5 @@
 import { allChecksMet, DAY } from '@hanjeong/rules';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { randomUUID } from 'expo-crypto';
 import { openApp, press, serverForTests, typeInto } from '../../testing';
 
@@ -13,6 +13,7 @@ async function sellerWithUnits(quantity) {
     server().product(),
   ]);
   const params = await seller.api.call('POST /storage-requests', {
+    key: randomUUID(),
     body: { items: [{ productId, size, quantity }] },
   });
   await staff.api.call('POST /staff/storage-requests/:id/receive', { params });
@@ -88,4 +89,20 @@ test('Back on the terms returns to the chosen items, and only then asks about di
   expect(await screen.findByRole('button', { name: 'Next, 1 item' })).toBeOnTheScreen();
   await press('Back');
   expect(await screen.findByText('Discard what you typed?')).toBeOnTheScreen();
+  await press('Discard');
+});
+
+test('a request without an answer is sent again under its key', async () => {
+  const [seller, productId] = await Promise.all([server().member(), server().product()]);
+  await openApp({ as: seller, path: `/storage/new?productId=${productId}&size=${size}` });
+  await press('Next, 1 item');
+  await press(/^I accept/, 'checkbox');
+  const send = await screen.findByRole('button', { name: /label/, disabled: false, busy: false });
+  server.disconnect();
+  fireEvent.press(send);
+  await screen.findByText('No answer yet');
+  server.reconnect();
+  await press('Try again');
+  expect(await screen.findByRole('button', { name: 'Cancel request' })).toBeOnTheScreen();
+  expect((await seller.api.call('GET /storage-units')).counts).toEqual({ requested: 1 });
 });

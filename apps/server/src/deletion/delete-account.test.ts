@@ -93,6 +93,7 @@ test('nothing personal is left in any table or file, outside the retained trade 
   await market.ask(leaver, 300_000);
   await api.call('DELETE /bids/:id', { params: await market.bid(leaver, 90_000) });
   const request = await api.call('POST /storage-requests', {
+    key: randomUUID(),
     body: { items: [{ productId, size: '270', quantity: 1 }] },
   });
   await api.call('POST /storage-requests/:id/cancel', { params: { id: request.id } });
@@ -194,6 +195,7 @@ test('whatever is still open is listed, blocks the deletion and stays as it was'
   await market.ask(seller, 160_000);
   const trade = await market.buy(buyer, 150_000);
   await seller.api.call('POST /storage-requests', {
+    key: randomUUID(),
     body: { items: [{ productId: market.productId, size: '270', quantity: 2 }] },
   });
   expect(await refusalOf(leave(buyer, 'not it'))).toMatchObject({ code: 'wrong_password' });

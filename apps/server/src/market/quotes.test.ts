@@ -161,7 +161,9 @@ describe('stored units', () => {
   async function store(quantity: number): Promise<string[]> {
     const { api } = await server.staff();
     const items = [{ productId: market.productId, size: '270', quantity }];
-    const request = { params: await seller.api.call('POST /storage-requests', { body: { items } }) };
+    const request = {
+      params: await seller.api.call('POST /storage-requests', { key: randomUUID(), body: { items } }),
+    };
     await api.call('POST /staff/storage-requests/:id/receive', request);
     const { units } = await api.call('GET /staff/storage-requests/:id', request);
     const body = { result: 'pass', checklist: allChecksMet('sneakers'), location: 'A-01' } as const;

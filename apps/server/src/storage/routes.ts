@@ -1,5 +1,6 @@
 import { DAY } from '@hanjeong/rules';
 import { route } from '../platform/http/route.ts';
+import { once } from '../platform/idempotency.ts';
 import { limitRate } from '../platform/rate-limit.ts';
 import { cancelRequest, enterRequestTracking } from './change-request.ts';
 import { readInventory, readUnit } from './read-inventory.ts';
@@ -13,10 +14,12 @@ import { inspectUnit, markUnitMissing, receiveRequest } from './take-in.ts';
 const REQUESTS_PER_DAY = 50;
 
 export const routes = [
-  route('POST /storage-requests', async ({ ctx, user, body }) => {
-    await limitRate(ctx, `storage request:${user.id}`, REQUESTS_PER_DAY, DAY);
-    return requestStorage(ctx, user.id, body.items);
-  }),
+  route('POST /storage-requests', ({ ctx, user, body, keyed }) =>
+    once(ctx, keyed, async (ctx) => {
+      await limitRate(ctx, `storage request:${user.id}`, REQUESTS_PER_DAY, DAY);
+      return requestStorage(ctx, user.id, body.items);
+    }),
+  ),
   route('GET /storage-requests/:id', ({ ctx, user, params }) => readOwnRequest(ctx, user.id, params.id)),
   route('PUT /storage-requests/:id/tracking', ({ ctx, user, params, body }) =>
     enterRequestTracking(ctx, user.id, params.id, body),

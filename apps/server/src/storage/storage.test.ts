@@ -22,8 +22,8 @@ afterEach(async () => expect(await auditBooks(server.ctx)).toEqual([]));
 const onId = (who, operation, id, body?) =>
   who.api.call(operation, { params: { id }, body, key: randomUUID() });
 const unitOf = (id) => onId(seller, 'GET /storage-units/:id', id);
-const announce = (quantity = 1) =>
-  seller.api.call('POST /storage-requests', { body: { items: [{ productId, size, quantity }] } });
+const announce = (quantity = 1, key = randomUUID()) =>
+  seller.api.call('POST /storage-requests', { key, body: { items: [{ productId, size, quantity }] } });
 const inbox = async (who) => (await who.api.call('GET /notifications')).items;
 
 async function arrive(quantity) {
@@ -211,12 +211,23 @@ test('staff cannot take in their own goods, and a request needs a real size and 
   seller = staff;
   expect(await refusalOf(arrive(1))).toMatchObject({ code: 'own_case' });
   const items = [{ productId, size: '999', quantity: 1 }];
-  expect(await refusalOf(seller.api.call('POST /storage-requests', { body: { items } }))).toMatchObject({
+  expect(
+    await refusalOf(seller.api.call('POST /storage-requests', { key: randomUUID(), body: { items } })),
+  ).toMatchObject({
     code: 'size_not_offered',
   });
   expect(await refusalOf(announce(201))).toMatchObject({ code: 'invalid_input' });
   seller = await server.member({ bare: true });
   expect(await refusalOf(announce())).toMatchObject({ code: 'address_needed' });
+});
+
+test('a request repeated under its key is made once, however often it comes', async () => {
+  const key = randomUUID();
+  // More copies than a day's limit of requests.
+  const copies = await Promise.all(Array.from({ length: 51 }, () => announce(2, key)));
+  expect(new Set(copies.map(({ id }) => id)).size).toBe(1);
+  expect((await seller.api.call('GET /storage-units')).counts).toEqual({ requested: 2 });
+  expect(await refusalOf(announce(3, key))).toMatchObject({ code: 'key_reused' });
 });
 
 test('a request can be cancelled until it ships, lapses after 7 days, and is still taken in if it arrives', async () => {

@@ -34,6 +34,7 @@ export async function fillStore(server: TestServer) {
     body: { ...terms, price: 150_000, expiresInDays: 30, noticeAccepted: true },
   });
   await seller.api.call('POST /storage-requests', {
+    key: randomUUID(),
     body: { items: [{ productId, size: '260', quantity: 2 }] },
   });
   const post = {

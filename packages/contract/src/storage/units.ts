@@ -60,6 +60,7 @@ export const unitEndpoints = {
   'POST /storage-requests': {
     summary: 'Announce items for the warehouse, and get a label number',
     access: 'member',
+    keyed: true,
     body: z.object({
       items: z
         .array(z.object({ productId: Id, size: Size, quantity: z.int().min(1).max(MAX_REQUEST_UNITS) }))

@@ -15,7 +15,10 @@ export async function memberWithBelongings(server: TestServer) {
   await market.ask(other, 200_000);
   const purchase = await market.buy(owner, 200_000);
   const announce = () =>
-    api.call('POST /storage-requests', { body: { items: [{ productId, size, quantity: 1 }] } });
+    api.call('POST /storage-requests', {
+      key: randomUUID(),
+      body: { items: [{ productId, size, quantity: 1 }] },
+    });
   const arrived = await announce();
   await staff.api.call('POST /staff/storage-requests/:id/receive', { params: arrived });
   const unit = (await api.call('GET /storage-units')).items[0] as { id: string };

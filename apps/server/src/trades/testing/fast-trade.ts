@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { allChecksMet, DAY } from '@hanjeong/rules';
 import { describe, expect, test } from 'vitest';
 import { refusalOf, type TestServer } from '../../testing/index.ts';
@@ -11,6 +12,7 @@ async function matchFastTrade(server: TestServer, price: number, days: number) {
   const [buyer, seller, staff] = [await server.member(), await server.member(), await server.staff()];
   const { productId, size } = market;
   const request = await seller.api.call('POST /storage-requests', {
+    key: randomUUID(),
     body: { items: [{ productId, size, quantity: 1 }] },
   });
   await staff.api.call('POST /staff/storage-requests/:id/receive', { params: { id: request.id } });
