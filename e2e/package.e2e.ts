@@ -1,4 +1,4 @@
-import { execSync } from 'node:child_process';
+import { execSync, spawnSync } from 'node:child_process';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -48,3 +48,10 @@ test('the packed command runs the demo, with its app and console, in an empty fo
   expect(demo.log()).toBe('');
   expect(run(`"${command}" audit`, folder, settings)).toBe('The books hold.');
 }, 600_000);
+
+test('the screenshot command fails on a name that matches nothing', () => {
+  const command = ['--import', 'tsx', 'e2e/screens/run.ts', 'no-such-shot'];
+  const { status, stderr } = spawnSync(process.execPath, command, { cwd: REPOSITORY, encoding: 'utf8' });
+  expect(status).toBe(1);
+  expect(stderr).toContain('No group or shot is named no-such-shot');
+});

@@ -1,4 +1,4 @@
-import { existsSync, mkdirSync, readdirSync } from 'node:fs';
+import { existsSync, mkdirSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
@@ -8,6 +8,7 @@ import type { BrowserContext, Page } from 'playwright-core';
 import sharp from 'sharp';
 import { launchBrowser, openApp, openConsole } from '../support/browser.ts';
 import { findingsOn } from './checks.ts';
+import { chooseShots } from './choose-shots.ts';
 import { inSittings, readLook, scaleText, type Look, type Sitting } from './look.ts';
 import type { Shot } from './shot.ts';
 
@@ -30,6 +31,11 @@ const { values, positionals: filters } = parseArgs({
 });
 
 const looks = values.look.map(readLook);
+const { groups, unknown } = await chooseShots(filters);
+if (unknown.length > 0) {
+  console.error(`No group or shot is named ${unknown.join(', ')}. The names are in e2e/screens/*.shots.ts.`);
+  process.exit(1);
+}
 
 const server = await spawnServer(
   [HANJEONG, 'demo', '--still'],
@@ -150,20 +156,6 @@ async function makeSheets(files: string[], name: string, { across, down }: typeo
   }
 }
 
-async function chosenGroups() {
-  const lists = readdirSync(import.meta.dirname).filter((name) => name.endsWith('.shots.ts'));
-  return Promise.all(
-    lists.map(async (list) => {
-      const group = list.replace('.shots.ts', '');
-      const { default: all } = (await import(`./${list}`)) as { default: Shot[] };
-      const shots = all.filter(
-        ({ name }) => filters.length === 0 || filters.includes(group) || filters.includes(name),
-      );
-      return { group, shots };
-    }),
-  );
-}
-
 async function takeGroup(group: string, shots: Shot[], sitting: Sitting) {
   await Promise.all(
     shots
@@ -186,7 +178,6 @@ async function takeGroup(group: string, shots: Shot[], sitting: Sitting) {
 }
 
 try {
-  const groups = await chosenGroups();
   for (const look of looks) mkdirSync(join(OUT, look.name), { recursive: true });
   for (const sitting of inSittings(looks)) {
     await Promise.all(groups.map(({ group, shots }) => takeGroup(group, shots, sitting)));
