@@ -37,6 +37,9 @@ try {
   await press(page, 'Sneakers 270', 'checkbox');
   await press(page, /^Back$/);
 
+  await press(page, 'Home', 'tab');
+  await see(page, '₩200,000');
+
   await press(page, 'Releases', 'tab');
   await see(page, 'Corner Shop');
 

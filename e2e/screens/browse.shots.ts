@@ -1,4 +1,4 @@
-import { press } from '../support/browser.ts';
+import { press, see, typeInto } from '../support/browser.ts';
 import type { Shot } from './shot.ts';
 import { scrollTo } from './steps.ts';
 
@@ -46,6 +46,17 @@ const shots: Shot[] = [
   { name: 'category', path: '/categories/camping' },
   { name: 'wishlist', as: 'buyer', path: '/wishlist' },
   { ...sheet('wish', /^목표가/, /^(Set a t|T)arget/, '/wishlist'), as: 'buyer' },
+  {
+    name: 'wish-discard',
+    as: 'buyer',
+    path: '/wishlist',
+    async prepare(page, say) {
+      await press(page, new RegExp(say('^목표가', '^(Set a t|T)arget')));
+      await typeInto(page, new RegExp(say('^목표가', '^Target price')), '123000');
+      await page.keyboard.press('Escape');
+      await see(page, say('계속 입력', 'Keep editing'));
+    },
+  },
   { name: 'my-sizes', path: '/my-sizes' },
 ];
 

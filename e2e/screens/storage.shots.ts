@@ -33,6 +33,19 @@ export default [
     },
   },
   {
+    name: 'storage-far-prices',
+    as: 'seller',
+    path: '/storage',
+    async prepare(page, say) {
+      await selectAll(page, say);
+      await press(page, new RegExp(say('가격 정하기', 'Set prices')));
+      const fields = page.getByLabel(new RegExp(say('판매가$', '^Price of')));
+      await fields.first().waitFor();
+      for (const field of await fields.all()) await field.fill('20000');
+      await press(page, new RegExp(say('^\\d+개 등록', '^List \\d')));
+    },
+  },
+  {
     name: 'storage-return',
     as: 'seller',
     path: async (api) => `/storage/units/${(await unitThatIs(api, 'stored')).id}/return`,

@@ -18,6 +18,13 @@ test('the offline banner follows the connection', async () => {
   await waitFor(() => expect(screen.queryAllByText(BANNER).length).toBe(0));
 });
 
+test('after a start offline My page says why it has no profile', async () => {
+  const member = await server().member();
+  server.disconnect();
+  await openApp({ as: member, path: '/my' });
+  expect(await screen.findByText('Your profile shows once you are back online.')).toBeOnTheScreen();
+});
+
 test('a link that was cut short says so, and leads to Home', async () => {
   await openApp({ path: '/products/01a2e9eb' });
   expect(await screen.findByText('This could not be found')).toBeOnTheScreen();

@@ -42,6 +42,7 @@ export const useCommonText = texts('common', {
   discardTitle: ['입력한 내용을 버릴까요?', 'Discard what you typed?'],
   discard: ['버리기', 'Discard'],
   keepEditing: ['계속 입력', 'Keep editing'],
+  pricesAsOf: ['{{ago}} 기준 가격이에요', 'Prices as of {{ago}}'],
   fastDelivery: ['빠른배송', 'Fast'],
   buyNowPrice: ['즉시 구매가', 'Buy now'],
   noAsk: ['판매 입찰 없음', 'No asks yet'],

@@ -3,6 +3,7 @@ import { texts } from './texts';
 export const useMyPageText = texts('my-page', {
   title: ['마이 페이지', 'My page'],
   guest: ['로그인하고 거래를 시작하세요', 'Sign in to start trading'],
+  profileOffline: ['다시 연결되면 프로필을 보여 드려요.', 'Your profile shows once you are back online.'],
   guestHint: [
     '구매, 판매, 관심 상품과 발매 알림을 한곳에서 관리해요.',
     'Your purchases, sales, wishlist and release alerts live here.',

@@ -14,7 +14,6 @@ export const useTradingText = texts('trading', {
   fast: ['빠른배송', 'Fast delivery'],
   arrives: ['{{day}} 도착 예정', 'Arrives {{day}}'],
   arrivesTomorrow: ['내일 {{day}} 도착 예정', 'Arrives tomorrow, {{day}}'],
-  pricesAsOf: ['{{ago}} 기준 가격이에요', 'Prices as of {{ago}}'],
 
   chooseSize: ['사이즈 선택', 'Choose a size'],
   chooseSizeHint: ['사이즈마다 가격이 달라요.', 'Each size has its own price.'],
@@ -51,6 +50,7 @@ export const useTradingText = texts('trading', {
   days_one: ['1일', '1 day'],
   until: ['{{when}}까지', 'Until {{when}}'],
   farTitle: ['{{price}}이 맞나요?', 'Is {{price}} right?'],
+  farTitleMany: ['가격 {{number}}개가 모두 맞나요?', 'Are these {{number}} prices right?'],
   farAbove: [
     '최근 거래가 {{lastSale}}보다 {{percent}}% 높아요.',
     'That is {{percent}}% above the last sale, {{lastSale}}.',
@@ -60,6 +60,7 @@ export const useTradingText = texts('trading', {
     'That is {{percent}}% below the last sale, {{lastSale}}.',
   ],
   farYes: ['맞아요', 'Use this price'],
+  farYesMany: ['모두 맞아요', 'Use these prices'],
   farNo: ['고칠게요', 'Edit'],
   ownSkipped: [
     '내 입찰({{price}})과는 거래할 수 없어 제외했어요.',

@@ -70,4 +70,9 @@ export interface Feature {
 
 export const navigationRef = createNavigationContainerRef<Params<Routes>>();
 
+/** Marks an action that follows a save, so that no form which it closes asks about its typed text. */
+export const afterSaving = <Action extends object>(action: Action) => ({ ...action, followsSave: true });
+
+export const followsSave = (action: object): boolean => 'followsSave' in action;
+
 export const useAppNavigation = () => useNavigation<StackNavigationProp<Params<Routes>>>();

@@ -14,6 +14,7 @@ import { useWelcome } from './welcome';
 // The stores that the app loads only with their screens.
 import '../app/style/feed/style-screen';
 import './known-products';
+import './last-home';
 import './my-size';
 import './recent-searches';
 import './recently-viewed';

@@ -77,3 +77,12 @@ export async function press(name: string | RegExp, role = 'button'): Promise<voi
 export async function typeInto(label: string | RegExp, text: string): Promise<void> {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }
+
+/** Tries to leave typed text behind, which must raise the question, and answers it. */
+export async function leaveAnd(answer: 'Keep editing' | 'Discard', leaveBy = 'Back'): Promise<void> {
+  // A sheet's backdrop has the same name as its button.
+  const [exit] = await screen.findAllByRole('button', { name: leaveBy });
+  fireEvent.press(exit!);
+  await screen.findByText('Discard what you typed?');
+  await press(answer);
+}

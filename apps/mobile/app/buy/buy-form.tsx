@@ -1,6 +1,7 @@
 import { buyerTotal, CANCELLATION_RATE } from '@hanjeong/rules';
 import { useState } from 'react';
 import { Button, Card, Checkbox, Column, Notice, Panel, Screen, Segmented, Text } from '../../components/kit';
+import { useDiscardGuard } from '../../components/kit/form';
 import { AddressRow, CardRow, useChosenAddress, useChosenCard } from '../../components/trading/account-rows';
 import { InspectionStandardLink } from '../../components/trading/inspection-standard';
 import { OwnOrderSkipped } from '../../components/trading/instant-price';
@@ -8,7 +9,8 @@ import { Obstacle } from '../../components/trading/obstacle';
 import type { OrderFormProps } from '../../components/trading/order-screen';
 import { PriceAge } from '../../components/trading/price-age';
 import { ExpiryChoice } from '../../components/trading/expiry-choice';
-import { confirmUnusualPrice, PriceEntry } from '../../components/trading/price-entry';
+import { confirmUnusualPrice } from '../../components/trading/confirm-price';
+import { PriceEntry } from '../../components/trading/price-entry';
 import { RefusalNotice } from '../../components/trading/refusal-notice';
 import { useBuyText } from '../../locales/buy';
 import { useFormat } from '../../locales/format';
@@ -37,6 +39,7 @@ export function BuyForm({ product, quote, subject, params }: OrderFormProps & { 
   const refused = useCheckout(({ refused }) =>
     refused?.productId === product.id && refused.size === quote.size ? refused : undefined,
   );
+  useDiscardGuard(terms.isTyped && !hasUnconfirmed);
   const { mode, price, fast } = terms;
   const { size, ownLowestAsk } = quote;
 

@@ -6,7 +6,7 @@ import { openLink } from '../../services/open-link';
 import { useKnownProducts, useSavedProducts } from '../../stores/known-products';
 import { setMySize } from '../../stores/my-size';
 import { usePendingRequests } from '../../stores/pending-requests';
-import { closeApp, openApp, press, serverForTests, typeInto } from '../../testing';
+import { closeApp, leaveAnd, openApp, press, serverForTests, typeInto } from '../../testing';
 
 const server = serverForTests();
 const NOTICE = 'I have read the inspection notice';
@@ -186,10 +186,12 @@ test('a single size skips the picker, and an ask far from the last sale is confi
   await press('Edit');
   await typeInto('Your ask', '610000');
   await see('₩579,500');
+  await leaveAnd('Keep editing');
   await press('Place ask');
 
   await press('Change price');
   await typeInto('Your ask', '620000');
+  await leaveAnd('Keep editing');
   await press('Save change');
   await see('Active 1');
   await see('₩620,000');
@@ -279,6 +281,7 @@ test('acceptance check 9: a bid expires, its hold is voided, a notification arri
   const { buyer, productId } = await openMarket();
   await openApp({ as: buyer, path: `/buy/${productId}?size=270` });
   await typeInto('Your bid', '150000');
+  await leaveAnd('Keep editing');
   await press('1 day', 'checkbox');
   await goToPayment();
   await press('Hold ₩153,000 and bid');

@@ -11,7 +11,8 @@ type Mode = 'now' | 'bid';
 export function useBuyTerms(quote: TakeableQuote, params: Routes['Buy'], isLive: boolean) {
   const { lowestAsk, fastAsk } = quote;
   const [chosenMode, setChosenMode] = useState(params.mode);
-  const [bid, setBid] = useState(priceFromParam(params.price));
+  const [linkedBid] = useState(priceFromParam(params.price));
+  const [bid, setBid] = useState(linkedBid);
   const [days, setDays] = useState<ExpiryDays>(DEFAULT_EXPIRY_DAYS);
   const [switched, setSwitched] = useState(false);
   const mode: Mode = (chosenMode ?? (lowestAsk === null ? 'bid' : 'now')) === 'bid' ? 'bid' : 'now';
@@ -32,6 +33,7 @@ export function useBuyTerms(quote: TakeableQuote, params: Routes['Buy'], isLive:
     days,
     fast,
     switched,
+    isTyped: bid !== null && bid !== linkedBid,
     /** Null while there is nothing valid to pay for. */
     price: mode === 'now' ? instantPrice : isPrice(bid) ? bid : null,
     setDays,

@@ -1,5 +1,4 @@
-import { CATEGORIES, CATEGORY_NAMES, SECOND } from '@hanjeong/rules';
-import { useIsFocused } from '@react-navigation/native';
+import { CATEGORIES, CATEGORY_NAMES } from '@hanjeong/rules';
 import { View } from 'react-native';
 import {
   Badge,
@@ -16,14 +15,14 @@ import {
 import { Bell } from '../../components/notifications/bell';
 import { ReleaseBanners } from '../../components/releases/release-banners';
 import { GridSkeleton } from '../../components/shop/product-card';
+import { PricesAsOf } from '../../components/trading/prices-as-of';
 import { SPACE } from '../../constants/theme';
 import { useHomeText } from '../../locales/home';
-import { queryClient, useRead, useSite } from '../../services/api';
+import { queryClient, useSite } from '../../services/api';
 import { useAppNavigation } from '../../services/navigation';
 import { useLanguage } from '../../stores/settings';
 import { HomeLists } from './home-lists';
-
-const PRICES_REFRESH_MS = 30 * SECOND;
+import { useHome } from './use-home';
 
 function Wordmark() {
   const t = useHomeText();
@@ -61,7 +60,8 @@ function CategoryChips() {
 export default function HomeScreen() {
   const t = useHomeText();
   const navigation = useAppNavigation();
-  const home = useRead('GET /home', {}, { refetchInterval: useIsFocused() ? PRICES_REFRESH_MS : undefined });
+  const styles = useStyles();
+  const home = useHome();
   return (
     <Screen
       tab
@@ -81,6 +81,11 @@ export default function HomeScreen() {
     >
       <CategoryChips />
       <ReleaseBanners />
+      {home.staleSince !== undefined && (
+        <View style={styles.age}>
+          <PricesAsOf at={home.staleSince} />
+        </View>
+      )}
       <Loaded
         query={home}
         skeleton={
@@ -96,5 +101,6 @@ export default function HomeScreen() {
 }
 
 const useStyles = themedStyles((colours) => ({
+  age: { paddingBottom: SPACE.s },
   chips: { backgroundColor: colours.card, paddingVertical: SPACE.xs, marginBottom: SPACE.s },
 }));

@@ -19,6 +19,7 @@ import { useCommonText } from '../../locales/common';
 import { useMyPageText } from '../../locales/my-page';
 import { useMe } from '../../services/api';
 import { useAppNavigation } from '../../services/navigation';
+import { useOnline } from '../../stores/connection';
 import { useUserId } from '../../stores/session';
 import { contactOf } from './contact';
 
@@ -28,10 +29,11 @@ function Profile({ me }: { me?: User }) {
   const t = useMyPageText();
   const styles = useStyles();
   const navigation = useAppNavigation();
+  const online = useOnline();
   return (
     <Touchable
       aria-label={[
-        me?.nickname,
+        me ? me.nickname : !online && t('profileOffline'),
         me && contactOf(me),
         me?.isStorageSeller && t('storageSeller'),
         t('editProfile'),
@@ -57,6 +59,10 @@ function Profile({ me }: { me?: User }) {
           </Text>
           {me.isStorageSeller && <Badge label={t('storageSeller')} tone="blue" icon="flash" />}
         </Column>
+      ) : !online ? (
+        <Text colour="secondary" grow>
+          {t('profileOffline')}
+        </Text>
       ) : (
         <Column gap="s" grow>
           <Skeleton width="50%" height={22} />

@@ -2,11 +2,13 @@ import type { Order } from '@hanjeong/contract';
 import { buyerTotal, crosses } from '@hanjeong/rules';
 import { useState } from 'react';
 import { Button, Card, EmptyState, Loaded, Notice, Screen, Text } from '../../components/kit';
+import { useDiscardGuard } from '../../components/kit/form';
 import { ORDER_READS } from '../../components/trading/finish-order';
 import { OrderSubject } from '../../components/trading/order-subject';
 import { PriceAge } from '../../components/trading/price-age';
 import { ExpiryChoice, type ExpiryDays } from '../../components/trading/expiry-choice';
-import { confirmUnusualPrice, isPrice, PriceEntry } from '../../components/trading/price-entry';
+import { confirmUnusualPrice } from '../../components/trading/confirm-price';
+import { isPrice, PriceEntry } from '../../components/trading/price-entry';
 import { RefusalNotice, type RefusedOrder } from '../../components/trading/refusal-notice';
 import { useTakeableQuotes } from '../../components/trading/takeable-quotes';
 import { UnsettledRequest } from '../../components/unsettled-request';
@@ -53,12 +55,15 @@ function RepriceForm({ order }: { order: Order }) {
     link: `/orders/${side}s/${id}`,
     refetches: ORDER_READS,
     onSuccess({ operation, answer }) {
-      if (operation === 'POST /trades') return navigation.replace('Trade', { tradeId: answer.id });
+      if (operation === 'POST /trades')
+        return leaveBy(() => navigation.replace('Trade', { tradeId: answer.id }));
       toast.success(t('repriced'));
-      navigation.goBack();
+      leave();
     },
     onRefusal: (refusal, { request }) => setRefused({ refusal, price: request.body.price }),
   });
+  const isTyped = price !== null && price !== order.price;
+  const { leave, leaveBy } = useDiscardGuard(isTyped && order.status === 'active' && !repricing.pending);
 
   const isBid = side === 'bid';
   const opposite = (isBid ? takeable?.lowestAsk : takeable?.highestBid) ?? null;
@@ -105,7 +110,9 @@ function RepriceForm({ order }: { order: Order }) {
         busy={repricing.busy}
         disabled={!isLive}
         onPress={() =>
-          isBid ? navigation.replace('Buy', { productId, size, mode: 'now' }) : sellNow(opposite)
+          isBid
+            ? leaveBy(() => navigation.replace('Buy', { productId, size, mode: 'now' }))
+            : sellNow(opposite)
         }
       />
     </>

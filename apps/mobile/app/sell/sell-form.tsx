@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Button, Card, Notice, Panel, Screen, Segmented } from '../../components/kit';
+import { useDiscardGuard } from '../../components/kit/form';
 import { AddressRow, useChosenAddress } from '../../components/trading/account-rows';
 import { ORDER_READS, showResult } from '../../components/trading/finish-order';
 import { InstantPrice, OwnOrderSkipped } from '../../components/trading/instant-price';
@@ -7,7 +8,8 @@ import { Obstacle } from '../../components/trading/obstacle';
 import type { OrderFormProps } from '../../components/trading/order-screen';
 import { PriceAge } from '../../components/trading/price-age';
 import { ExpiryChoice } from '../../components/trading/expiry-choice';
-import { confirmUnusualPrice, PriceEntry } from '../../components/trading/price-entry';
+import { confirmUnusualPrice } from '../../components/trading/confirm-price';
+import { PriceEntry } from '../../components/trading/price-entry';
 import { RefusalNotice, type RefusedOrder } from '../../components/trading/refusal-notice';
 import { useFormat } from '../../locales/format';
 import { useSellText } from '../../locales/sell';
@@ -58,6 +60,7 @@ export function SellForm({ product, quote, subject, params }: OrderFormProps & {
       setRefused({ refusal, price: request.body.price });
     },
   });
+  useDiscardGuard(terms.isTyped && !selling.pending);
   if (selling.pending) return <SaleUnderWay sent={selling.pending} unsettled={selling.unsettled} />;
 
   const obstacle =

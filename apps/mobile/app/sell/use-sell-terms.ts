@@ -10,7 +10,8 @@ type Mode = 'now' | 'ask';
 /** What the seller has chosen and typed, and the price that follows from it and the live quote. */
 export function useSellTerms({ highestBid }: TakeableQuote, params: Routes['Sell'], isLive: boolean) {
   const [chosenMode, setChosenMode] = useState(params.mode);
-  const [ask, setAsk] = useState(priceFromParam(params.price));
+  const [linkedAsk] = useState(priceFromParam(params.price));
+  const [ask, setAsk] = useState(linkedAsk);
   const [days, setDays] = useState<ExpiryDays>(DEFAULT_EXPIRY_DAYS);
   const [typing, setTyping] = useState(false);
   const [switched, setSwitched] = useState(false);
@@ -30,6 +31,7 @@ export function useSellTerms({ highestBid }: TakeableQuote, params: Routes['Sell
     days,
     crossing,
     switched,
+    isTyped: ask !== null && ask !== linkedAsk,
     /** Null while there is nothing valid to sell for. */
     price: mode === 'now' ? highestBid : isPrice(ask) ? ask : null,
     setDays,

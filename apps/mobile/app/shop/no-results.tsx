@@ -33,6 +33,7 @@ function RequestSheet({ query, onClose }: { query: string; onClose: () => void }
     <Sheet
       title={t('requestProduct')}
       onClose={onClose}
+      isDirty={text !== '' && text !== query}
       footer={<Button label={t('sendRequest')} busy={request.isPending} onPress={send} />}
     >
       <Field

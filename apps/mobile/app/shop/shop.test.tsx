@@ -7,7 +7,7 @@ import { api, queryClient } from '../../services/api';
 import { navigationRef } from '../../services/navigation';
 import { openLink } from '../../services/open-link';
 import { toast } from '../../services/toast';
-import { openApp, press, serverForTests, typeInto } from '../../testing';
+import { closeApp, leaveAnd, openApp, press, serverForTests, typeInto } from '../../testing';
 
 const server = serverForTests();
 const SEARCH = 'Brand, product or model number';
@@ -52,6 +52,18 @@ test('Home shows real savings, and leads to a category and a brand', async () =>
   expect(await screen.findByText('모닥 · 1 product')).toBeOnTheScreen();
 });
 
+test('after a start offline Home shows its last lists with their age, until the server answers', async () => {
+  await openApp();
+  await screen.findByText('13% under retail');
+  closeApp();
+  server.disconnect();
+  await openApp();
+  expect(await screen.findByText('Prices as of just now')).toBeOnTheScreen();
+  expect(screen.getByText('13% under retail')).toBeOnTheScreen();
+  server.reconnect();
+  await waitFor(() => expect(screen.queryByText(/^Prices as of/)).toBeNull());
+});
+
 test("with a size chosen, the price is that size's", async () => {
   await openApp({ path: '/shop' });
   await search('court');
@@ -76,12 +88,14 @@ test('a corrected query says so, and what is missing can be asked for', async ()
   expect(await screen.findByText('Showing results for “northfield”.')).toBeOnTheScreen();
   await press('Search for “northfeild” instead');
   await press('Ask us to add it');
+  await typeInto('Brand and name, or model number', 'northfeild high');
+  await leaveAnd('Keep editing', 'Close');
   await press('Send request');
   expect(await screen.findByText('Request sent')).toBeOnTheScreen();
   const { items } = await (
     await server().staff()
   ).api.call('GET /staff/demand', { query: { kind: 'request' } });
-  expect(items).toMatchObject([{ text: 'northfeild' }]);
+  expect(items).toMatchObject([{ text: 'northfeild high' }]);
 
   await press('Leave the results');
   expect(await screen.findByRole('button', { name: 'northfeild' })).toBeOnTheScreen();
@@ -129,6 +143,7 @@ test('a wish starts on my size, takes a valid target, and can be removed', async
   await press('Save');
   expect(await screen.findByText('Use steps of ₩1,000.')).toBeOnTheScreen();
   await typeInto('Target price (optional)', '150000');
+  await leaveAnd('Keep editing', 'Close');
   await press('Save');
   expect(await screen.findByRole('button', { name: 'Edit saved item' })).toBeOnTheScreen();
 

@@ -15,8 +15,8 @@ type Step = { at: 'phone' } | { at: 'code'; expiresAt: string } | { at: 'nicknam
 
 export function PhoneSignIn() {
   const t = useSignInText();
-  const enter = useEnter();
   const [step, setStep] = useState<Step>({ at: 'phone' });
+  const enter = useEnter(step.at === 'nickname');
   const { control, handleSubmit, setError, resetField } = useForm({
     defaultValues: { phone: '', code: '', nickname: '' },
   });

@@ -22,7 +22,7 @@ export default function ResetPasswordScreen() {
     },
   });
   const reset = useWrite('POST /auth/password/reset', {
-    onSuccess: useEnter(),
+    onSuccess: useEnter(expiresAt !== undefined),
     onError: refusalsBeside(setError, { wrong_code: 'code', code_expired: 'code' }),
   });
   const sendCode = () => request.mutate({ body: { email } });

@@ -2,6 +2,7 @@ import type { Tokens } from '@hanjeong/contract';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column, Navy, Screen, Text } from '../../components/kit';
+import { useDiscardGuard } from '../../components/kit/form';
 import { SPACE } from '../../constants/theme';
 import { haptics } from '../../services/haptics';
 import { useAppNavigation } from '../../services/navigation';
@@ -9,14 +10,15 @@ import { saveTokens } from '../../stores/session';
 
 const SIGN_IN_SCREENS: string[] = ['SignIn', 'SignUp', 'ResetPassword'];
 
-/** Keeps the tokens and goes back to the screen that the user came from. */
-export function useEnter(): (tokens: Tokens) => Promise<void> {
+/** Keeps the tokens and goes back to the screen that the user came from. Leaving `isDirty` any other way asks first. */
+export function useEnter(isDirty = false): (tokens: Tokens) => Promise<void> {
   const navigation = useAppNavigation();
+  const { leaveBy } = useDiscardGuard(isDirty);
   return async (tokens) => {
     await saveTokens(tokens);
     haptics.success();
     const open = navigation.getState().routes.filter(({ name }) => SIGN_IN_SCREENS.includes(name));
-    if (navigation.isFocused()) navigation.pop(open.length);
+    if (navigation.isFocused()) leaveBy(() => navigation.pop(open.length));
   };
 }
 

@@ -7,7 +7,7 @@ import { navigationRef } from '../../services/navigation';
 import { deliverMessage } from '../../services/push-messages';
 import { useSession } from '../../stores/session';
 import { useWelcome } from '../../stores/welcome';
-import { openApp, press, serverForTests, typeInto } from '../../testing';
+import { leaveAnd, openApp, press, serverForTests, typeInto } from '../../testing';
 
 const server = serverForTests({ LOG_LEVEL: 'warn' });
 
@@ -51,6 +51,7 @@ test('a guest signs up by email and is back where they were', async () => {
   await see('Check the email address.');
   await typeInto('Email', taken.email);
   await typeInto('Password', 'long enough');
+  await leaveAnd('Keep editing');
   await typeInto('Nickname', taken.nickname.toUpperCase());
   await see('This nickname is taken.');
   await typeInto('Nickname', 'newcomer');
@@ -76,6 +77,7 @@ test('a new phone number is verified and chooses a nickname', async () => {
   await typeInto('Code', code);
   await press('Verify');
   await typeInto('Nickname', '문자가입');
+  await leaveAnd('Keep editing');
   await press('Join');
   await see('문자가입');
   await see('010-7000-1000');
@@ -92,6 +94,7 @@ test('a forgotten password is reset with the mailed code', async () => {
   await press('Send code');
   await typeInto('Code', await codeSentTo(email));
   await typeInto('New password', 'a brand new one');
+  await leaveAnd('Keep editing');
   await press('Set password and sign in');
   await see(nickname);
   await server().guest.call('POST /auth/login', { body: { email, password: 'a brand new one' } });

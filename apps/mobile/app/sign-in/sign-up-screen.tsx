@@ -8,11 +8,11 @@ import { SignInFrame, useEnter } from './sign-in-frame';
 
 export default function SignUpScreen() {
   const t = useSignInText();
-  const { control, handleSubmit, setError, setFocus } = useForm({
+  const { control, handleSubmit, setError, setFocus, formState } = useForm({
     defaultValues: { email: '', password: '', nickname: '' },
   });
   const signUp = useWrite('POST /auth/signup', {
-    onSuccess: useEnter(),
+    onSuccess: useEnter(formState.isDirty),
     onError: refusalsBeside(setError, {
       email_taken: 'email',
       nickname_taken: 'nickname',

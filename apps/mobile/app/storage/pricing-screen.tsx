@@ -15,6 +15,7 @@ import { useOnline } from '../../stores/connection';
 import { groupUnits, previewPayout, type PriceGroup } from './price-groups';
 import { PricingResults } from './pricing-results';
 import { useUnitsToPrice } from './selection';
+import { usePriceCheck } from './use-price-check';
 
 function GroupPrice({
   group: { first, units },
@@ -68,6 +69,7 @@ export default function PricingScreen() {
     refetches: ['GET /storage-units', 'GET /storage-units/:id', 'GET /me/asks'],
     onSuccess: ({ answer }) => setResults(answer.results),
   });
+  const prices = usePriceCheck();
   useDiscardGuard(Object.keys(typed).length > 0 && !results);
 
   if (results && units.length > 0) return <PricingResults units={units} results={results} />;
@@ -87,12 +89,13 @@ export default function PricingScreen() {
   const groups = groupUnits(units);
   const priceOf = ({ key, first }: PriceGroup) =>
     typed[key] === undefined ? (first.ask?.price ?? null) : typed[key];
-  const sales = groups.flatMap((group) => {
+  const priced = groups.flatMap((group) => {
     const price = priceOf(group);
-    return price === null || priceProblem(price) ? [] : group.units.map((unit) => ({ unit, price }));
+    return price === null || priceProblem(price) ? [] : { ...group, price };
   });
+  const sales = priced.flatMap(({ units, price }) => units.map((unit) => ({ unit, price })));
   const preview = previewPayout(sales);
-  const submit = () =>
+  const send = () =>
     keyed.send('POST /asks/bulk', {
       body: { expiresInDays, items: sales.map(({ unit, price }) => ({ storageUnitId: unit.id, price })) },
     });
@@ -109,8 +112,8 @@ export default function PricingScreen() {
         <Button
           label={t('applyPrices', { count: units.length })}
           disabled={!online || sales.length < units.length}
-          busy={keyed.busy}
-          onPress={submit}
+          busy={keyed.busy || prices.busy}
+          onPress={() => prices.check(priced, send)}
         />
       </>
     );

@@ -1,7 +1,8 @@
 import { allChecksMet, DAY } from '@hanjeong/rules';
+import { stallFor } from '@hanjeong/testing';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { randomUUID } from 'expo-crypto';
-import { openApp, press, serverForTests, typeInto } from '../../testing';
+import { leaveAnd, openApp, press, serverForTests, typeInto } from '../../testing';
 
 const server = serverForTests();
 const size = '270';
@@ -74,6 +75,25 @@ test('a bulk row that would sell at once waits for its own confirmation', async 
   expect((await buyer.api.call('GET /trades')).items).toMatchObject([{ price: 160_000, fastDelivery: true }]);
 });
 
+test('a stored unit priced far from the last sale is listed only once that is confirmed', async () => {
+  const { seller, productId } = await sellerWithUnits(1);
+  const { ask, buy } = stallFor(productId, size);
+  await ask(await server().member(), 600_000);
+  await buy(await server().member(), 600_000);
+  await openApp({ as: seller, path: '/storage' });
+  await press('List');
+  await typeInto(/^Price of/, '60000');
+  await press('List 1');
+  await screen.findByText(/That is 90% below the last sale, ₩600,000/);
+  await press('Edit');
+  expect((await seller.api.call('GET /storage-units')).counts).toEqual({ stored: 1 });
+
+  await press('List 1');
+  await press('Use this price');
+  await screen.findByText('Results');
+  expect((await seller.api.call('GET /storage-units')).items).toMatchObject([{ ask: { price: 60_000 } }]);
+});
+
 test('someone without stored units is told how to get the benefits', async () => {
   await openApp({ as: await server().member(), path: '/storage' });
   expect(await screen.findByText(/3\.5% fee.*first item passes intake/)).toBeOnTheScreen();
@@ -87,12 +107,10 @@ test('Back on the terms returns to the chosen items, and only then asks about di
   await screen.findByText('Storage terms');
   await press('Back');
   expect(await screen.findByRole('button', { name: 'Next, 1 item' })).toBeOnTheScreen();
-  await press('Back');
-  expect(await screen.findByText('Discard what you typed?')).toBeOnTheScreen();
-  await press('Discard');
+  await leaveAnd('Discard');
 });
 
-test('a request without an answer is sent again under its key', async () => {
+test('a request without an answer is sent again under its key, and its tracking is not dropped unasked', async () => {
   const [seller, productId] = await Promise.all([server().member(), server().product()]);
   await openApp({ as: seller, path: `/storage/new?productId=${productId}&size=${size}` });
   await press('Next, 1 item');
@@ -105,4 +123,7 @@ test('a request without an answer is sent again under its key', async () => {
   await press('Try again');
   expect(await screen.findByRole('button', { name: 'Cancel request' })).toBeOnTheScreen();
   expect((await seller.api.call('GET /storage-units')).counts).toEqual({ requested: 1 });
+
+  await typeInto('Tracking number', '1234-5678');
+  await leaveAnd('Keep editing', 'Go to inventory');
 });

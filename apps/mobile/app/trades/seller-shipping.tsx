@@ -12,7 +12,6 @@ import {
   SectionHeading,
   Text,
 } from '../../components/kit';
-import { useDiscardGuard } from '../../components/kit/form';
 import { TrackingForm } from '../../components/trades/tracking-form';
 import { TrackingRow } from '../../components/trades/tracking-row';
 import { useCommonText } from '../../locales/common';
@@ -58,8 +57,6 @@ function EnterTracking({
   onSaved: () => void;
 }) {
   const t = useTradeText();
-  const [isDirty, setDirty] = useState(false);
-  useDiscardGuard(isDirty);
   const save = useWrite('PUT /trades/:id/tracking', {
     refetches: ['GET /trades/:id'],
     onSuccess(trade) {
@@ -72,7 +69,6 @@ function EnterTracking({
     <TrackingForm
       initial={initial}
       busy={save.isPending}
-      onDirty={setDirty}
       onSubmit={(body) => save.mutate({ params: { id: tradeId }, body })}
     />
   );

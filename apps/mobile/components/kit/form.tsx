@@ -2,7 +2,7 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { useCommonText } from '../../locales/common';
-import { useAppNavigation } from '../../services/navigation';
+import { followsSave, useAppNavigation } from '../../services/navigation';
 import { confirm } from './dialog';
 import { Field, type FieldProps } from './field';
 
@@ -49,8 +49,9 @@ export function useDiscardGuard(isDirty: boolean, stepBack?: () => void) {
   const navigation = useAppNavigation();
   const saved = useRef(false);
   usePreventRemove(isDirty, ({ data }) => {
-    if (stepBack && !saved.current && data.action.type === 'GO_BACK') return stepBack();
-    const asked = saved.current
+    const isSaved = saved.current || followsSave(data.action);
+    if (stepBack && !isSaved && data.action.type === 'GO_BACK') return stepBack();
+    const asked = isSaved
       ? Promise.resolve(true)
       : confirm({
           title: t('discardTitle'),

@@ -5,6 +5,7 @@ import { useFormat } from '../../locales/format';
 import { useReleasePartText } from '../../locales/release-parts';
 import { useRead } from '../../services/api';
 import { useAppNavigation } from '../../services/navigation';
+import { useOnline } from '../../stores/connection';
 import {
   Band,
   Column,
@@ -68,12 +69,13 @@ export function ReleaseBanners() {
   const navigation = useAppNavigation();
   const fullWidth = useAppWidth() - 2 * GUTTER;
   const { data, isPending } = useRead('GET /release-banners', {}, { refetchInterval: 5 * MINUTE });
+  const isLoading = useOnline() && isPending;
   const releases = data?.items ?? [];
-  if (!isPending && releases.length === 0) return null;
+  if (!isLoading && releases.length === 0) return null;
   return (
     <Band bleed title={t('upcoming')} onSeeAll={() => navigation.navigate('Tabs', { screen: 'Releases' })}>
       <Rail>
-        {isPending && <Skeleton width={fullWidth} height={HEIGHT} />}
+        {isLoading && <Skeleton width={fullWidth} height={HEIGHT} />}
         <Navy>
           {releases.map((release) => (
             <Banner

@@ -71,6 +71,7 @@ export function WishSheet({ product, sizes, size: given, onClose }: WishSheetPro
     <Sheet
       title={t(existing ? 'editWish' : 'addWish')}
       onClose={onClose}
+      isDirty={targetPrice !== null && targetPrice !== existing?.targetPrice}
       footer={
         <>
           {failure && <Notice tone="danger" text={format.error(failure)} />}

@@ -1,32 +1,29 @@
 import type { TrackingInput } from '@hanjeong/contract';
-import { CARRIER_CODES, CARRIERS, hasOddLength, isTrackingNumber } from '@hanjeong/rules';
-import { useEffect } from 'react';
+import {
+  CARRIER_CODES,
+  CARRIERS,
+  cleanTrackingNumber,
+  hasOddLength,
+  isTrackingNumber,
+} from '@hanjeong/rules';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTradeText } from '../../locales/trades';
 import { useLanguage } from '../../stores/settings';
 import { Button, Chip, Chips, Column, Text } from '../kit';
-import { FormField } from '../kit/form';
+import { FormField, useDiscardGuard } from '../kit/form';
 
 interface TrackingFormProps {
   initial?: TrackingInput;
   busy: boolean;
   onSubmit: (tracking: TrackingInput) => void;
-  /** Says whether something is typed and not yet saved. */
-  onDirty?: (isDirty: boolean) => void;
 }
 
-export function TrackingForm({
-  initial = { carrier: 'cj', number: '' },
-  busy,
-  onSubmit,
-  onDirty,
-}: TrackingFormProps) {
+export function TrackingForm({ initial = { carrier: 'cj', number: '' }, busy, onSubmit }: TrackingFormProps) {
   const t = useTradeText();
   const language = useLanguage();
   const { control, handleSubmit, setValue } = useForm({ defaultValues: initial });
   const [carrier, number] = useWatch({ control, name: ['carrier', 'number'] });
-  const isDirty = number !== initial.number;
-  useEffect(() => onDirty?.(isDirty), [onDirty, isDirty]);
+  useDiscardGuard(cleanTrackingNumber(number) !== initial.number);
   const { name, usualLengths } = CARRIERS[carrier];
   const looksOdd = isTrackingNumber(number) && hasOddLength(carrier, number);
   const submit = () => void handleSubmit((tracking) => onSubmit(tracking))();

@@ -1,6 +1,6 @@
 import type { Read } from '@hanjeong/client/query';
 import { CommonActions, type NavigationState } from '@react-navigation/native';
-import type { Routes } from '../../services/navigation';
+import { afterSaving, type Routes } from '../../services/navigation';
 
 /** What placing, changing or filling an order makes out of date. */
 export const ORDER_READS: Read[] = [
@@ -23,8 +23,10 @@ export const showResult =
   <Name extends 'Trade' | 'Orders'>(name: Name, params: Routes[Name]) =>
   ({ routes }: NavigationState) => {
     const kept = routes.filter((route) => !FORMS.includes(route.name) && route.name !== name);
-    return CommonActions.reset({
-      index: kept.length,
-      routes: [...kept, { name, params }] as { name: string }[],
-    });
+    return afterSaving(
+      CommonActions.reset({
+        index: kept.length,
+        routes: [...kept, { name, params }] as { name: string }[],
+      }),
+    );
   };

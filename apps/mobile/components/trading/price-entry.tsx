@@ -1,20 +1,11 @@
-import {
-  changePercent,
-  isFarFromLastSale,
-  MAX_PRICE,
-  PRICE_STEP,
-  priceProblem,
-  RECENT_SALES_DAYS,
-  type OrderSide,
-} from '@hanjeong/rules';
+import { MAX_PRICE, PRICE_STEP, priceProblem, RECENT_SALES_DAYS, type OrderSide } from '@hanjeong/rules';
 import { useState } from 'react';
-import { FORMATS, useFormat } from '../../locales/format';
+import { useFormat } from '../../locales/format';
 import { useTradingText } from '../../locales/trading';
 import { useRead } from '../../services/api';
 import { useFollow } from '../../services/live-product';
 import { useVersion } from '../../stores/known-products';
-import { currentLanguage } from '../../stores/settings';
-import { Column, confirm, Icon, Inline, Text, WonField } from '../kit';
+import { Column, Icon, Inline, Text, WonField } from '../kit';
 import { usePriceProblem } from './price-problem';
 
 export const isPrice = (price: number | null): price is number =>
@@ -23,21 +14,6 @@ export const isPrice = (price: number | null): price is number =>
 /** A price from a link, if it is one. */
 export const priceFromParam = (param: string | undefined): number | null =>
   isPrice(Number(param)) ? Number(param) : null;
-
-/** Resolves to true at once for an ordinary price. */
-export async function confirmUnusualPrice(price: number, lastSale: number | null): Promise<boolean> {
-  if (lastSale === null || !isFarFromLastSale(price, lastSale)) return true;
-  const t = useTradingText.now;
-  const { won, number } = FORMATS[currentLanguage()];
-  const percent = number(Math.round(Math.abs(changePercent(lastSale, price))));
-  return confirm({
-    title: t('farTitle', { price: won(price) }),
-    text: t(price > lastSale ? 'farAbove' : 'farBelow', { lastSale: won(lastSale), percent }),
-    confirmLabel: t('farYes'),
-    cancelLabel: t('farNo'),
-    tone: 'warning',
-  });
-}
 
 interface Placing {
   side: OrderSide;
