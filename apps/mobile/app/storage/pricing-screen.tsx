@@ -69,7 +69,7 @@ export default function PricingScreen() {
     refetches: ['GET /storage-units', 'GET /storage-units/:id', 'GET /me/asks'],
     onSuccess: ({ answer }) => setResults(answer.results),
   });
-  const prices = usePriceCheck();
+  const confirmPrices = usePriceCheck();
   useDiscardGuard(Object.keys(typed).length > 0 && !results);
 
   if (results && units.length > 0) return <PricingResults units={units} results={results} />;
@@ -112,8 +112,8 @@ export default function PricingScreen() {
         <Button
           label={t('applyPrices', { count: units.length })}
           disabled={!online || sales.length < units.length}
-          busy={keyed.busy || prices.busy}
-          onPress={() => prices.check(priced, send)}
+          busy={keyed.busy}
+          onPress={() => void confirmPrices(priced).then((agreed) => agreed && send())}
         />
       </>
     );

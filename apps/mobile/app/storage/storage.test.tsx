@@ -80,6 +80,7 @@ test('a stored unit priced far from the last sale is listed only once that is co
   const { ask, buy } = stallFor(productId, size);
   await ask(await server().member(), 600_000);
   await buy(await server().member(), 600_000);
+  await server().sweep();
   await openApp({ as: seller, path: '/storage' });
   await press('List');
   await typeInto(/^Price of/, '60000');

@@ -37,5 +37,10 @@ test.each(readdirSync(RELEASES))(
       body: expect.stringContaining(/₩[\d,]+|Northfield/.exec(body)?.[0] ?? body),
     }));
     expect(await readBack(server, people)).toMatchObject({ ...seen, inbox });
+    const { api } = await server.staff();
+    const [batch] = (await api.call('GET /staff/payout-batches')).items;
+    const { items: transfers } = await api.call('GET /staff/payout-batches/:id/transfers', { params: batch });
+    expect(transfers).toMatchObject([{ amount: batch.total }]);
+    expect(batch.count).toBe(1);
   },
 );

@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import { MAX as LAST_ID } from 'uuid';
 import { productBrief } from '../catalog/index.ts';
 import type { Context } from '../platform/context.ts';
-import { decodeCursor, toPage } from '../platform/paging.ts';
+import { decodeCursor, mergedPage, toPage } from '../platform/paging.ts';
 import { found, Refusal } from '../platform/refusal.ts';
 import type { OrderRow } from './tables.ts';
 
@@ -84,15 +84,16 @@ export async function listOrders(
   { userId, side }: Omit<OwnOrder, 'id'>,
   { status, limit, cursor }: { status?: OrderStatus; limit: number; cursor?: string },
 ) {
-  // The index is by status, so a page of all of them merges the newest of each.
-  const newest = sql<boolean>`orders.id = any(array(
-    select page.id from unnest(${status ? [status] : ORDER_STATUSES}::text[]) wanted(status), lateral (
-      select id from orders own
-      where user_id = ${userId} and side = ${side} and own.status = wanted.status
-        and id < ${decodeCursor(cursor, Id) ?? LAST_ID}
-      order by id desc limit ${limit + 1}) page
-    order by 1 desc limit ${limit + 1}))`;
-  const rows = await shownOrders(ctx).where(newest).orderBy('orders.id', 'desc').execute();
+  const where = sql`user_id = ${userId} and side = ${side} and id < ${decodeCursor(cursor, Id) ?? LAST_ID}`;
+  const ids = mergedPage(
+    { table: 'orders', where, among: ['status', status ? [status] : ORDER_STATUSES], order: ['id'] },
+    limit,
+  );
+  const rows = await shownOrders(ctx)
+    .where(sql<boolean>`orders.id = any(${ids})`)
+    .orderBy('orders.id', 'desc')
+    .limit(limit + 1)
+    .execute();
   const totals = await ctx.db
     .selectFrom('orders')
     .select(['status', sql<number>`count(*)`.as('count')])

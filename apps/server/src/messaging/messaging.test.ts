@@ -10,6 +10,7 @@ import { createUser } from '../accounts/index.ts';
 import { notice, notificationKind, notify } from '../notifications/index.ts';
 import { codeIn } from '../testing/codes.ts';
 import { refusalOf, startTestServer } from '../testing/index.ts';
+import { walkList } from '../testing/walk-list.ts';
 
 const mails: { to: string[]; source: string }[] = [];
 const texts: { to: string; text: string; authorization?: string }[] = [];
@@ -206,6 +207,22 @@ describe('the inbox', () => {
     await api.call('POST /notifications/read', {});
     expect(await api.call('GET /notifications/unread')).toMatchObject({ total: 0 });
     expect(await other.api.call('GET /notifications/unread')).toMatchObject({ total: 1 });
+  });
+
+  test('pages through every type in one order, and through one type alone', async () => {
+    const { id, api } = await member();
+    for (let index = 0; index < 46; index++) await tell(id, index % 23 ? ordinary : social);
+    const stored = await server.ctx.db
+      .selectFrom('notifications')
+      .select(['id', 'type'])
+      .where('userId', '=', id)
+      .orderBy('id', 'desc')
+      .execute();
+    const walk = (type?: 'style') =>
+      walkList((cursor) => api.call('GET /notifications', { query: { type, cursor, limit: type ? 1 : 20 } }));
+    expect(stored).toHaveLength(46);
+    expect(await walk()).toEqual(stored.map(({ id }) => id));
+    expect(await walk('style')).toEqual(stored.filter(({ type }) => type === 'style').map(({ id }) => id));
   });
 
   test('keeps a notification for 90 days', async () => {

@@ -15,6 +15,7 @@ import { releases } from './0013-releases.ts';
 import { style } from './0014-style.ts';
 import { shelves } from './0015-shelves.ts';
 import { moneyAndTrails } from './0016-money-and-trails.ts';
+import { keyedReads } from './0017-keyed-reads.ts';
 
 /** A released migration is never edited: a change is a new entry at the end. */
 export const migrations: Migrations = {
@@ -34,4 +35,5 @@ export const migrations: Migrations = {
   '0014-style': style,
   '0015-shelves': shelves,
   '0016-money-and-trails': moneyAndTrails,
+  '0017-keyed-reads': keyedReads,
 };

@@ -1,9 +1,9 @@
-import { Id, MomentInput, type NotificationType } from '@hanjeong/contract';
+import { Id, MomentInput, NotificationType } from '@hanjeong/contract';
 import type { Language } from '@hanjeong/rules';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Context } from '../platform/context.ts';
-import { decodeCursor, toPage } from '../platform/paging.ts';
+import { decodeCursor, mergedPage, toPage } from '../platform/paging.ts';
 import { found } from '../platform/refusal.ts';
 import { wordNotification } from './kinds.ts';
 
@@ -17,10 +17,16 @@ export async function readInbox(
   { limit, cursor, type }: { limit: number; cursor?: string; type?: NotificationType },
 ) {
   const before = decodeCursor(cursor, z.tuple([MomentInput, Id]));
-  let inbox = inboxOf(ctx, userId).selectAll();
-  if (type) inbox = inbox.where('type', '=', type);
-  if (before) inbox = inbox.where(sql<boolean>`(created_at, id) < (${before[0]}, ${before[1]})`);
-  const rows = await inbox
+  const where = sql`user_id = ${userId} and ${before ? sql`(created_at, id) < (${before[0]}, ${before[1]})` : sql`true`}`;
+  const types = type ? [type] : NotificationType.options;
+  const ids = mergedPage(
+    { table: 'notifications', where, among: ['type', types], order: ['createdAt', 'id'] },
+    limit,
+  );
+  const rows = await ctx.db
+    .selectFrom('notifications')
+    .selectAll()
+    .where(sql<boolean>`id = any(${ids})`)
     .orderBy('createdAt', 'desc')
     .orderBy('id', 'desc')
     .limit(limit + 1)

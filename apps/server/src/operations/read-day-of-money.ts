@@ -1,6 +1,7 @@
 import type { DayOfMoney } from '@hanjeong/contract';
 import { addDays, after, DAY, kstDay, MINUTE, startOfKstDay, type KstDay } from '@hanjeong/rules';
 import { sql, type RawBuilder } from 'kysely';
+import { IS_PAYABLE } from '../payouts/index.ts';
 import type { Context } from '../platform/context.ts';
 
 const GATEWAY_PATIENCE = 10 * MINUTE;
@@ -39,7 +40,7 @@ function stuckAt(now: Date) {
       union all select 'late_refunds', amount from refunds where due_at is not null and created_at < ${late}
       union all select 'failed_payouts', amount from payouts where status = 'failed'
       union all select 'unverified_payouts', amount from payouts
-        where status = 'due' and not exists (select from payout_accounts where user_id = seller_id and verified)
+        where status = 'due' and not ${IS_PAYABLE}
       union all select 'unsettled_transfers', amount from transfers join payout_batches batch on batch.id = batch_id
         where status = 'sent' and batch.created_at < ${after(now, -BANK_PATIENCE)}
     ) stuck group by kind order by kind`;

@@ -10,7 +10,7 @@ export async function paymentsDeletionBlockers(ctx: Context, userId: string) {
     .where((eb) =>
       eb.or([
         eb('status', 'in', PENDING_STATUSES),
-        sql<boolean>`exists (select from refunds where payment_id = payments.id and refunded_at is null)`,
+        sql<boolean>`id in (select payment_id from refunds where due_at is not null)`,
       ]),
     )
     .executeTakeFirstOrThrow();

@@ -11,9 +11,11 @@ const MAX_TRANSFERS = 5_000;
 
 const FILE_HEADINGS = ['은행코드', '은행', '계좌번호', '예금주', '금액', '받는분 통장표시', '거래번호'];
 
+/** Whether a payout's seller has a verified account. A join would read every member's. */
+export const IS_PAYABLE = sql`coalesce((select verified from payout_accounts where user_id = payouts.seller_id), false)`;
+
 const READY = sql`
-  select payouts.id, amount from payouts join payout_accounts on user_id = seller_id
-  where status = 'due' and verified order by payouts.id limit ${sql.lit(MAX_TRANSFERS)}`;
+  select id, amount from payouts where status = 'due' and ${IS_PAYABLE} order by id limit ${sql.lit(MAX_TRANSFERS)}`;
 
 export async function readyForBatch(ctx: Context) {
   const { rows } = await sql<{ count: number; total: number }>`
@@ -21,18 +23,15 @@ export async function readyForBatch(ctx: Context) {
   return rows[0] ?? { count: 0, total: 0 };
 }
 
-const ofTransfers = (figure: string) =>
-  sql<number>`(select ${sql.raw(figure)} from transfers where batch_id = payout_batches.id)`;
-
 export const selectBatches = (ctx: Context) =>
   ctx.db
     .selectFrom('payoutBatches')
     .selectAll()
-    .select([
-      ofTransfers('count(*)').as('count'),
-      ofTransfers('sum(amount)').as('total'),
-      ofTransfers(`count(*) filter (where status = 'sent')`).as('unsettled'),
-    ]);
+    .select(
+      sql<number>`(select count(*) from transfers where batch_id = payout_batches.id and status = 'sent')`.as(
+        'unsettled',
+      ),
+    );
 
 export const readBatch = async (ctx: Context, batchId: string) =>
   found(await selectBatches(ctx).where('id', '=', batchId).executeTakeFirst());
@@ -42,18 +41,20 @@ export function exportBatch(ctx: Context) {
     // One export at a time keeps the numbers free of gaps.
     await sql`select pg_advisory_xact_lock(hashtext('export payouts'))`.execute(ctx.db);
     const id = newId();
-    await sql`
-      insert into payout_batches select ${id}, coalesce(max(number), 0) + 1, ${ctx.clock.now()} from payout_batches`.execute(
-      ctx.db,
-    );
     const { numAffectedRows } = await sql`
       with sent as (
-        update payouts set status = 'sent' where status = 'due' and id in (select id from (${READY}) ready) returning *)
+        update payouts set status = 'sent' where status = 'due' and id = any(array(select id from (${READY}) ready)) returning *),
+      batch as (
+        insert into payout_batches (id, number, count, total, created_at)
+        select ${id}, (select coalesce(max(number), 0) + 1 from payout_batches), count(*), coalesce(sum(amount), 0), ${ctx.clock.now()}
+        from sent)
       insert into transfers
         (id, batch_id, payout_id, account_id, bank_code, sealed_number, account_number_masked, holder_name, amount, status)
       select gen_random_uuid(), ${id}, sent.id, account.id, bank_code, sealed_number, account_number_masked, holder_name,
         amount, 'sent'
-      from sent join payout_accounts account on user_id = seller_id`.execute(ctx.db);
+      from sent, lateral (select * from payout_accounts where user_id = seller_id limit 1) account`.execute(
+      ctx.db,
+    );
     if (!numAffectedRows) throw new Refusal('no_payouts_due');
     return readBatch(ctx, id);
   });

@@ -4,7 +4,7 @@ import { settleDebtPayments } from './pay-debt.ts';
 import { routes } from './routes.ts';
 
 export { auditPayouts } from './audit-payouts.ts';
-export { exportBatch, readyForBatch } from './batches.ts';
+export { exportBatch, IS_PAYABLE, readyForBatch } from './batches.ts';
 export { addDebt } from './debts.ts';
 export { blankTransferAccounts, erasePayoutsData, payoutsDeletionBlockers } from './deletion.ts';
 export { earnPayout, hasPayout, reversePayout } from './earn-payout.ts';

@@ -34,7 +34,7 @@ declare module '../platform/database/tables.ts' {
       createdAt: Date;
       paidAt: Date | null;
     };
-    payoutBatches: { id: string; number: number; createdAt: Date };
+    payoutBatches: { id: string; number: number; count: number; total: number; createdAt: Date };
     transfers: BankAccount & {
       id: string;
       batchId: string;

@@ -11,18 +11,17 @@ const DAYS_AHEAD = 90;
 export async function listBanners(ctx: Context) {
   const now = ctx.clock.now();
   const today = kstDay(now);
-  const rows = await selectReleases(ctx, null)
+  const coming = selectReleases(ctx, null)
     .where('status', '=', 'published')
     .where('day', '>=', addDays(today, -LONGEST_OPEN_DAYS))
     .where('day', '<=', addDays(today, DAYS_AHEAD))
     .where(sql<boolean>`coalesce(closes_at > ${now}, day >= ${today})`)
-    .orderBy('banner', 'desc')
     .orderBy('day')
     .orderBy('startsAt')
-    .limit(CANDIDATES)
-    .execute();
-  const candidates = await showReleases(ctx, rows);
-  const chosen = candidates[0]?.banner ? candidates.filter(({ banner }) => banner) : candidates;
+    .orderBy('id')
+    .limit(sql.lit(CANDIDATES));
+  const featured = await coming.where(sql<boolean>`banner`).execute();
+  const chosen = await showReleases(ctx, featured.length > 0 ? featured : await coming.execute());
   const oneEach = chosen.filter(
     (release) => chosen.find(({ productId }) => productId === release.productId) === release,
   );

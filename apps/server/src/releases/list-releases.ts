@@ -57,6 +57,10 @@ export async function listReleases(
 
 export async function listForStaff(ctx: Context, { status, ...range }: Range & { status?: ReleaseStatus }) {
   const all = selectReleases(ctx, null);
-  const { items, nextCursor } = await pageOf(ctx, status ? all.where('status', '=', status) : all, range);
+  const { items, nextCursor } = await pageOf(
+    ctx,
+    status ? all.where('status', '=', sql.lit(status)) : all,
+    range,
+  );
   return { items: await showReleases(ctx, items), nextCursor };
 }

@@ -6,6 +6,7 @@ import {
   remindersOf,
   type Language,
 } from '@hanjeong/rules';
+import { sql } from 'kysely';
 import type { Context } from '../platform/context.ts';
 import { hasMutedReleases, wordReminder } from './send-reminder.ts';
 import { selectReleases, showReleases } from './show-releases.ts';
@@ -17,9 +18,7 @@ const DAYS_BACK = 60;
 export async function watchedReleases(ctx: Context, userId: string) {
   const rows = await selectReleases(ctx, userId)
     .where(
-      'id',
-      'in',
-      ctx.db.selectFrom('releaseAlerts').select('releaseEventId').where('userId', '=', userId),
+      sql<boolean>`id = any(array(select release_event_id from release_alerts where user_id = ${userId}))`,
     )
     .where('day', '>=', addDays(kstDay(ctx.clock.now()), -DAYS_BACK))
     .orderBy('day')

@@ -67,7 +67,8 @@ export async function planNotices(ctx: Context, changes: ReleaseChange[]): Promi
     ), rearmed as (
       -- A reminder of the old time does not count for a time that is still ahead.
       delete from sent_reminders sent using plan
-      where (sent.release_event_id, sent.kind) = (plan.id, plan.kind) and plan.due > ${now}
+      where sent.release_event_id = any(array(select id from plan))
+        and (sent.release_event_id, sent.kind) = (plan.id, plan.kind) and plan.due > ${now}
     )
     insert into release_notices (release_event_id, kind, due_at, expires_at)
     select id, kind, due, expires from plan where due is not null

@@ -7,6 +7,7 @@ import {
   dependsOnPrices,
   onShelves,
   pricesOf,
+  rowsOfProduct,
   runOn,
   searchWith,
   withFilters,
@@ -71,8 +72,8 @@ const countPricedSizes = (ctx: Context, search: Search) =>
     const { filters, reading } = search;
     return reading
       ? sql<SizeCount>`
-          select size, count(*) from product_search search join size_listings sized using (product_id)
-          where tokens @@ ${slot('query')}::tsquery and ${onShelves(filters, slot, 'search.shelf_id')}
+          select size, count(*) from product_search search, ${rowsOfProduct('size_listings', 'search')} sized
+          where tokens @@ (select ${slot('query')}::tsquery) and ${onShelves(filters, slot, 'search.shelf_id')}
             and ${pricesOf(filters, 'sized').isPriced} group by 1`
       : sql<SizeCount>`
           select size, sum(count) count from (${pricedOnShelves(filters)}) counted
@@ -102,10 +103,12 @@ export async function countFacets(ctx: Context, filters: Filters) {
     return countProducts(narrowed, await tallyShelves(ctx, narrowed), 0).total;
   };
   const anySize = withFilters(search, { size: undefined });
-  const sizes = dependsOnPrices(filters)
-    ? await countPricedSizes(ctx, anySize)
-    : countListedSizes(anySize, tally);
   const counts = countProducts(search, tally, BRANDS_IN_SHEET);
+  const [sizes, fast, belowRelease] = await Promise.all([
+    dependsOnPrices(filters) ? countPricedSizes(ctx, anySize) : countListedSizes(anySize, tally),
+    filters.fast ? counts.total : totalWith({ fast: true }),
+    filters.belowRelease ? counts.total : totalWith({ belowRelease: true }),
+  ]);
   return {
     ...counts,
     sizes: sizes
@@ -113,7 +116,7 @@ export async function countFacets(ctx: Context, filters: Filters) {
       .sort((one, other) => other.count - one.count || byText(one.size, other.size))
       .slice(0, SIZES_IN_SHEET)
       .sort((one, other) => compareSizes(one.size, other.size)),
-    fast: filters.fast ? counts.total : await totalWith({ fast: true }),
-    belowRelease: filters.belowRelease ? counts.total : await totalWith({ belowRelease: true }),
+    fast,
+    belowRelease,
   };
 }

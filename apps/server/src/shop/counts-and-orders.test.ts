@@ -1,9 +1,11 @@
 import type { RequestOf } from '@hanjeong/contract';
 import type { Category } from '@hanjeong/rules';
 import fc from 'fast-check';
+import type { Selectable } from 'kysely';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { addProducts, productImporter, runImport } from '../catalog/index.ts';
 import { setProductArchived } from '../catalog/upkeep/save-product.ts';
+import type { Tables } from '../platform/database/tables.ts';
 import { startTestServer } from '../testing/index.ts';
 import { refreshListings } from './refresh-listings.ts';
 import { refreshPopularity } from './refresh-popularity.ts';
@@ -35,11 +37,13 @@ const brandIds = (await guest.call('GET /brands')).items.map(({ id }) => id);
 /** Works out each product's prices from the products and books alone. */
 async function readTruth() {
   const products = await ctx.db.selectFrom('products').selectAll().where('archivedAt', 'is', null).execute();
-  const books = await ctx.db.selectFrom('books').selectAll().execute();
+  const booksOf = new Map(products.map(({ id }) => [id, [] as Selectable<Tables['books']>[]]));
+  for (const book of await ctx.db.selectFrom('books').selectAll().execute())
+    booksOf.get(book.productId)?.push(book);
   return ({ q, category, brandId, size, minPrice, maxPrice, fast, belowRelease }: Filters) =>
     products
       .map((product) => {
-        const own = books.filter((book) => book.productId === product.id && (!size || book.size === size));
+        const own = (booksOf.get(product.id) ?? []).filter((book) => !size || book.size === size);
         const ask = Math.min(...own.map((book) => (fast ? book.fastAsk : book.lowestAsk) ?? Infinity));
         return { ...product, ask, bid: Math.max(0, ...own.map(({ highestBid }) => highestBid ?? 0)) };
       })
@@ -90,12 +94,12 @@ async function changeEverything(round: number) {
   await refreshListings(ctx);
 }
 
-async function everyPage(query: RequestOf<'GET /products'>['query']) {
+async function everyPage(query: RequestOf<'GET /products'>['query'], most = Infinity) {
   const seen: string[] = [];
   for (let cursor: string | undefined; ;) {
     const page = await guest.call('GET /products', { query: { ...query, limit: 7, cursor } });
     seen.push(...page.items.map(({ id }) => id));
-    if (!page.nextCursor) return seen;
+    if (!page.nextCursor || seen.length >= most) return seen;
     cursor = page.nextCursor;
   }
 }
@@ -150,17 +154,29 @@ test.each([0, 1, 2])(
   },
 );
 
-describe('a word with more than a thousand matches', () => {
+describe('a list of more than a thousand', () => {
   let many: string[];
   beforeAll(async () => {
     many = await addProducts(
       ctx,
-      Array.from({ length: 3100 }, (_, index) => ({
+      Array.from({ length: 6200 }, (_, index) => ({
         brand: { nameEn: 'Cedar' },
         nameEn: `${index < 1100 ? 'Linen' : 'Denim'} Shirt ${1000 + index}`,
         category: 'apparel',
+        sizes: SIZES,
+        releasePrice: 30_000,
       })),
     );
+    // The oldest are the cheapest, so a low price limit is met only at the far end of most orders.
+    const books = many.map((productId, index) => ({
+      productId,
+      size: 'L',
+      lowestAsk: 10_000 + Math.floor(index / 110) * 1000,
+      fastAsk: index % 4 ? null : 90_000,
+      highestBid: index % 9 ? index : null,
+    }));
+    await ctx.db.insertInto('books').values(books).execute();
+    await refreshListings(ctx);
   });
 
   test('is sorted whether its matches lead the order or trail it', async () => {
@@ -168,6 +184,36 @@ describe('a word with more than a thousand matches', () => {
       (await guest.call('GET /products', { query: { q, sort: 'newest' } })).items.map(({ id }) => id);
     expect(await newest('shirt')).toEqual(many.slice(-20).reverse());
     expect(await newest('linen')).toEqual(many.slice(1080, 1100).reverse());
+  });
+
+  test('is in order under each filter, near or far down the order', async () => {
+    const truth = await readTruth();
+    for (const query of [
+      { maxPrice: 19_000 },
+      { minPrice: 25_000, category: 'apparel' },
+      { size: 'L', belowRelease: true },
+      { fast: true, minPrice: 20_000 },
+      { q: 'Linen', size: 'L' },
+      { q: 'Denim', maxPrice: 31_000 },
+      { q: 'Denim', size: 'L', fast: true },
+    ] as Filters[]) {
+      const chosen = truth(query);
+      for (const [sort, key] of [
+        ['popular', () => 0],
+        ['lowest_ask', ({ ask }) => ask],
+        ['highest_bid', ({ bid }) => -bid],
+      ] satisfies [string, (product: (typeof chosen)[number]) => number][]) {
+        const first = chosen
+          .toSorted((one, other) => key(one) - key(other) || (one.id < other.id ? 1 : -1))
+          .slice(0, 14);
+        expect([query, sort, await everyPage({ ...query, sort: sort as 'popular' }, 14)]).toEqual([
+          query,
+          sort,
+          first.map(({ id }) => id),
+        ]);
+      }
+      expect([query, (await guest.call('GET /products', { query })).total]).toEqual([query, chosen.length]);
+    }
   });
 
   test('is paged for staff, newest first', async () => {

@@ -37,9 +37,10 @@ export function ordering(keys: SortKey[], { sort, limit, cursor }: Paging) {
         Id,
       ]),
     ) ?? [];
+  // Seeing the values, the planner expects no rows among ties, such as all without a price, and takes any index.
   const isAfterCursor = lastKeys
     ? sql`(${sql.join(names)}, product_id)
-        < (${sql.join(keys.map(([, type], index) => sql`${lastKeys[index]}::${sql.raw(type)}`))}, ${lastId}::uuid)`
+        < (${sql.join(keys.map(([, type], index) => sql`(select ${lastKeys[index]}::${sql.raw(type)})`))}, ${lastId}::uuid)`
     : sql`true`;
   return {
     lastKeys,

@@ -4,7 +4,7 @@ import type { Context } from '../platform/context.ts';
 import { quoted, quotePlaces, type Quoted } from './page-of-cards.ts';
 import { ordering, type Paging, type Place } from './places.ts';
 import { onShelves, pricedMatches, runOn, unpricedMemo, type Search, type SearchSlots } from './selection.ts';
-import { isCostly, selectTally, type Tally } from './tally.ts';
+import { isCostly, selectTally, startOf, type Tally } from './tally.ts';
 
 /** How many matches, and then how many of the most popular products, compete to be suggested. */
 const CANDIDATES = sql.lit(1000);
@@ -30,11 +30,12 @@ export async function rankMatches(ctx: Context, search: Search, paging: Paging) 
     search,
     [search.popularityVersion, paging],
     async () => {
-      const rows = await runOn(ctx, search, ['matches', paging], (slot) => {
+      const start = await startOf(ctx, search);
+      const rows = await runOn(ctx, search, [start, paging], (slot) => {
         const { columns, pageOf, placesOf } = byCloseness(slot, paging);
         const chosen = sql`select * from matches where ${onShelves(filters, slot, 'shelf_id')}`;
         return sql<Quoted & Tally>`
-        with matches as materialized (select ${columns}, search.shelf_id from ${pricedMatches(filters, slot)})
+        with matches as materialized (select ${columns}, search.shelf_id from ${pricedMatches(filters, slot, start)})
         select * from (${quoted(placesOf(pageOf(chosen)), filters.size)}) quotes,
           (${selectTally(sql`select shelf_id, count(*) from matches group by 1`)}) tally`;
       });

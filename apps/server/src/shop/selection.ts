@@ -59,7 +59,7 @@ export const withFilters = (search: Search, added: Filters): Search => ({
 export const dependsOnPrices = ({ minPrice, maxPrice, fast, belowRelease }: Filters): boolean =>
   !!(fast || belowRelease) || minPrice !== undefined || maxPrice !== undefined;
 
-export const choosesShelves = ({ category, brandId, size }: Filters) =>
+const choosesShelves = ({ category, brandId, size }: Filters) =>
   !!(category?.length || brandId?.length || size);
 
 /** Remembers work that no price affects, until the catalog changes. `name` tells apart its kinds on one search. */
@@ -123,15 +123,24 @@ export function pricesOf(filters: Filters, table: 'listing' | 'sized') {
   };
 }
 
-export const joinSize = (size: string) =>
-  sql`join (select * from size_listings where size = ${size}) sized using (product_id)`;
+/** Which of a search's two sets is read. Each of its products is then looked up in the other. */
+export type Start = 'matches' | 'prices';
+
+/** The fence keeps this a lookup: a join may read the whole table. */
+export const rowsOfProduct = (table: string, owner: string) =>
+  sql`lateral (select * from ${sql.table(table)} where product_id = ${sql.ref(`${owner}.product_id`)} offset 0)`;
 
 /** The rows of `product_search search` that match the query and pass the price filter. */
-export function pricedMatches(filters: Filters, slot: SearchSlots) {
-  const { size } = filters;
+export function pricedMatches(filters: Filters, slot: SearchSlots, start: Start = 'matches') {
   // Hiding the query in a subquery keeps one plan for every word: through the index.
-  if (!dependsOnPrices(filters))
-    return sql`product_search search where search.tokens @@ (select ${slot('query')}::tsquery)`;
-  return sql`product_search search ${size ? joinSize(size) : sql`join product_listings listing using (product_id)`}
-    where search.tokens @@ ${slot('query')}::tsquery and ${pricesOf(filters, size ? 'sized' : 'listing').isPriced}`;
+  const isMatch = sql`search.tokens @@ (select ${slot('query')}::tsquery)`;
+  if (!dependsOnPrices(filters)) return sql`product_search search where ${isMatch}`;
+  const { size } = filters;
+  const prices = sql.table(size ? 'size_listings' : 'product_listings');
+  const isPriced = sql`${pricesOf(filters, 'listing').isPriced} and ${size ? sql`size = ${size}` : sql`true`}`;
+  return start === 'matches'
+    ? sql`product_search search where ${isMatch}
+        and exists (select from ${prices} listing where product_id = search.product_id and ${isPriced} offset 0)`
+    : sql`(select search.* from ${prices} listing, ${rowsOfProduct('product_search', 'listing')} search where ${isPriced}) search
+        where ${isMatch}`;
 }

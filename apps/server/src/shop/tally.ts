@@ -1,7 +1,7 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../platform/context.ts';
 import { ALL_SIZES, pricedOnShelves } from './price-counts.ts';
-import { dependsOnPrices, pricedMatches, runOn, unpricedMemo, type Search } from './selection.ts';
+import { dependsOnPrices, pricedMatches, runOn, unpricedMemo, type Search, type Start } from './selection.ts';
 
 /** A word with fewer matches is cheap enough to look up each time. */
 const MATCHES_WORTH_REMEMBERING = 5000;
@@ -19,8 +19,9 @@ export const selectTally = (rows: RawBuilder<unknown>) => sql<Tally>`
 
 export const isEmpty = ({ counts }: Tally): boolean => counts.length === 0;
 
-export const isCostly = ({ counts }: Tally): boolean =>
-  counts.reduce((sum, count) => sum + count, 0) >= MATCHES_WORTH_REMEMBERING;
+const totalOf = ({ counts }: Tally) => counts.reduce((sum, count) => sum + count, 0);
+
+export const isCostly = (tally: Tally): boolean => totalOf(tally) >= MATCHES_WORTH_REMEMBERING;
 
 const remembered = unpricedMemo<Tally>(isCostly);
 
@@ -31,15 +32,28 @@ export async function tallyShelves(ctx: Context, search: Search): Promise<Tally>
       shelfIds: [...shelves.keys()],
       counts: Array.from(shelves.values(), ({ products }) => products),
     };
-  const unshelved = { ...search, filters: { ...filters, category: undefined, brandId: undefined } };
+  const { minPrice, maxPrice, fast, belowRelease } = filters;
+  const size = dependsOnPrices(filters) ? filters.size : undefined;
+  const unshelved = { ...search, filters: { size, minPrice, maxPrice, fast, belowRelease } };
   return remembered(ctx, unshelved, '', async () => {
-    const rows = await runOn(ctx, unshelved, 'tally', (slot) =>
+    const start = await startOf(ctx, search);
+    const rows = await runOn(ctx, unshelved, ['tally', start], (slot) =>
       selectTally(
         reading
-          ? sql`select search.shelf_id, count(*) from ${pricedMatches(filters, slot)} group by 1`
-          : sql`${pricedOnShelves(filters)} and size = ${filters.size ?? ALL_SIZES}`,
+          ? sql`select search.shelf_id, count(*) from ${pricedMatches(filters, slot, start)} group by 1`
+          : sql`${pricedOnShelves(filters)} and size = ${size ?? ALL_SIZES}`,
       ),
     );
     return rows[0] as Tally;
   });
+}
+
+/** Starts a search with a price filter from the smaller of its two sets. */
+export async function startOf(ctx: Context, search: Search): Promise<Start> {
+  if (!search.reading || !dependsOnPrices(search.filters)) return 'matches';
+  const matches = await tallyShelves(ctx, { ...search, filters: {} });
+  if (!isCostly(matches)) return 'matches';
+  return totalOf(await tallyShelves(ctx, { ...search, reading: undefined })) < totalOf(matches)
+    ? 'prices'
+    : 'matches';
 }

@@ -1,10 +1,11 @@
 import { Id } from '@hanjeong/contract';
-import { freeUntil, type UnitStatus } from '@hanjeong/rules';
+import { freeUntil, UNIT_STATUSES, type UnitStatus } from '@hanjeong/rules';
 import { sql } from 'kysely';
+import { MAX as LAST_ID } from 'uuid';
 import { productBrief } from '../catalog/index.ts';
 import { inspectionOf, presentInspection } from '../inspection/index.ts';
 import type { Context } from '../platform/context.ts';
-import { decodeCursor, toPage } from '../platform/paging.ts';
+import { decodeCursor, mergedPage, toPage } from '../platform/paging.ts';
 import { found } from '../platform/refusal.ts';
 import { feeOf, type Accruing } from './move-units.ts';
 
@@ -18,7 +19,13 @@ const selectUnits = (ctx: Context, sellerId: string) =>
       join.onRef('books.productId', '=', 'unit.productId').onRef('books.size', '=', 'unit.size'),
     )
     .selectAll('unit')
-    .select(['lowestAsk', 'highestBid', productBrief('unit.productId').as('product'), activeAsk.as('ask')])
+    .select([
+      'lowestAsk',
+      'highestBid',
+      'lastSale',
+      productBrief('unit.productId').as('product'),
+      activeAsk.as('ask'),
+    ])
     .where('unit.sellerId', '=', sellerId);
 
 const withFee = <Unit extends Accruing>(unit: Unit, now: Date) => ({
@@ -61,13 +68,14 @@ export async function readInventory(
   query: { limit: number; cursor?: string; status?: UnitStatus[]; productId?: string; size?: string },
 ) {
   const { limit, status, productId, size } = query;
-  const before = decodeCursor(query.cursor, Id);
-  let units = selectUnits(ctx, sellerId);
-  if (status) units = units.where(sql<boolean>`unit.status = any(${status})`);
-  if (productId) units = units.where('unit.productId', '=', productId);
-  if (size) units = units.where('unit.size', '=', size);
-  if (before) units = units.where('unit.id', '<', before);
-  const rows = await units
+  const where = sql`seller_id = ${sellerId} and id < ${decodeCursor(query.cursor, Id) ?? LAST_ID}
+    and ${productId ? sql`product_id = ${productId}` : sql`true`} and ${size ? sql`size = ${size}` : sql`true`}`;
+  const ids = mergedPage(
+    { table: 'storageUnits', where, among: ['status', status ?? UNIT_STATUSES], order: ['id'] },
+    limit,
+  );
+  const rows = await selectUnits(ctx, sellerId)
+    .where(sql<boolean>`unit.id = any(${ids})`)
     .orderBy('unit.id', 'desc')
     .limit(limit + 1)
     .execute();

@@ -72,6 +72,7 @@ export async function readPickList(ctx: Context, { limit, cursor }: Paging) {
       'trades.createdAt',
       productBrief('trades.productId').as('product'),
     ])
+    .where('endedAt', 'is', null)
     .where('trades.status', '=', sql.lit('shipping_to_buyer'))
     .where('outboundTracking', 'is', null)
     .where('shipsOn', '<=', kstDay(ctx.clock.now()))

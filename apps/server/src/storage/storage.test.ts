@@ -4,6 +4,7 @@ import { afterAll, afterEach, beforeEach, describe, expect, test } from 'vitest'
 import { auditBooks } from '../operations/index.ts';
 import { addSandboxCard } from '../payments/index.ts';
 import { onPostgres, refusalOf, startTestServer, uploadPhoto } from '../testing/index.ts';
+import { walkList } from '../testing/walk-list.ts';
 
 const server = await startTestServer();
 afterAll(server.stop);
@@ -48,6 +49,19 @@ const buy = (buyer, price) =>
     key: randomUUID(),
     body: { action: 'buy', productId, size, price, noticeAccepted: true, fast: true },
   });
+
+test('the inventory pages through its states in one order, and through some of them', async () => {
+  const older = await store(2);
+  const arrived = await arrive(2);
+  const newer = await store(1);
+  const walk = (query) =>
+    walkList((cursor) => seller.api.call('GET /storage-units', { query: { ...query, cursor, limit: 2 } }));
+  expect(await walk({})).toEqual([...older, ...arrived, ...newer].reverse());
+  expect(await walk({ status: ['stored', 'stored', 'listed'], productId, size })).toEqual(
+    [...older, ...newer].reverse(),
+  );
+  expect(await walk({ size: '250' })).toEqual([]);
+});
 
 test('acceptance check 5: a unit stored 35 days ago has no free days and a fee of 500', async () => {
   await store(2);

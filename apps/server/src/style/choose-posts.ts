@@ -33,18 +33,19 @@ interface Shape {
 /** Selects each post's `seq` and its `position`, which falls along the feed. */
 type Choice = (ctx: Context, shape: Shape) => Expression<unknown>;
 
+/** The posts that pass every filter, each checked by a lookup. A choice adds the index that it walks. */
 const postsInScope = (ctx: Context, { slot, byAuthor, byProduct, byHashtag }: Shape) =>
   visiblePosts(ctx, slot('viewerId'))
     .$if(byAuthor, (posts) => posts.where(sql<boolean>`posts.author_id = ${slot('authorId')}`))
     .$if(byProduct, (posts) =>
-      posts
-        .innerJoin('postTags', 'postTags.postSeq', 'posts.seq')
-        .where(sql<boolean>`post_tags.product_id = ${slot('productId')}`),
+      posts.where(
+        sql<boolean>`(select true from post_tags where post_seq = posts.seq and product_id = ${slot('productId')})`,
+      ),
     )
     .$if(byHashtag, (posts) =>
-      posts
-        .innerJoin('postHashtags', 'postHashtags.postSeq', 'posts.seq')
-        .where(sql<boolean>`post_hashtags.hashtag = ${slot('hashtag')}`),
+      posts.where(
+        sql<boolean>`(select true from post_hashtags where post_seq = posts.seq and hashtag = ${slot('hashtag')})`,
+      ),
     )
     .select('posts.seq');
 
@@ -55,10 +56,18 @@ const descending = (posts: ReturnType<typeof postsInScope>, column: string, { sl
     .orderBy(sql.ref(column), 'desc')
     .limit(sql.lit(fetched));
 
+/** Walks the posts of the narrowest filter. The bound goes on its table: PostgreSQL does not carry one across a join. */
 function newest(ctx: Context, shape: Shape) {
-  // The bound goes on the table whose index drives the walk: PostgreSQL does not carry it across a join.
-  const seq = shape.byProduct ? 'postTags.postSeq' : shape.byHashtag ? 'postHashtags.postSeq' : 'posts.seq';
-  return descending(postsInScope(ctx, shape), seq, shape);
+  const { slot, byAuthor, byProduct, byHashtag } = shape;
+  if (byAuthor || !(byProduct || byHashtag)) return descending(postsInScope(ctx, shape), 'posts.seq', shape);
+  const posts = byProduct
+    ? postsInScope(ctx, { ...shape, byProduct: false })
+        .innerJoin('postTags as walked', 'walked.postSeq', 'posts.seq')
+        .where(sql<boolean>`walked.product_id = ${slot('productId')}`)
+    : postsInScope(ctx, { ...shape, byHashtag: false })
+        .innerJoin('postHashtags as walked', 'walked.postSeq', 'posts.seq')
+        .where(sql<boolean>`walked.hashtag = ${slot('hashtag')}`);
+  return descending(posts, 'walked.postSeq', shape);
 }
 
 const following: Choice = (ctx, shape) => {

@@ -196,6 +196,29 @@ test('editing moves a post between hashtag and product pages, and deleting takes
   expect([await hashtags(), await walkFeed(other.api, { feed: 'saved' })]).toEqual([[], []]);
 });
 
+test('filters together give only the posts that pass each', async () => {
+  const [[author, other], productId] = [await members(2), await server.product()];
+  const [caption, productIds, hashtag] = ['#겹침', [productId], '겹침'];
+  const both = await publish(author, { caption, productIds });
+  const [captioned, tagged] = [await publish(author, { caption }), await publish(author, { productIds })];
+  const others = await publish(other, { caption, productIds });
+  for (const post of [tagged, others]) await author.api.call('PUT /posts/:id/save', about(post));
+  const walk = (query) => walkFeed(author.api, { ...query, limit: 1 });
+  expect(await walk({ productId, hashtag })).toEqual([others.id, both.id]);
+  expect(await walk({ authorId: author.id, hashtag })).toEqual([captioned.id, both.id]);
+  expect(await walk({ authorId: author.id, productId })).toEqual([tagged.id, both.id]);
+  expect(await walk({ feed: 'saved', hashtag })).toEqual([others.id]);
+});
+
+test('the most used hashtag is suggested first, though a thousand come before it by spelling', async () => {
+  await sql`insert into hashtags select 'look' || n, case n when 999 then 9 else 1 end from generate_series(1, 1500) n`.execute(
+    server.ctx.db,
+  );
+  const { items } = await server.guest.call('GET /style/hashtags', { query: { q: 'look' } });
+  await sql`delete from hashtags where hashtag ^@ 'look'`.execute(server.ctx.db);
+  expect(items.slice(0, 3).map(({ hashtag }) => hashtag)).toEqual(['look999', 'look1', 'look10']);
+});
+
 test('only a delivered purchase is verified, and each buyer counts once in the fit summary', async () => {
   const [buyer, seller, market] = [await server.member(), await server.member(), await openMarket(server)];
   const { productId } = market;

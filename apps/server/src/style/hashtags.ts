@@ -1,9 +1,10 @@
 import { hashtagKey, hashtagsOf } from '@hanjeong/rules';
 import { sql } from 'kysely';
 import type { Context } from '../platform/context.ts';
-import { asJson } from '../platform/database/tables.ts';
+import { asJson, type Tables } from '../platform/database/tables.ts';
 
 const SUGGESTIONS = 20;
+const CANDIDATES = 1000;
 
 /** A range, because a prepared `like $1` cannot use an index. */
 export const startsWith = (column: string, prefix: string) =>
@@ -32,13 +33,20 @@ export async function indexHashtags(
   );
 }
 
+/** Where very many start alike, the first of them by spelling compete with the most used of all. */
 export function searchHashtags({ db }: Context, typed: string) {
-  const prefix = hashtagKey(typed);
-  return db
+  const isMatch = startsWith('hashtag', hashtagKey(typed));
+  const used = db
     .selectFrom('hashtags')
     .selectAll()
-    .$if(prefix !== '', (hashtags) => hashtags.where(startsWith('hashtag', prefix)))
-    .where('postCount', '>', 0)
+    .where(sql<boolean>`post_count > 0`)
+    .limit(sql.lit(CANDIDATES));
+  const bySpelling = used.where(isMatch).orderBy('hashtag');
+  const byUse = used.orderBy('postCount', 'desc').orderBy('hashtag');
+  return db
+    .selectFrom(sql<Tables['hashtags']>`(${bySpelling} union ${byUse})`.as('candidate'))
+    .selectAll()
+    .where(isMatch)
     .orderBy('postCount', 'desc')
     .orderBy('hashtag')
     .limit(SUGGESTIONS)

@@ -1,34 +1,24 @@
-import { Id } from '@hanjeong/contract';
 import type { Fit } from '@hanjeong/rules';
 import { sql } from 'kysely';
 import { productBrief } from '../catalog/index.ts';
 import type { Context } from '../platform/context.ts';
-import { decodeCursor, toPage } from '../platform/paging.ts';
+import { pageOfTrades } from '../trades/index.ts';
 
 export const receivedBy = ({ db }: Context, buyerId: string) =>
   db.selectFrom('trades').where('buyerId', '=', buyerId).where('status', '=', 'delivered');
 
-export async function listPurchases(
+export function listPurchases(
   ctx: Context,
   buyerId: string,
-  { productId, limit, cursor }: { productId?: string; limit: number; cursor?: string },
+  { productId, ...paging }: { productId?: string; limit: number; cursor?: string },
 ) {
-  const before = decodeCursor(cursor, Id);
-  let purchases = receivedBy(ctx, buyerId).select([
+  const purchases = receivedBy(ctx, buyerId).select([
     'id',
+    'createdAt',
     'size',
     productBrief('trades.productId').as('product'),
   ]);
-  if (productId) purchases = purchases.where('productId', '=', productId);
-  if (before) purchases = purchases.where('id', '<', before);
-  return toPage(
-    await purchases
-      .orderBy('id', 'desc')
-      .limit(limit + 1)
-      .execute(),
-    limit,
-    ({ id }) => id,
-  );
+  return pageOfTrades(productId ? purchases.where('productId', '=', productId) : purchases, 'desc', paging);
 }
 
 /** Each buyer's latest word on a product counts once. */

@@ -3,6 +3,7 @@ import type { Client } from '@hanjeong/client';
 import type { RequestOf } from '@hanjeong/contract';
 import type { Member } from '@hanjeong/testing';
 import { uploadPhoto } from './index.ts';
+import { walkList } from './walk-list.ts';
 
 type FeedQuery = NonNullable<RequestOf<'GET /posts'>['query']>;
 
@@ -19,16 +20,11 @@ export const comment = ({ api }: Member, id: string, text: string, replyTo?: str
   api.call('POST /posts/:id/comments', { key: randomUUID(), params: { id }, body: { text, replyTo } });
 
 /** The ids of a whole feed. `betweenPages` runs after each page. */
-export async function walkFeed(api: Client, query: FeedQuery, betweenPages?: () => Promise<unknown>) {
-  const ids: string[] = [];
-  let cursor: string | undefined;
-  do {
+export const walkFeed = (api: Client, query: FeedQuery, betweenPages?: () => Promise<unknown>) =>
+  walkList(async (cursor) => {
     const page = await api.call('GET /posts', { query: { ...query, cursor } });
-    ids.push(...page.items.map(({ id }) => id));
-    cursor = page.nextCursor ?? undefined;
     await betweenPages?.();
-  } while (cursor);
-  return ids;
-}
+    return page;
+  });
 
 export const about = ({ id }: { id: string }) => ({ params: { id } });

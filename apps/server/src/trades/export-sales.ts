@@ -54,7 +54,9 @@ export async function exportSales(
   const sales = await ctx.db
     .selectFrom('trades')
     .innerJoin('products', 'products.id', 'trades.productId')
-    .leftJoin('payouts', 'payouts.tradeId', 'trades.id')
+    .leftJoin('payouts', (join) =>
+      join.onRef('payouts.tradeId', '=', 'trades.id').on('payouts.sellerId', '=', sellerId),
+    )
     .select(['number', 'trades.createdAt', 'size', 'trades.status', 'price', 'sellerFee', 'storageFee'])
     .select([
       'nameKo',

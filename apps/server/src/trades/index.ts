@@ -7,7 +7,7 @@ export { auditTrades } from './audit-trades.ts';
 export { cancelPurchase } from './cancel-purchase.ts';
 export { blankTradeAddresses, tradesDeletionBlockers } from './deletion.ts';
 export { enterTracking } from './enter-tracking.ts';
-export { countTrades } from './list-trades.ts';
+export { countTrades, pageOfTrades } from './list-trades.ts';
 export { openTrade, type Match } from './open-trade.ts';
 export { readTrade, type PresentedTrade } from './read-trade.ts';
 export { receiveParcel } from './receive-parcel.ts';

@@ -4,7 +4,7 @@ import { sql, type SelectQueryBuilder } from 'kysely';
 import { z } from 'zod';
 import type { Context } from '../platform/context.ts';
 import type { Tables } from '../platform/database/tables.ts';
-import { decodeCursor, toPage } from '../platform/paging.ts';
+import { decodeCursor, mergedPage, toPage } from '../platform/paging.ts';
 import { presentTrade, selectTrades } from './read-trade.ts';
 
 export interface Paging {
@@ -15,18 +15,37 @@ export interface Paging {
 const Position = z.tuple([MomentInput, Id]);
 const COLUMNS = { buyer: 'buyerId', seller: 'sellerId' } as const;
 
+function comesAfter(cursor: string | undefined, direction: 'asc' | 'desc') {
+  const last = decodeCursor(cursor, Position);
+  return last
+    ? sql<boolean>`(trades.created_at, trades.id) ${sql.raw(direction === 'asc' ? '>' : '<')} (${last[0]}, ${last[1]})`
+    : sql<boolean>`true`;
+}
+
+/** Whether a trade is on this page of a member's own, newest first. */
+export function isOnPageOf(
+  userId: string,
+  roles: TradeRole[],
+  statuses: readonly TradeStatus[],
+  { limit, cursor }: Paging,
+) {
+  const pages = roles.map((role) => {
+    const where = sql`${sql.ref(COLUMNS[role])} = ${userId} and ${comesAfter(cursor, 'desc')}`;
+    return mergedPage(
+      { table: 'trades', where, among: ['status', statuses], order: ['createdAt', 'id'] },
+      limit,
+    );
+  });
+  return sql<boolean>`trades.id = any(${sql.join(pages, sql` || `)})`;
+}
+
 export async function pageOfTrades<Row extends { id: string; createdAt: Date }>(
   trades: SelectQueryBuilder<Tables, 'trades', Row>,
   direction: 'asc' | 'desc',
   { limit, cursor }: Paging,
 ) {
-  const last = decodeCursor(cursor, Position);
-  const rest = last
-    ? trades.where(
-        sql<boolean>`(trades.created_at, trades.id) ${sql.raw(direction === 'asc' ? '>' : '<')} (${last[0]}, ${last[1]})`,
-      )
-    : trades;
-  const rows: Row[] = await rest
+  const rows: Row[] = await trades
+    .where(comesAfter(cursor, direction))
     .orderBy('trades.createdAt', direction)
     .orderBy('trades.id', direction)
     .limit(limit + 1)
@@ -39,8 +58,7 @@ export async function listTrades(
   userId: string,
   { role, status, ...paging }: Paging & { role: TradeRole; status?: TradeStatus[] },
 ) {
-  let trades = selectTrades(ctx).where(COLUMNS[role], '=', userId);
-  if (status) trades = trades.where(sql<boolean>`trades.status = any(${status})`);
+  const trades = selectTrades(ctx).where(isOnPageOf(userId, [role], status ?? TRADE_STATUSES, paging));
   const { items, nextCursor } = await pageOfTrades(trades, 'desc', paging);
   return { items: items.map((trade) => presentTrade(ctx, trade, role)), nextCursor };
 }

@@ -1,10 +1,10 @@
 import { TradeQueue } from '@hanjeong/contract';
-import { cleanTrackingNumber, holdsRole } from '@hanjeong/rules';
+import { cleanTrackingNumber, holdsRole, TRADE_STATUSES } from '@hanjeong/rules';
 import { sql } from 'kysely';
 import type { Context } from '../platform/context.ts';
 import type { Caller } from '../platform/http/route.ts';
 import { found } from '../platform/refusal.ts';
-import { pageOfTrades, type Paging } from './list-trades.ts';
+import { isOnPageOf, pageOfTrades, type Paging } from './list-trades.ts';
 import { bothSidesOf, selectTrades, type FullTrade } from './read-trade.ts';
 
 interface Party {
@@ -72,7 +72,11 @@ export async function findTrades(
       eb.or({ number, inboundTracking: number, outboundTracking: number, returnTracking: number }),
     );
   }
-  if (userId) trades = trades.where((eb) => eb.or({ buyerId: userId, sellerId: userId }));
+  if (userId) {
+    trades = typed
+      ? trades.where((eb) => eb.or({ buyerId: userId, sellerId: userId }))
+      : trades.where(isOnPageOf(userId, ['buyer', 'seller'], TRADE_STATUSES, paging));
+  }
   const { items, nextCursor } = await pageOfTrades(trades, 'desc', paging);
   return { items: items.map(presenterFor(ctx, staff)), nextCursor };
 }

@@ -39,6 +39,7 @@ export const StorageUnit = z.object({
   ask: z.object({ id: Id, price: Won }).nullable(),
   lowestAsk: Won.nullable(),
   highestBid: Won.nullable(),
+  lastSale: Won.nullable(),
   returnCarrier: TrackingInput.shape.carrier.nullable(),
   returnTrackingNumber: z.string().nullable(),
 });

@@ -14,6 +14,9 @@ export interface Engine {
   end(): Promise<void>;
 }
 
+/** For every connection. The default page cost is a spinning disk's, and has whole tables read in place of a few lookups. */
+export const SESSION_SETTINGS = ['timezone=UTC', 'jit=off', 'random_page_cost=1.1'];
+
 const { builtins } = pg.types;
 const TEXT_ARRAY = 1009;
 const BIGINT_ARRAY = 1016;

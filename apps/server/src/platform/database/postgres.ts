@@ -1,6 +1,6 @@
 import pg from 'pg';
 import type { Logger } from 'pino';
-import { types, type Engine } from './engine.ts';
+import { SESSION_SETTINGS, types, type Engine } from './engine.ts';
 
 const CONNECT_TIMEOUT = 10_000;
 
@@ -12,7 +12,7 @@ export function openPostgres(connectionString: string, poolSize: number, log: Lo
     connectionTimeoutMillis: CONNECT_TIMEOUT,
     // Idle connections keep their prepared statements.
     idleTimeoutMillis: 0,
-    options: '-c timezone=UTC -c jit=off',
+    options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
   });
   // Without listeners, a database restart would end the process.
   pool.on('error', (err) => log.warn({ err }, 'database connection lost'));

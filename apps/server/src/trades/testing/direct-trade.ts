@@ -2,6 +2,7 @@ import { allChecksMet } from '@hanjeong/rules';
 import { describe, expect, test } from 'vitest';
 import { refusalOf, uploadPhoto, type TestServer } from '../../testing/index.ts';
 import { handle, matchTrade } from '../../testing/trades.ts';
+import { walkList } from '../../testing/walk-list.ts';
 import { isQueued, kindsFor, statementOf } from './observe.ts';
 
 export function testDirectTrades(server: TestServer): void {
@@ -84,6 +85,19 @@ export function testDirectTrades(server: TestServer): void {
       }
       await trade.track();
       await expect.poll(() => heard).toEqual([{ tradeId: trade.id }, { tradeId: trade.id }]);
+    });
+
+    test('is listed for staff among all that a member bought and sold', async () => {
+      const bought = await matchTrade(server);
+      const sold = await matchTrade(server, { seller: bought.buyer });
+      const last = await matchTrade(server, bought);
+      await sold.track();
+      const query = { userId: bought.buyer.id, limit: 2 };
+      expect(
+        await walkList((cursor) =>
+          bought.staff.api.call('GET /staff/trades', { query: { ...query, cursor } }),
+        ),
+      ).toEqual([last.id, sold.id, bought.id]);
     });
 
     test('is listed and counted by side and status, a page at a time', async () => {
