@@ -37,7 +37,8 @@ export async function startCluster() {
 
   const port = await freePort();
   const settings = `-p ${port} -k ${directory} -c listen_addresses=127.0.0.1 -c max_connections=300 -c shared_buffers=512MB`;
-  const start = () => run('pg_ctl', 'start', '-w', '-l', join(directory, 'log'), '-o', settings);
+  const logFile = join(directory, 'log');
+  const start = () => run('pg_ctl', 'start', '-w', '-l', logFile, '-o', settings);
   const stop = () => run('pg_ctl', 'stop', '-w', '-m', 'immediate');
   run('initdb', '--username=postgres', '--auth=trust', '--encoding=UTF8', '--locale=C.UTF-8', '--no-sync');
   start();
@@ -53,5 +54,5 @@ export async function startCluster() {
   }
   process.once('SIGINT', interrupted).once('SIGTERM', interrupted);
   const url = `postgres://postgres@127.0.0.1:${port}/postgres`;
-  return { url, socketUrl: `${url}?host=${directory}`, start, stop, remove };
+  return { url, socketUrl: `${url}?host=${directory}`, logFile, start, stop, remove };
 }
