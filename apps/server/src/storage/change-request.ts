@@ -1,5 +1,6 @@
 import type { TrackingInput } from '@hanjeong/contract';
 import { after, REQUEST_LAPSES_AFTER, type StorageRequestStatus } from '@hanjeong/rules';
+import { sql } from 'kysely';
 import { notice, notify } from '../notifications/index.ts';
 import { inTransaction, type Context } from '../platform/context.ts';
 import { found, Refusal } from '../platform/refusal.ts';
@@ -47,7 +48,7 @@ export function lapseRequests(ctx: Context): Promise<void> {
     const due = ctx.db
       .selectFrom('storageRequests')
       .select('id')
-      .where('status', '=', 'requested')
+      .where('status', '=', sql.lit('requested'))
       .where('createdAt', '<=', after(ctx.clock.now(), -REQUEST_LAPSES_AFTER))
       .limit(100)
       .forNoKeyUpdate()

@@ -29,7 +29,7 @@ export async function findRequests(
   const typed = number && cleanTrackingNumber(number);
   let requests = selectRequests(ctx).where((eb) =>
     typed === undefined
-      ? eb('status', '=', status)
+      ? eb('status', '=', sql.lit(status))
       : eb('label', '=', typed).or('trackingNumber', '=', typed),
   );
   if (afterId) requests = requests.where('storageRequests.id', '>', afterId);
