@@ -13,7 +13,7 @@ export function useHome() {
   const { data, dataUpdatedAt, error, errorUpdatedAt, refetch } = useRead(
     'GET /home',
     {},
-    { refetchInterval: useIsFocused() ? PRICES_REFRESH_MS : undefined },
+    { enabled: useIsFocused(), refetchInterval: PRICES_REFRESH_MS },
   );
   const canRemember = useHydrated(useLastHome);
   useEffect(() => {

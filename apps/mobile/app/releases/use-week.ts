@@ -25,8 +25,9 @@ export function useWeek(monday: KstDay) {
   const { data, error, refetch } = useQuery({
     queryKey: ['GET /releases', monday],
     queryFn: ({ signal }) => readWeek(monday, signal),
+    enabled: isFocused,
     // Changes to releases are pushed; this keeps prices and alert counts fresh.
-    refetchInterval: isFocused && MINUTE,
+    refetchInterval: MINUTE,
   });
   const seen = useSeenWeeks(({ weeks }) => weeks.find((week) => week.monday === monday)?.items);
   const canRemember = useHydrated(useSeenWeeks);

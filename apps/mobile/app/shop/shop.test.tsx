@@ -52,6 +52,21 @@ test('Home shows real savings, and leads to a category and a brand', async () =>
   expect(await screen.findByText('모닥 · 1 product')).toBeOnTheScreen();
 });
 
+test('Home renews old prices as soon as it is in view again', async () => {
+  await openApp();
+  await screen.findByText('13% under retail');
+  await press('Shop', 'tab');
+  const queryKey = ['GET /home', {}];
+  const aMinuteAgo = Date.now() - 60_000;
+  act(
+    () =>
+      void queryClient.setQueryData(queryKey, queryClient.getQueryData(queryKey), { updatedAt: aMinuteAgo }),
+  );
+  expect(queryClient.isFetching({ queryKey })).toBe(0);
+  await press('Home', 'tab');
+  expect(queryClient.isFetching({ queryKey })).toBe(1);
+});
+
 test('after a start offline Home shows its last lists with their age, until the server answers', async () => {
   await openApp();
   await screen.findByText('13% under retail');

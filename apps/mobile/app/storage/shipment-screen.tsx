@@ -15,7 +15,7 @@ import {
 import { TrackingForm } from '../../components/trades/tracking-form';
 import { useFormat } from '../../locales/format';
 import { useStorageText } from '../../locales/storage';
-import { useRead, useSite, useWrite } from '../../services/api';
+import { queryClient, useRead, useSite, useWrite } from '../../services/api';
 import { useAppNavigation, type ScreenProps } from '../../services/navigation';
 import { toast } from '../../services/toast';
 import { RequestSteps } from './request-steps';
@@ -28,7 +28,10 @@ function Shipment({ request }: { request: StorageRequest }) {
   const refetches = ['GET /storage-requests/:id' as const, 'GET /storage-units' as const];
   const track = useWrite('PUT /storage-requests/:id/tracking', {
     refetches,
-    onSuccess: () => toast.success(t('trackingSaved')),
+    onSuccess(saved) {
+      queryClient.setQueryData(['GET /storage-requests/:id', { params: { id } }], saved);
+      toast.success(t('trackingSaved'));
+    },
   });
   const cancel = useWrite('POST /storage-requests/:id/cancel', { refetches });
   const isOpen = status === 'requested' || status === 'in_transit';

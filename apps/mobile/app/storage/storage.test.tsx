@@ -1,7 +1,9 @@
 import { allChecksMet, DAY } from '@hanjeong/rules';
 import { stallFor } from '@hanjeong/testing';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'expo-crypto';
+import { navigationRef } from '../../services/navigation';
+import { toast } from '../../services/toast';
 import { leaveAnd, openApp, press, serverForTests, typeInto } from '../../testing';
 
 const server = serverForTests();
@@ -127,4 +129,11 @@ test('a request without an answer is sent again under its key, and its tracking 
 
   await typeInto('Tracking number', '1234-5678');
   await leaveAnd('Keep editing', 'Go to inventory');
+
+  // The network goes as the save is confirmed, so the request cannot be read again.
+  jest.spyOn(toast, 'success').mockImplementationOnce(server.disconnect);
+  await press(/^Save tracking/);
+  await screen.findByText('In transit');
+  await press('Go to inventory');
+  await waitFor(() => expect(navigationRef.getCurrentRoute()?.name).toBe('StorageInventory'));
 });

@@ -9,7 +9,7 @@ export { addProducts, type NewProduct } from './add-products.ts';
 export { findByModelNumber } from './find-by-model-number.ts';
 export { PRODUCT_FIELDS, readProductRow } from './import/product-fields.ts';
 export { productBrief } from './product-brief.ts';
-export { FACT_FIELDS, productFacts, selectFacts } from './product-facts.ts';
+export { FACT_FIELDS, productFacts } from './product-facts.ts';
 export { findProducts } from './product-finder.ts';
 export { loadAliases } from './search/aliases.ts';
 export { readAsTyped, readQuery, type QueryReading } from './search/read-query.ts';

@@ -97,6 +97,6 @@ export const cancelArchivedOrders = (ctx: Context): Promise<void> =>
   sweepOrders(
     ctx,
     sql`orders.book_id = any(array(
-      select books.id from products join books on books.product_id = products.id where archived_at is not null))`,
+      select id from books where product_id = any(array(select id from products where archived_at is not null))))`,
     'product_archived',
   );

@@ -16,6 +16,7 @@ create index transfers_of_payout on transfers (payout_id);
 
 -- A batch's transfers never change in number or amount.
 alter table payout_batches add count int not null default 0, add total bigint not null default 0;
+alter table payout_batches alter count drop default, alter total drop default;
 update payout_batches set count = summed.count, total = summed.total
   from (select batch_id, count(*), sum(amount) total from transfers group by 1) summed where batch_id = id;
 
@@ -25,6 +26,8 @@ create index releases_withheld on release_events (status, day, starts_at, id) wh
 create index release_banners on release_events (day, starts_at, id) where banner;
 create index on raffle_entries (release_event_id);
 create index on sent_reminders (user_id);
+
+create index on size_listings (size, shelf_id);
 
 drop index hashtags_post_count_idx;
 create index on hashtags (post_count desc, hashtag);

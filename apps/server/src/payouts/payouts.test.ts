@@ -109,6 +109,11 @@ describe('a batch', () => {
       { count: 0 },
     ]);
     const batch = { id: items[0]?.id ?? '' };
+    const stateTotal = (total: number) =>
+      server.ctx.db.updateTable('payoutBatches').set({ total }).where('id', '=', batch.id).execute();
+    await stateTotal(1);
+    expect(await auditBooks(server.ctx)).toEqual([expect.stringContaining('Batch 1 states')]);
+    await stateTotal(190_000);
 
     const file = readCsv(await fileOf(batch));
     expect(file).toMatchObject([

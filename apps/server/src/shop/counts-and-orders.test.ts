@@ -192,6 +192,8 @@ describe('a list of more than a thousand', () => {
       { maxPrice: 19_000 },
       { minPrice: 25_000, category: 'apparel' },
       { size: 'L', belowRelease: true },
+      { size: 'L', category: 'apparel' },
+      { size: 'L', brandId: brandIds[0] },
       { fast: true, minPrice: 20_000 },
       { q: 'Linen', size: 'L' },
       { q: 'Denim', maxPrice: 31_000 },

@@ -1,6 +1,6 @@
 import { ListingCard } from '@hanjeong/contract';
 import { sql, type Expression } from 'kysely';
-import { selectFacts } from '../catalog/index.ts';
+import { productFacts } from '../catalog/index.ts';
 import type { Context } from '../platform/context.ts';
 import { compileOnce } from '../platform/database/compile-once.ts';
 import { asJson } from '../platform/database/tables.ts';
@@ -33,12 +33,16 @@ export async function quotePlaces(ctx: Context, ranked: Place[], size?: string):
 }
 
 export async function cardsOf(ctx: Context, rows: QuotedPlace[]): Promise<ListingCard[]> {
-  const found = await selectFacts(ctx, { ids: rows.map(([[id]]) => id) });
-  const factsOf = new Map(found.map(({ facts }) => [facts.id, facts]));
-  return rows.map(
-    ([[id], lowestAsk, fastAsk, highestBid]) =>
-      ({ lowestAsk, fastAsk, highestBid, ...factsOf.get(id) }) as ListingCard,
+  const factsOf = await productFacts(
+    ctx,
+    rows.map(([[id]]) => id),
   );
+  return rows.map(([[id], lowestAsk, fastAsk, highestBid]) => ({
+    lowestAsk,
+    fastAsk,
+    highestBid,
+    ...factsOf(id),
+  }));
 }
 
 const encodeCards = pageEncoder(

@@ -31,7 +31,7 @@ export async function rankMatches(ctx: Context, search: Search, paging: Paging) 
     [search.popularityVersion, paging],
     async () => {
       const start = await startOf(ctx, search);
-      const rows = await runOn(ctx, search, [start, paging], (slot) => {
+      const rows = await runOn(ctx, search, ['matches', start, paging], (slot) => {
         const { columns, pageOf, placesOf } = byCloseness(slot, paging);
         const chosen = sql`select * from matches where ${onShelves(filters, slot, 'shelf_id')}`;
         return sql<Quoted & Tally>`

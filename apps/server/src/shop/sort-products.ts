@@ -60,13 +60,16 @@ const passingAmong = (listings: RawBuilder<unknown>, { filters, sort, slot }: Li
     ${needsSized(filters, sort) ? sql`join ${rowsOfProduct('size_listings', 'listing')} sized using (product_id)` : sql``}
   where ${isChosen(filters, slot)} and ${isPriced(filters, sort)}`;
 
-/** All that pass every filter but the query. */
+const pricedInSize = ({ filters, sort }: Listing) => sql`
+  size_listings sized join ${rowsOfProduct('product_listings', 'sized')} listing using (product_id)
+  where ${isPriced(filters, sort)}`;
+
+/** All that pass every filter but the query. A size's copy of the shelf has the index, but may be a sweep old. */
 function passing(listing: Listing) {
   const { filters, sort, slot } = listing;
-  if (!needsSized(filters, sort)) return passingAmong(sql`product_listings`, listing);
-  return sql`
-    size_listings sized join ${rowsOfProduct('product_listings', 'sized')} listing using (product_id)
-    where ${onShelves(filters, slot, 'sized.shelf_id')} and ${isPriced(filters, sort)}`;
+  return needsSized(filters, sort)
+    ? sql`${pricedInSize(listing)} and ${onShelves(filters, slot, 'sized.shelf_id')} and ${isChosen(filters, slot)}`
+    : passingAmong(sql`product_listings`, listing);
 }
 
 const listingsOf = (productIds: RawBuilder<unknown>) =>
@@ -108,9 +111,10 @@ const METHODS = {
   /** Looks only among the listings that come next in the order, so it may not fill the page. */
   skimmed(listing) {
     const { search, filters, sort, order, slot } = listing;
+    const indexed = { ...listing, filters: indexedFilters(filters, sort) };
     const next = order.pageOf(
       sql`select ${order.columns}, category, listing.shelf_id, listing.release_price, listing.lowest_ask, listing.fast_ask
-        from ${passing({ ...listing, filters: indexedFilters(filters, sort) })}`,
+        from ${sortsBySizePrice(filters, sort) ? pricedInSize(indexed) : passing(indexed)}`,
       sql.lit(LISTINGS_SKIMMED),
     );
     const isMatch = search.reading
@@ -134,10 +138,9 @@ const METHODS = {
 function directMethod(search: Search, sort: ProductSort) {
   const { filters, reading } = search;
   if (reading) return undefined;
-  if (hasOwnIndex(filters, sort) || sortsBySizePrice(filters, sort)) return 'walked';
-  return !dependsOnPrices(filters) && chosenShelfIds(search).length <= MOST_SHELVES_MERGED
-    ? 'byShelf'
-    : undefined;
+  if (hasOwnIndex(filters, sort)) return 'walked';
+  if (dependsOnPrices(filters) || sortsBySizePrice(filters, sort)) return undefined;
+  return chosenShelfIds(search).length <= MOST_SHELVES_MERGED ? 'byShelf' : undefined;
 }
 
 /** A page in one of the sorts, with its prices. `total` is the length of the whole list. */

@@ -48,12 +48,14 @@ export async function tallyShelves(ctx: Context, search: Search): Promise<Tally>
   });
 }
 
+const rememberedMatchCounts = unpricedMemo<number>();
+
 /** Starts a search with a price filter from the smaller of its two sets. */
 export async function startOf(ctx: Context, search: Search): Promise<Start> {
   if (!search.reading || !dependsOnPrices(search.filters)) return 'matches';
-  const matches = await tallyShelves(ctx, { ...search, filters: {} });
-  if (!isCostly(matches)) return 'matches';
-  return totalOf(await tallyShelves(ctx, { ...search, reading: undefined })) < totalOf(matches)
-    ? 'prices'
-    : 'matches';
+  const countOf = async (set: Search) => totalOf(await tallyShelves(ctx, set));
+  const unpriced = { ...search, filters: {} };
+  const matches = await rememberedMatchCounts(ctx, unpriced, '', () => countOf(unpriced));
+  if (matches < MATCHES_WORTH_REMEMBERING) return 'matches';
+  return (await countOf({ ...search, reading: undefined })) < matches ? 'prices' : 'matches';
 }

@@ -4,7 +4,7 @@ import { perServer, type Context } from '../platform/context.ts';
 import { compileOnce, type Slots } from '../platform/database/compile-once.ts';
 import { fetchSize } from '../platform/paging.ts';
 import { postColumns, type PostRow } from './read-posts.ts';
-import { followedBy, visiblePosts, type ViewerId } from './visibility.ts';
+import { visiblePosts, type ViewerId } from './visibility.ts';
 
 export interface Scope {
   viewerId: ViewerId;
@@ -33,7 +33,7 @@ interface Shape {
 /** Selects each post's `seq` and its `position`, which falls along the feed. */
 type Choice = (ctx: Context, shape: Shape) => Expression<unknown>;
 
-/** The posts that pass every filter, each checked by a lookup. A choice adds the index that it walks. */
+/** The posts in scope, each checked by a lookup. A choice adds the index that it walks. */
 const postsInScope = (ctx: Context, { slot, byAuthor, byProduct, byHashtag }: Shape) =>
   visiblePosts(ctx, slot('viewerId'))
     .$if(byAuthor, (posts) => posts.where(sql<boolean>`posts.author_id = ${slot('authorId')}`))
@@ -56,10 +56,10 @@ const descending = (posts: ReturnType<typeof postsInScope>, column: string, { sl
     .orderBy(sql.ref(column), 'desc')
     .limit(sql.lit(fetched));
 
-/** Walks the posts of the narrowest filter. The bound goes on its table: PostgreSQL does not carry one across a join. */
+/** The bound goes on the table whose index drives the walk: PostgreSQL does not carry it across a join. */
 function newest(ctx: Context, shape: Shape) {
-  const { slot, byAuthor, byProduct, byHashtag } = shape;
-  if (byAuthor || !(byProduct || byHashtag)) return descending(postsInScope(ctx, shape), 'posts.seq', shape);
+  const { slot, byProduct, byHashtag } = shape;
+  if (!byProduct && !byHashtag) return descending(postsInScope(ctx, shape), 'posts.seq', shape);
   const posts = byProduct
     ? postsInScope(ctx, { ...shape, byProduct: false })
         .innerJoin('postTags as walked', 'walked.postSeq', 'posts.seq')
@@ -70,10 +70,7 @@ function newest(ctx: Context, shape: Shape) {
   return descending(posts, 'walked.postSeq', shape);
 }
 
-const following: Choice = (ctx, shape) => {
-  const { slot, fetched } = shape;
-  if (shape.byAuthor || shape.byProduct || shape.byHashtag)
-    return newest(ctx, shape).where(followedBy(slot('viewerId'), 'posts.authorId'));
+const following: Choice = (_, { slot, fetched }) => {
   // Ordering by the whole index key keeps the planner from walking all posts in search of a quiet author.
   const latestOf = (author: string, count: number) => sql`(
     select seq from posts where author_id = any(array[${sql.ref(author)}]) and seq < ${slot('before')} and not hidden

@@ -196,18 +196,18 @@ test('editing moves a post between hashtag and product pages, and deleting takes
   expect([await hashtags(), await walkFeed(other.api, { feed: 'saved' })]).toEqual([[], []]);
 });
 
-test('filters together give only the posts that pass each', async () => {
-  const [[author, other], productId] = [await members(2), await server.product()];
-  const [caption, productIds, hashtag] = ['#겹침', [productId], '겹침'];
-  const both = await publish(author, { caption, productIds });
-  const [captioned, tagged] = [await publish(author, { caption }), await publish(author, { productIds })];
-  const others = await publish(other, { caption, productIds });
-  for (const post of [tagged, others]) await author.api.call('PUT /posts/:id/save', about(post));
-  const walk = (query) => walkFeed(author.api, { ...query, limit: 1 });
-  expect(await walk({ productId, hashtag })).toEqual([others.id, both.id]);
-  expect(await walk({ authorId: author.id, hashtag })).toEqual([captioned.id, both.id]);
-  expect(await walk({ authorId: author.id, productId })).toEqual([tagged.id, both.id]);
-  expect(await walk({ feed: 'saved', hashtag })).toEqual([others.id]);
+test('saved posts narrow to a product or hashtag, and two scopes at once are refused', async () => {
+  const [[author], productId, hashtag] = [await members(1), await server.product(), '겹침'];
+  const captioned = await publish(author, { caption: '#겹침' });
+  const tagged = await publish(author, { productIds: [productId] });
+  for (const post of [captioned, tagged]) await author.api.call('PUT /posts/:id/save', about(post));
+  expect(await walkFeed(author.api, { feed: 'saved', hashtag })).toEqual([captioned.id]);
+  expect(await walkFeed(author.api, { feed: 'saved', productId })).toEqual([tagged.id]);
+  for (const query of [
+    { productId, hashtag },
+    { feed: 'following' as const, hashtag },
+  ])
+    expect(await refusalOf(walkFeed(author.api, query))).toMatchObject({ problems: [{ field: 'hashtag' }] });
 });
 
 test('the most used hashtag is suggested first, though a thousand come before it by spelling', async () => {

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { Context } from '../platform/context.ts';
 import { pageEncoder } from '../platform/http/encoded-page.ts';
 import { decodeCursor, toPage } from '../platform/paging.ts';
-import { Refusal } from '../platform/refusal.ts';
+import { invalidInput, Refusal } from '../platform/refusal.ts';
 import { choosePosts, type Scope } from './choose-posts.ts';
 import { findEdition } from './rank-popular.ts';
 import { showPosts, type PostRow } from './read-posts.ts';
@@ -51,11 +51,19 @@ async function entriesOf(ctx: Context, scope: Scope, query: FeedQuery): Promise<
   return posts.map((post) => ({ post, position: post.position }));
 }
 
+/** No index holds the posts that two of these share, so finding a page of them could read most of either. */
+function refuseTwoScopes({ feed, productId, authorId, hashtag }: FeedQuery) {
+  const scopes = { 'the following feed': feed === 'following', productId, authorId, hashtag };
+  const [first, second] = Object.entries(scopes).flatMap(([name, given]) => (given ? [name] : []));
+  if (second) throw invalidInput(second, `does not go with ${first}`);
+}
+
 const encodePage = pageEncoder(StylePost, ({ stored }: PostRow) => stored, showPosts);
 
 export async function listPosts(ctx: Context, viewerId: ViewerId, query: FeedQuery) {
   if (!viewerId && (query.feed === 'following' || query.feed === 'saved'))
     throw new Refusal('unauthenticated');
+  refuseTwoScopes(query);
   const entries = await entriesOf(ctx, { ...query, viewerId }, query);
   const { items, nextCursor } = toPage(entries, query.limit, ({ position }) => position);
   return encodePage(ctx, { items: items.map(({ post }) => post), nextCursor });

@@ -20,6 +20,7 @@ interface StoredPost {
   followed: boolean;
   liked: boolean;
   saved: boolean;
+  /** Makes the row differ once a tagged product may have changed, so that its kept JSON is not used. */
   catalogVersion: number;
 }
 
@@ -54,7 +55,7 @@ export const postColumns = (viewerId: Expression<ViewerId>) => sql`(
 export async function showPosts(ctx: Context, postRows: PostRow[]) {
   const rows = postRows.map(({ stored }) => JSON.parse(stored) as StoredPost);
   const productIdsOf = ({ tags }: StoredPost) => tags.map(({ productId }) => productId);
-  const factsOf = await productFacts(ctx, rows[0]?.catalogVersion ?? 0, rows.flatMap(productIdsOf));
+  const factsOf = await productFacts(ctx, rows.flatMap(productIdsOf));
   return rows.map((post) => ({
     ...post,
     createdAt: new Date(post.createdAt),

@@ -60,7 +60,7 @@ const Liking = z.object({ liked: z.boolean(), likeCount: z.int() });
 export const postEndpoints = {
   'GET /posts': {
     summary:
-      'A feed of posts, perhaps of one product, hashtag or author. `following` and `saved` need a sign-in',
+      'A feed of posts, perhaps of one product or hashtag or author. `following` takes none of these, and it and `saved` need a sign-in',
     access: 'optional',
     query: PageQuery.extend({
       feed: z.enum(['newest', 'popular', 'following', 'saved']).default('newest'),
@@ -101,7 +101,7 @@ export const postEndpoints = {
   'PUT /posts/:id/save': { summary: 'Save a post', ...onePost },
   'DELETE /posts/:id/save': { summary: 'Remove a post from the saved ones', ...onePost },
   'GET /style/hashtags': {
-    summary: 'The 20 most used hashtags that start with `q`',
+    summary: 'Up to 20 hashtags that start with `q`, the most used first',
     access: 'public',
     query: z.object({ q: text(0, 100).default('') }),
     response: z.object({ items: z.array(z.object({ hashtag: z.string(), postCount: z.int() })) }),

@@ -39,7 +39,7 @@ function PostWithComments({ post }: { post: StylePost }) {
   useRead(
     'GET /posts/:id',
     { params: { id: post.id } },
-    { refetchInterval: useIsFocused() ? PRICES_RENEWED_EVERY : undefined },
+    { enabled: useIsFocused(), refetchInterval: PRICES_RENEWED_EVERY },
   );
   const comments = usePages('GET /posts/:id/comments', { params: { id: post.id } });
   const list = useRef<FlashListRef<PostComment>>(null);
