@@ -13,9 +13,15 @@ interface Search {
   cursor?: string;
 }
 
-const matches = (q: string) => sql<boolean>`/* replan */ (
-  nickname_key ^@ ${nicknameKey(q)} or email ^@ ${q.toLowerCase()}
-  or phone = ${mobileNumber(q)} or id = ${Id.safeParse(q).data ?? null})`;
+/** Of each kind. A whole nickname or email comes before all that start with it, so it is always among them. */
+const MOST_MATCHES = 500;
+
+const startingWith = (column: string, prefix: string) => sql`(
+  select id from users where ${sql.ref(column)} ^@ ${prefix} order by ${sql.ref(column)} using ~<~ limit ${sql.lit(MOST_MATCHES)})`;
+
+const matches = (q: string) => sql<boolean>`/* replan */ users.id = any(array(
+  ${startingWith('nicknameKey', nicknameKey(q))} union all ${startingWith('email', q.toLowerCase())}
+  union all select id from users where phone = ${mobileNumber(q)} or id = ${Id.safeParse(q).data ?? null}))`;
 
 export async function findMembers(ctx: Context, { q, staffOnly, limit, cursor }: Search) {
   const before = decodeCursor(cursor, Id);

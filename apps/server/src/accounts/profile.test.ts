@@ -2,9 +2,11 @@ import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 import { DAY, MAX_ADDRESSES } from '@hanjeong/rules';
 import { clientOf, HANJEONG, TEST_PASSWORD } from '@hanjeong/testing';
+import { sql } from 'kysely';
 import { afterAll, describe, expect, test } from 'vitest';
 import { signUpByPhone } from '../testing/codes.ts';
 import { refusalOf, scratchStore, startTestServer, uploadPhoto } from '../testing/index.ts';
+import { walkList } from '../testing/walk-list.ts';
 import { openMarket } from '../testing/market.ts';
 import { createAdmin } from './create-admin.ts';
 
@@ -114,6 +116,15 @@ describe('staff', () => {
       expect(await find(q)).toEqual([byMail.id]);
     for (const q of ['전화', '010 4000 1000']) expect(await find(q)).toEqual([byPhone.id]);
     expect(await find('%')).toEqual([]);
+    await sql`
+      insert into users (id, nickname, nickname_key, created_at)
+      select gen_random_uuid(), 'find_me' || n, 'find_me' || n, now() from generate_series(1, 600) n`.execute(
+      server.ctx.db,
+    );
+    const alike = await walkList((cursor) =>
+      api.call('GET /staff/members', { query: { q: 'find_me', limit: 100, cursor } }),
+    );
+    expect([alike.length, alike.includes(byMail.id)]).toEqual([500, true]);
     expect(await refusalOf(byMail.api.call('GET /staff/members', {}))).toMatchObject({ code: 'forbidden' });
   });
 
