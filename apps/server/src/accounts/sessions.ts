@@ -3,6 +3,7 @@ import { Id, type Tokens } from '@hanjeong/contract';
 import { after, DAY, MINUTE, SECOND } from '@hanjeong/rules';
 import { sql } from 'kysely';
 import { inTransaction, type Context } from '../platform/context.ts';
+import { compileOnce } from '../platform/database/compile-once.ts';
 import type { Caller } from '../platform/http/route.ts';
 import { signal, userRoom, type LiveServer } from '../platform/live/sockets.ts';
 import { Refusal } from '../platform/refusal.ts';
@@ -103,13 +104,15 @@ async function rotate(ctx: Context, id: string, presented: string): Promise<Toke
   return { userId: session.userId, refreshToken, accessToken: await issueAccessToken(ctx, id) };
 }
 
-export async function authenticate(ctx: Context, accessToken: string): Promise<Caller | undefined> {
-  const { rows } = await sql<Caller>`
+const selectCaller = compileOnce<{ digest: string; now: Date }, Caller>(
+  (slot) => sql`
     select users.id, sessions.id as session_id, users.roles
     from access_tokens join sessions on sessions.id = session_id join users on users.id = sessions.user_id
-    where digest = ${digest(accessToken)} and expires_at > ${ctx.clock.now()}`.execute(ctx.db);
-  return rows[0];
-}
+    where digest = ${slot('digest')} and expires_at > ${slot('now')}`,
+);
+
+export const authenticate = async (ctx: Context, accessToken: string): Promise<Caller | undefined> =>
+  (await selectCaller(ctx, { digest: digest(accessToken), now: ctx.clock.now() }))[0];
 
 export async function dropEndedSessions({ db, clock }: Context): Promise<void> {
   await db.deleteFrom('accessTokens').where('expiresAt', '<', clock.now()).execute();

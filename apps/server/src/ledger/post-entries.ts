@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type Expression } from 'kysely';
 import type { Context } from '../platform/context.ts';
 import { asJson } from '../platform/database/tables.ts';
 import type { Account } from './tables.ts';
@@ -20,13 +20,15 @@ function entriesOf({ key, refId, lines }: Posting) {
   return entries;
 }
 
-/** The statement that posts, for a caller that makes it part of a larger one. */
-export const postingStatement = (ctx: Context, postings: Posting[]) => sql`
+export const entriesJson = (postings: Posting[]): string => asJson(postings.flatMap(entriesOf));
+
+/** The statement that posts `entriesJson`, for a caller that makes it part of a larger one. */
+export const postingStatement = (entries: string | Expression<string>, now: Date | Expression<Date>) => sql`
   insert into ledger_entries (key, account, amount, ref_id, posted_at)
-  select key, account, amount, ref_id, ${ctx.clock.now()}
-  from json_to_recordset(${asJson(postings.flatMap(entriesOf))}) as entry(key text, account text, amount bigint, ref_id uuid)`;
+  select key, account, amount, ref_id, ${now}
+  from json_to_recordset(${entries}) as entry(key text, account text, amount bigint, ref_id uuid)`;
 
 /** Call it in the transaction that changes the state which the money follows. */
 export async function postEntries(ctx: Context, postings: Posting | Posting[]): Promise<void> {
-  await postingStatement(ctx, [postings].flat()).execute(ctx.db);
+  await postingStatement(entriesJson([postings].flat()), ctx.clock.now()).execute(ctx.db);
 }

@@ -3,6 +3,7 @@ import { sql, type RawBuilder } from 'kysely';
 import type { AddressFields } from '../accounts/index.ts';
 import { readHolidays } from '../holidays/index.ts';
 import type { Context } from '../platform/context.ts';
+import { compileOnce } from '../platform/database/compile-once.ts';
 import { Refusal } from '../platform/refusal.ts';
 import { sellUnit } from '../storage/index.ts';
 import { quotesUpdate, tellWatchers } from './books.ts';
@@ -60,6 +61,16 @@ type Matched = Pick<OrderRow, 'userId' | 'productId' | 'size' | 'price' | 'stora
   address: AddressFields;
 };
 
+const markMatched = compileOnce<{ orderId: string; tradeId: string; price: number | null }, Matched>(
+  (slot) => sql`
+    with claimed as materialized (select address from orders where id = ${slot('orderId')})
+    update orders set status = 'matched', claimed = false, trade_id = ${slot('tradeId')},
+      price = coalesce(${slot('price')}, price), address = null
+    from claimed
+    where id = ${slot('orderId')} and orders.claimed
+    returning user_id, product_id, size, price, storage_unit_id, payment_id, claimed.address`,
+);
+
 /** Marks a claimed order as matched, at `price` if not its own, and hands over its address. */
 export async function matchOrder(
   ctx: Context,
@@ -67,13 +78,7 @@ export async function matchOrder(
   tradeId: string,
   price?: number,
 ): Promise<Matched> {
-  const { rows } = await sql<Matched>`
-    with claimed as materialized (select address from orders where id = ${orderId})
-    update orders
-    set status = 'matched', claimed = false, trade_id = ${tradeId}, price = coalesce(${price ?? null}, price), address = null
-    from claimed
-    where id = ${orderId} and orders.claimed
-    returning user_id, product_id, size, price, storage_unit_id, payment_id, claimed.address`.execute(ctx.db);
+  const rows = await markMatched(ctx, { orderId, tradeId, price: price ?? null });
   if (!rows[0]) throw new Error(`Order ${orderId} lost its claim during checkout`);
   return rows[0];
 }

@@ -1,7 +1,8 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { AddressFields } from '../accounts/index.ts';
 import type { SavedCard } from '../payments/index.ts';
 import type { Context } from '../platform/context.ts';
+import { compileOnce } from '../platform/database/compile-once.ts';
 import { found, Refusal } from '../platform/refusal.ts';
 import { openBooks, type BookName } from './books.ts';
 
@@ -19,19 +20,24 @@ interface Facts {
   card: SavedCard | null;
 }
 
-const chosenOrDefault = (id: string | undefined) => (id ? sql`id = ${id}` : sql`is_default`);
+const chosenOrDefault = (id: RawBuilder<unknown>) => sql`coalesce(id = ${id}, is_default)`;
+
+const selectFacts = compileOnce<Omit<Terms, 'price'> & { userId: string }, Facts>(
+  (slot) => sql`
+    select archived_at is not null as archived, ${slot('size')} = any(sizes) as has_size,
+      (select id from books where product_id = products.id and size = ${slot('size')}) as book_id,
+      (select to_json(address) from (
+        select id, recipient, phone, postcode, line1, line2 from addresses
+        where user_id = ${slot('userId')} and ${chosenOrDefault(slot('addressId'))}) address) as address,
+      (select to_json(card) from (
+        select id, token, brand, last4 from cards
+        where user_id = ${slot('userId')} and ${chosenOrDefault(slot('cardId'))}) card) as card
+    from products where id = ${slot('productId')}`,
+);
 
 /** Checks the product and size, and reads the book, the address and the card, in one statement. */
 export async function readTerms(ctx: Context, userId: string, { productId, size, addressId, cardId }: Terms) {
-  const { rows } = await sql<Facts>`
-    select archived_at is not null as archived, ${size} = any(sizes) as has_size,
-      (select id from books where product_id = products.id and size = ${size}) as book_id,
-      (select to_json(address) from (
-        select id, recipient, phone, postcode, line1, line2 from addresses
-        where user_id = ${userId} and ${chosenOrDefault(addressId)}) address) as address,
-      (select to_json(card) from (
-        select id, token, brand, last4 from cards where user_id = ${userId} and ${chosenOrDefault(cardId)}) card) as card
-    from products where id = ${productId}`.execute(ctx.db);
+  const rows = await selectFacts(ctx, { userId, productId, size, addressId, cardId });
   const { archived, hasSize, bookId, address, card } = found(rows[0]);
   if (archived) throw new Refusal('trading_closed');
   if (!hasSize) throw new Refusal('size_not_offered');

@@ -1,6 +1,7 @@
 import { wordRefusal, type Language, type RefusalCode } from '@hanjeong/rules';
 import { sql } from 'kysely';
 import { inTransaction, type Context } from './context.ts';
+import { compileOnce } from './database/compile-once.ts';
 import { asJson } from './database/tables.ts';
 import { Refusal } from './refusal.ts';
 
@@ -74,19 +75,19 @@ export async function beginRequest(ctx: Context, request: KeyedRequest, refusal?
   if (rows.length === 0) await replayRequest(ctx, request);
 }
 
+const storeAnswer = compileOnce<RequestKey & ReturnType<typeof toAnswer>, never>(
+  (slot) => sql`
+    update request_keys set status = ${slot('status')}, body = ${slot('body')}
+    where user_id = ${slot('userId')} and key = ${slot('key')} and status is null`,
+);
+
 /** Stores the final answer: a response body or a Refusal. Call it in the transaction that makes it true. */
 export async function answerRequest(
   ctx: Context,
   { userId, key }: RequestKey,
   outcome: unknown,
 ): Promise<void> {
-  await ctx.db
-    .updateTable('requestKeys')
-    .set(toAnswer(outcome))
-    .where('userId', '=', userId)
-    .where('key', '=', key)
-    .where('status', 'is', null)
-    .execute();
+  await storeAnswer(ctx, { userId, key, ...toAnswer(outcome) });
 }
 
 /** Frees an unanswered key, so that a retry starts afresh. */

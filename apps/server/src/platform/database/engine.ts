@@ -72,6 +72,13 @@ async function dropOldPlans({ client, release }: Connection) {
   });
 }
 
+/** Given an object with the name in it, node-postgres would copy that by its property descriptors, which is slow. */
+const run = (client: pg.ClientBase, text: string, values: unknown[]) =>
+  new Promise((resolve, reject) => {
+    const query = new pg.Query(text, values, (error, result) => (error ? reject(error) : resolve(result)));
+    client.query(Object.assign(query, { name: statementName(text, values.length) }));
+  });
+
 export function createDatabase(engine: Engine): Kysely<Tables> {
   const pool = {
     end: () => engine.end(),
@@ -79,8 +86,7 @@ export function createDatabase(engine: Engine): Kysely<Tables> {
       const connection = await engine.connect();
       await dropOldPlans(connection);
       return {
-        query: (text: string, values: unknown[]) =>
-          connection.client.query({ text, values, name: statementName(text, values.length) }),
+        query: (text: string, values: unknown[]) => run(connection.client, text, values),
         release: (error?: Error | boolean) => connection.release(error),
       };
     },

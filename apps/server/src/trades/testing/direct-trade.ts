@@ -1,6 +1,7 @@
 import { allChecksMet } from '@hanjeong/rules';
 import { describe, expect, test } from 'vitest';
 import { refusalOf, uploadPhoto, type TestServer } from '../../testing/index.ts';
+import { openMarket } from '../../testing/market.ts';
 import { handle, matchTrade } from '../../testing/trades.ts';
 import { walkList } from '../../testing/walk-list.ts';
 import { isQueued, kindsFor, statementOf } from './observe.ts';
@@ -85,6 +86,20 @@ export function testDirectTrades(server: TestServer): void {
       }
       await trade.track();
       await expect.poll(() => heard).toEqual([{ tradeId: trade.id }, { tradeId: trade.id }]);
+    });
+
+    test('is answered at the match as it reads afterwards, to either side', async () => {
+      const [buyer, seller, market] = [
+        await server.member(),
+        await server.member(),
+        await openMarket(server),
+      ];
+      await market.ask(seller, 200_000);
+      const bought = await market.buy(buyer, 200_000);
+      await market.bid(buyer, 150_000);
+      const sold = await market.sell(seller, 150_000);
+      expect(await buyer.api.call('GET /trades/:id', { params: bought })).toEqual(bought);
+      expect(await seller.api.call('GET /trades/:id', { params: sold })).toEqual(sold);
     });
 
     test('is listed for staff among all that a member bought and sold', async () => {
