@@ -19,6 +19,11 @@ const selectAll: Shot['prepare'] = async (page, say) => {
   await press(page, say('전체 선택', 'Select all'));
 };
 
+const priceAll: Shot['prepare'] = async (page, say) => {
+  await selectAll(page, say);
+  await press(page, new RegExp(say('가격 정하기', 'Set prices')));
+};
+
 export default [
   { name: 'storage-inventory', as: 'seller', path: '/storage' },
   { name: 'storage-selecting', as: 'seller', path: '/storage', prepare: selectAll },
@@ -27,8 +32,7 @@ export default [
     as: 'seller',
     path: '/storage',
     async prepare(page, say) {
-      await selectAll(page, say);
-      await press(page, new RegExp(say('가격 정하기', 'Set prices')));
+      await priceAll(page, say);
       await typeInto(page, new RegExp(say('판매가$', '^Price of')), '100000000');
     },
   },
@@ -37,8 +41,7 @@ export default [
     as: 'seller',
     path: '/storage',
     async prepare(page, say) {
-      await selectAll(page, say);
-      await press(page, new RegExp(say('가격 정하기', 'Set prices')));
+      await priceAll(page, say);
       const fields = page.getByLabel(new RegExp(say('판매가$', '^Price of')));
       await fields.first().waitFor();
       for (const field of await fields.all()) await field.fill('20000');

@@ -7,6 +7,7 @@ import { sql } from 'kysely';
 import { afterAll, describe, expect, test } from 'vitest';
 import { inTransaction } from '../platform/context.ts';
 import { refusalOf, startTestServer } from '../testing/index.ts';
+import { walkList } from '../testing/walk-list.ts';
 import { openMarket } from '../testing/market.ts';
 import { eraseReleasesData } from './index.ts';
 
@@ -75,15 +76,11 @@ describe('the calendar', () => {
         publish({ productId, retailerName, startsAt: null, day: '2026-06-01' }),
       ),
     );
-    const seen: string[] = [];
-    let cursor: string | undefined;
-    do {
-      const page = await server.guest.call('GET /releases', {
+    const seen = await walkList((cursor) =>
+      server.guest.call('GET /releases', {
         query: { from: '2026-06-01', to: '2026-06-07', limit: 1, cursor },
-      });
-      seen.push(...page.items.map(({ id }) => id));
-      cursor = page.nextCursor ?? undefined;
-    } while (cursor);
+      }),
+    );
     expect(seen).toEqual([monday?.id, ...untimed.map(({ id }) => id).sort(), sunday?.id]);
   });
 

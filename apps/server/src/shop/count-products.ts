@@ -5,6 +5,7 @@ import type { Context } from '../platform/context.ts';
 import { ALL_SIZES, pricedOnShelves } from './price-counts.ts';
 import {
   dependsOnPrices,
+  matchesQuery,
   onShelves,
   pricesOf,
   rowsOfProduct,
@@ -73,7 +74,7 @@ const countPricedSizes = (ctx: Context, search: Search) =>
     return reading
       ? sql<SizeCount>`
           select size, count(*) from product_search search, ${rowsOfProduct('size_listings', 'search')} sized
-          where tokens @@ (select ${slot('query')}::tsquery) and ${onShelves(filters, slot, 'search.shelf_id')}
+          where ${matchesQuery(slot)} and ${onShelves(filters, slot, 'search.shelf_id')}
             and ${pricesOf(filters, 'sized').isPriced} group by 1`
       : sql<SizeCount>`
           select size, sum(count) count from (${pricedOnShelves(filters)}) counted

@@ -7,6 +7,7 @@ import { addProducts, productImporter, runImport } from '../catalog/index.ts';
 import { setProductArchived } from '../catalog/upkeep/save-product.ts';
 import type { Tables } from '../platform/database/tables.ts';
 import { startTestServer } from '../testing/index.ts';
+import { walkList } from '../testing/walk-list.ts';
 import { refreshListings } from './refresh-listings.ts';
 import { refreshPopularity } from './refresh-popularity.ts';
 
@@ -94,15 +95,8 @@ async function changeEverything(round: number) {
   await refreshListings(ctx);
 }
 
-async function everyPage(query: RequestOf<'GET /products'>['query'], most = Infinity) {
-  const seen: string[] = [];
-  for (let cursor: string | undefined; ;) {
-    const page = await guest.call('GET /products', { query: { ...query, limit: 7, cursor } });
-    seen.push(...page.items.map(({ id }) => id));
-    if (!page.nextCursor || seen.length >= most) return seen;
-    cursor = page.nextCursor;
-  }
-}
+const everyPage = (query: RequestOf<'GET /products'>['query'], enough?: number) =>
+  walkList((cursor) => guest.call('GET /products', { query: { ...query, limit: 7, cursor } }), enough);
 
 test.each([0, 1, 2])(
   'counts and price orders follow prices, moves and archiving: round %i',

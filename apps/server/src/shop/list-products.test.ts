@@ -3,6 +3,7 @@ import { DAY, PRODUCT_SORTS } from '@hanjeong/rules';
 import { afterAll, describe, expect, test } from 'vitest';
 import { addProducts } from '../catalog/index.ts';
 import { refusalOf, startTestServer, uploadPhoto } from '../testing/index.ts';
+import { walkList } from '../testing/walk-list.ts';
 import { openMarket, orderNow } from '../testing/market.ts';
 
 const server = await startTestServer();
@@ -146,14 +147,11 @@ describe('the shop', () => {
     async (sort) => {
       const query = { q: 'range', sort };
       const expected = (await list(query)).items.map(({ id }) => id);
-      const seen: string[] = [];
-      let cursor: string | undefined;
-      do {
+      const seen = await walkList(async (cursor) => {
         const page = await list({ ...query, limit: 2, cursor });
-        seen.push(...page.items.map(({ id }) => id));
         if (!cursor) await server.product({ nameEn: `Range Late ${sort}`, releaseDate: '2027-01-01' });
-        cursor = page.nextCursor ?? undefined;
-      } while (cursor);
+        return page;
+      });
       expect(seen.filter((id) => expected.includes(id))).toEqual(expected);
     },
   );

@@ -130,10 +130,12 @@ export type Start = 'matches' | 'prices';
 export const rowsOfProduct = (table: string, owner: string) =>
   sql`lateral (select * from ${sql.table(table)} where product_id = ${sql.ref(`${owner}.product_id`)} offset 0)`;
 
+/** Whether the row of `search` matches. Hiding the query in a subquery keeps one plan for every word: through the index. */
+export const matchesQuery = (slot: SearchSlots) => sql`search.tokens @@ (select ${slot('query')}::tsquery)`;
+
 /** The rows of `product_search search` that match the query and pass the price filter. */
 export function pricedMatches(filters: Filters, slot: SearchSlots, start: Start = 'matches') {
-  // Hiding the query in a subquery keeps one plan for every word: through the index.
-  const isMatch = sql`search.tokens @@ (select ${slot('query')}::tsquery)`;
+  const isMatch = matchesQuery(slot);
   if (!dependsOnPrices(filters)) return sql`product_search search where ${isMatch}`;
   const { size } = filters;
   const prices = sql.table(size ? 'size_listings' : 'product_listings');

@@ -72,13 +72,9 @@ function passing(listing: Listing) {
     : passingAmong(sql`product_listings`, listing);
 }
 
-const listingsOf = (productIds: RawBuilder<unknown>) =>
-  sql`(select * from product_listings where product_id = any(array(${productIds})) offset 0)`;
-
-const matchingListings = ({ filters, slot, start }: Listing) =>
-  listingsOf(
-    sql`select product_id from ${pricedMatches(filters, slot, start)} and ${onShelves(filters, slot, 'search.shelf_id')}`,
-  );
+const matchingListings = ({ filters, slot, start }: Listing) => sql`(
+  select * from product_listings where product_id = any(array(
+    select product_id from ${pricedMatches(filters, slot, start)} and ${onShelves(filters, slot, 'search.shelf_id')})) offset 0)`;
 
 /** A size that was never traded has no listing of its own, so the products without its price come after these. */
 function unpricedInSize(listing: Listing) {
